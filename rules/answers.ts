@@ -35,7 +35,7 @@ function applyCapitalSpelling(word: string, languageCode: LanguageCode): string 
   return languageCode === 'el' ? removeAccents(word) : word.replace(/ß/g, 'ss');
 }
 
-export function isSameWord(typed: string, accepted: string, languageCode: LanguageCode): boolean {
+function isSameWord(typed: string, accepted: string, languageCode: LanguageCode): boolean {
   const typedWord = foldCase(typed, languageCode);
   const acceptedWord = foldCase(accepted, languageCode);
   if (typedWord === acceptedWord) return true;
@@ -74,4 +74,8 @@ export function differsOnlyInAccents(
     !isCorrectAnswer(typed, accepted, languageCode) &&
     isCorrectAnswer(removeMarks(typed), accepted.map(removeMarks), languageCode)
   );
+}
+
+export function removeCommas(answer: string): string {
+  return answer.replace(/\s*[,、，،]\s*/g, ' ').trim();
 }

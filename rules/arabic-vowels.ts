@@ -2,6 +2,7 @@ const VOWEL_MARKS = /[\u064b-\u0652\u0670]/g;
 const LETTER_WITH_MARKS = /[^\u064b-\u0652\u0670][\u064b-\u0652\u0670]*/g;
 const SHORT_VOWEL = /[\u064b-\u0650\u0652]/;
 const SHADDA = '\u0651';
+const SUKUN = '\u0652';
 
 export function removeVowelMarks(text: string): string {
   return text.replace(VOWEL_MARKS, '');
@@ -13,6 +14,7 @@ function splitLetters(word: string): string[] {
 }
 
 function hasContradictingMark(typedLetter: string, acceptedLetter: string): boolean {
+  if (typedLetter.includes(SUKUN) && acceptedLetter.includes(SHADDA)) return true;
   const acceptedVowel = SHORT_VOWEL.exec(acceptedLetter)?.[0];
   if (acceptedVowel === undefined) return false;
   const typedVowel = SHORT_VOWEL.exec(typedLetter)?.[0] ?? acceptedVowel;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isCorrectAnswer } from '@/rules/answers';
+import { isCorrectAnswer, removeCommas } from '@/rules/answers';
 import { joinWords } from '@/rules/orthography';
 import type { Language, LanguageCode } from '@/types/language';
 import { EXERCISE_TYPES, GAP_MARKER, type Exercise, type ExerciseType } from '@/types/pack';
@@ -42,9 +42,7 @@ function compileChoice(answer: string, wrongOptions: string[], code: LanguageCod
 }
 
 function listAcceptedForms(answers: string[], commaMatters: boolean, code: LanguageCode): string[] {
-  const commaLessForms = commaMatters
-    ? []
-    : answers.map((answer) => answer.replace(/\s*[,、，،]\s*/g, ' ').trim());
+  const commaLessForms = commaMatters ? [] : answers.map(removeCommas);
   const forms = [...answers, ...commaLessForms].map((form) => joinWords(form.split(' '), code));
   return [...new Set(forms)];
 }

@@ -1,0 +1,114 @@
+import { diffArrays } from 'diff/lib/diff/array.js';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+import type { LanguageCode } from '@/types/language';
+
+import { isCorrectAnswer } from './answers';
+import { foldKeyboardVariants } from './keyboard-folding';
+import { removeAccents, usesWordSpaces } from './orthography';
+
+export interface TextSpan {
+  text: string;
+  isMarked: boolean;
+}
+
+export interface MarkedDifference {
+  before: TextSpan[];
+  after: TextSpan[];
+}
+
+const WORD_OR_CHARACTER = /[\p{L}\p{M}\p{N}\p{Cf}'’-]+|[^]/gu;
+const isWord = (token: string): boolean => /[\p{L}\p{N}]/u.test(token);
+const isVisible = (token: string): boolean => token.trim() !== '';
+
+/** Words and the characters between them; whole graphemes in a language without spaces. */
+function splitTokens(text: string, languageCode: LanguageCode): string[] {
+  return usesWordSpaces(languageCode)
+    ? (text.match(WORD_OR_CHARACTER) ?? [])
+    : [...splitGraphemes(text)];
+}
+
+export function splitWords(text: string, languageCode: LanguageCode): string[] {
+  return splitTokens(text, languageCode).filter(isWord);
+}
+
+function mergeSpans(tokens: TextSpan[]): TextSpan[] {
+  const spans: TextSpan[] = [];
+  for (const token of tokens) {
+    const lastSpan = spans.at(-1);
+    if (lastSpan?.isMarked === token.isMarked) lastSpan.text += token.text;
+    else spans.push({ ...token });
+  }
+  return spans;
+}
+
+function compareTokens(
+  before: string,
+  after: string,
+  languageCode: LanguageCode,
+  isCompared: (token: string) => boolean,
+): MarkedDifference {
+  const toTokens = (text: string): TextSpan[] =>
+    splitTokens(text, languageCode).map((token) => ({ text: token, isMarked: false }));
+  const beforeTokens = toTokens(before);
+  const afterTokens = toTokens(after);
+  const changes = diffArrays(
+    beforeTokens.filter(({ text }) => isCompared(text)),
+    afterTokens.filter(({ text }) => isCompared(text)),
+    {
+      comparator: (left, right) =>
+        foldKeyboardVariants(left.text) === foldKeyboardVariants(right.text) ||
+        isCorrectAnswer(left.text, [right.text], languageCode),
+    },
+  );
+  for (const change of changes) {
+    for (const token of change.value) token.isMarked = change.added || change.removed;
+  }
+  return { before: mergeSpans(beforeTokens), after: mergeSpans(afterTokens) };
+}
+
+/** Marks the words that differ. Punctuation is marked only when no word does. */
+export function markDifference(
+  before: string,
+  after: string,
+  languageCode: LanguageCode,
+): MarkedDifference {
+  const wordDifference = compareTokens(before, after, languageCode, isWord);
+  const hasMarks = [...wordDifference.before, ...wordDifference.after].some(
+    (span) => span.isMarked,
+  );
+  return hasMarks ? wordDifference : compareTokens(before, after, languageCode, isVisible);
+}
+
+/** The share of letters that two texts have in common and in order, from 0 to 1. */
+export function measureSimilarity(first: string, second: string): number {
+  const toLetters = (text: string): string[] =>
+    text
+      .toLowerCase()
+      .normalize('NFD')
+      .match(/[\p{L}\p{N}]/gu) ?? [];
+  const firstLetters = toLetters(first);
+  const secondLetters = toLetters(second);
+  const sharedCount = diffArrays(firstLetters, secondLetters)
+    .filter((change) => !change.added && !change.removed)
+    .reduce((count, change) => count + change.count, 0);
+  return (2 * sharedCount) / Math.max(1, firstLetters.length + secondLetters.length);
+}
+
+/** The accepted form that the learner was aiming at: the first of those sharing the most words. */
+export function findClosestAnswer(
+  typed: string,
+  answers: readonly string[],
+  languageCode: LanguageCode,
+): string {
+  const toWords = (text: string): string[] =>
+    splitWords(removeAccents(foldKeyboardVariants(text).toLowerCase()), languageCode);
+  const typedWords = new Set(toWords(typed));
+  const scores = answers.map((answer) => {
+    const words = new Set(toWords(answer));
+    return (
+      [...words].filter((word) => typedWords.has(word)).length / (words.size + typedWords.size)
+    );
+  });
+  return answers[scores.indexOf(Math.max(...scores))] ?? '';
+}
