@@ -31,6 +31,8 @@ vocabulary:
   - 비를 = rain (object) = bireul
   - 노래가 = song (subject) = noraega
   - 술을 = alcohol (object) = sureul
+  - 유나 = Yuna (a name) = yuna
+  - 씨는 = Mr, Ms (topic) = ssineun
 examples:
   - <저는|as for me|topic> <바다가|the sea|subject> <좋아요|is good|verb>. = I like the sea. = jeoneun badaga joayo.
   - <민수 씨는|as for Minsu|topic> <산을|mountains|object> <좋아해요|likes|verb>. = Minsu likes the mountains. = minsu ssineun saneul joahaeyo.

@@ -25,7 +25,6 @@ vocabulary:
   - 비싸요 = is expensive = bissayo
   - 피곤해요 = is tired = pigonhaeyo
   - 고기를 = meat (object) = gogireul
-  - 커피를 = coffee (object) = keopireul
   - 않아요 = does not = anayo
 examples:
   - <저는|as for me|topic> <술을|alcohol|object> <안|not|negation> <마셔요|drink|verb>. = I don't drink alcohol. = jeoneun sureul an masyeoyo.

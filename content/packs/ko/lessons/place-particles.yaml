@@ -31,6 +31,7 @@ vocabulary:
   - 어디에 = to where = eodie
   - 어디에서 = where (an action) = eodieseo
   - 식당에서 = at the restaurant = sikdangeseo
+  - 커피를 = coffee (object) = keopireul
 examples:
   - <저는|as for me|topic> <회사|company|place><에|to|particle> <가요|go|verb>. = I am going to the office. = jeoneun hoesae gayo.
   - <식당|restaurant|place><에서|at|particle> <밥을|a meal|object> <먹어요|eat|verb>. = I eat at a restaurant. = sikdangeseo babeul meogeoyo.

@@ -69,12 +69,12 @@ exercises:
     wrong: 필요한다 | 필요이다
     why: The word *필요하다* is an adjective, "to be necessary".
   population:
-    order: The population will gradually decrease.
+    order: The population will gradually decrease. (plain style)
     answer: 인구가 점점 줄 것이다. | 점점 인구가 줄 것이다.
     wrong: 거예요
     why: The written future spells out *것이다* in full.
   diary:
-    order: I write a diary every day.
+    order: I write a diary every day. (plain style)
     answer: 나는 매일 일기를 쓴다. | 나는 일기를 매일 쓴다. | 매일 나는 일기를 쓴다.
     wrong: 저는
     why: The plain style uses *나*, since there is no listener to be humble to.

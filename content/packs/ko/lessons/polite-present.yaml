@@ -90,7 +90,7 @@ exercises:
     why: With *내일* (naeil), the present form describes a plan.
   work-today:
     translate: I am working today.
-    answer: (저는/전/제가/) 오늘(은) (일해요/일을 해요/일합니다). | 오늘(은) (저는/전/제가/) (일해요/일을 해요/일합니다).
+    answer: (저는/전/제가/) 오늘(/은) (일해요/일을 해요/일합니다). | 오늘(/은) (저는/전/제가/) (일해요/일을 해요/일합니다).
     wrong: 일하요 | 내일
     why: The time goes before the verb, and *일하다* (ilhada) becomes *일해요* (ilhaeyo).
   kimchi-tasty:

@@ -33,10 +33,9 @@ vocabulary:
   - 십삼 = thirteen = sipsam
   - 삼백 = three hundred = sambaek
   - 오천 = five thousand = ocheon
-  - 사천 = four thousand = sacheon
   - 오백 = five hundred = obaek
   - 이만 = twenty thousand = iman
-  - 커피는 = as for the coffee = keopineun
+  - 가방은 = as for the bag = gabangeun
   - 화장실은 = as for the toilet = hwajangsireun
 examples:
   - <이 가방은|as for this bag|topic> <얼마예요|how much is it|question>? = How much is this bag? = i gabangeun eolmayeyo?
@@ -77,11 +76,11 @@ exercises:
     answer: 칠
     wrong: 일 | 팔
     why: Floors take Sino-Korean numbers, and seven is *칠* (chil).
-  coffee-price:
-    order: The coffee is 4,500 won.
-    answer: 커피는 사천 오백 원이에요.
-    wrong: 오천
-    why: Units go from large to small, thousands and then hundreds.
+  bag-price:
+    order: The bag is 25,000 won.
+    answer: 가방은 이만 오천 원이에요.
+    wrong: 오백
+    why: Units go from large to small, two ten-thousands and then five thousands.
   third-floor:
     order: The toilet is on floor 3.
     answer: 화장실은 삼 층에 있어요. | 삼 층에 화장실은 있어요.

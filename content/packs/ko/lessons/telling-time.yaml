@@ -85,7 +85,7 @@ exercises:
     why: The hour is native and the minutes are Sino-Korean.
   what-time:
     translate: What time is it now?
-    answer: 지금(은) 몇 시(예요/입니까)?
+    answer: 지금(/은) 몇 시(예요/입니까)?
     wrong: 뭐예요 | 시에
     why: Korean asks "how many o'clock", with *몇* (myeot).
   sleep-eleven:
