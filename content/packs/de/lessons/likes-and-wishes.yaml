@@ -62,7 +62,7 @@ exercises:
     gap: Was ___ Sie trinken? = What would you like to drink?
     answer: möchten
     why: A polite offer uses *möchte*, with *-n* for *Sie*.
-  not-like-driving:
+  not-like-cooking:
     order: My father doesn't like cooking.
     answer: Mein Vater kocht nicht gern.
     wrong: mag

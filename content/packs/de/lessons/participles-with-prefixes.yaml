@@ -10,7 +10,7 @@ note: |
   | inseparable | *verstehen* | *verstanden* |
   | ending in *-ieren* | *reservieren* | *reserviert* |
 
-  A separable verb puts *ge* in the middle, after its prefix, and is written as one word. A verb with an inseparable prefix such as *be-, ver-, er-* or *ent-* has no *ge* at all, and neither has a verb in *-ieren*. Your ear can tell you: only verbs stressed on their first syllable get *ge*.
+  A separable verb puts *ge* in the middle, after its prefix, and is written as one word. A verb with an inseparable prefix such as *be-, ver-, er-* or *ent-* has no *ge* at all, and neither has a verb in *-ieren*. Your ear can help: as a rule, only verbs stressed on their first syllable get *ge*.
 
   The ending comes from the base verb. Just as English "stood" gives "understood", *gestanden* gives *verstanden* and *aufgestanden*.
 

@@ -14,6 +14,8 @@ note: |
   **Unlike English**, German has three words for "you". Say *du* to one friend, relative or child, *ihr* to several, and *Sie* to one or more adults you don't know well. Polite *Sie* always has a capital letter, while *ich* has one only at the start of a sentence.
 
   **Watch out:** *sie* means both "she" and "they". The verb tells you which: *sie ist* is "she is" and *sie sind* is "they are".
+
+  To type *ä*, *ö*, *ü* or *ß*, hold down the a, o, u or s key on your phone.
 tip: Start with *Sie* and *Herr* or *Frau* plus the surname when you meet adults in Germany. By custom the older or more senior person offers the *du*. Students use *du* with each other from the start.
 vocabulary:
   - müde = tired

@@ -66,7 +66,7 @@ exercises:
     order: The longer we wait, the more expensive it gets.
     answer: Je länger wir warten, desto teurer wird es.
     why: The verb is last in the *je* clause but directly after the comparative in the other.
-  not-only-dog:
+  not-only-money:
     order: He needs not only money but also time.
     answer: Er braucht nicht nur Geld, sondern auch Zeit. | Nicht nur Geld braucht er, sondern auch Zeit.
     wrong: aber

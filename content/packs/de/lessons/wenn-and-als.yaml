@@ -71,7 +71,7 @@ exercises:
     why: A condition uses *wenn*, and the present tense covers "I'll come".
   when-ill:
     translate: When I was ill, I was at home.
-    answer: Als ich krank war, war ich (zu Hause/zuhause/daheim). | Ich war (zu Hause/zuhause/daheim), als ich krank war. | Wenn ich krank war, war ich (zu Hause/zuhause).
+    answer: Als ich krank war, war ich (zu Hause/zuhause/daheim). | Ich war (zu Hause/zuhause/daheim), (als/wenn) ich krank war. | Wenn ich krank war, war ich (zu Hause/zuhause).
     why: One past illness takes *als*, and "verb, comma, verb" puts *war* twice in a row.
   if-rains:
     translate: If it rains, we'll stay here.

@@ -70,7 +70,7 @@ exercises:
     why: The prefix *vor* closes the main clause, and inseparable *besuchen* has *zu* in front.
   important-german:
     translate: It is important to learn German.
-    answer: Es ist wichtig, Deutsch zu lernen. | Deutsch zu lernen ist wichtig.
+    answer: Es ist wichtig, Deutsch zu lernen. | Deutsch zu lernen, ist wichtig.
     why: The object *Deutsch* comes before *zu lernen*, the reverse of English.
   here-to-help:
     translate: I am here to help.

@@ -132,5 +132,5 @@ words:
   anfangen:
     verb: anfangen = to start
     forms: { he/she: fängt an, perfect: hat angefangen }
-    example: <Das Spiel|the game|subject> <fängt|catches|verb> <gleich|in a moment|time> <an|on|verb>. = The game is about to start.
+    example: <Das Spiel|the game|subject> <fängt|starts|verb> <gleich|in a moment|time> <an|up|verb>. = The game is about to start.
     lesson: separable-verbs
