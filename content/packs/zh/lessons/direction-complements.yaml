@@ -20,7 +20,7 @@ vocabulary:
   - 下 = down, to go down = xià
   - 回 = to return = huí
   - 起来 = up (after a verb) = qǐlai
-  - 下去 = to go down, to carry on = xiàqu
+  - 下去 = to go down, to carry on = xiàqù
   - 出来 = to come out = chūlái
   - 带 = to bring, to take along = dài
   - 拿 = to take, to hold = ná

@@ -18,6 +18,8 @@ note: |
 tip: Price tags say *元* (yuán), but people say *块* (kuài), much as the British say "quid". To ask any price, say *多少钱* (duōshao qián).
 vocabulary:
   - 两 = two (of something) = liǎng
+  - 两个 = two (people or things) = liǎng ge
+  - 第二 = second = dì èr
   - 块 = yuan, piece = kuài
   - 第 = prefix for first, second and so on = dì
   - 楼 = floor, building = lóu

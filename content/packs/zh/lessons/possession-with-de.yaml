@@ -16,6 +16,10 @@ note: |
   **Watch out:** English can also put the owner last, as in "the name of the cat". Mandarin never does. Turn it into "the cat's name" first: *猫的名字* (māo de míngzi).
 vocabulary:
   - 的 = 's, of = de
+  - 我的 = my, mine = wǒ de
+  - 你的 = your, yours = nǐ de
+  - 她的 = her, hers = tā de
+  - 谁的 = whose = shéi de
   - 那 = that = nà
   - 手机 = mobile phone = shǒujī
   - 猫 = cat = māo
@@ -28,7 +32,7 @@ exercises:
   my-book:
     choice: 这是___书。 = This is my book. = Zhè shì ___ shū.
     answer: 我的
-    wrong: 的我 | 我们
+    wrong: 你的 | 我们
     why: The owner *我* (wǒ) comes before *的* (de).
   name-of-cat:
     choice: Which phrase means "the name of the cat"?
@@ -38,12 +42,12 @@ exercises:
   whose-phone:
     choice: 这是___手机？ = Whose phone is this? = Zhè shì ___ shǒujī?
     answer: 谁的
-    wrong: 什么 | 的谁
+    wrong: 什么 | 哪儿
     why: The word for "whose" is simply *谁* (shéi) plus *的* (de).
   hers:
     choice: 咖啡是___。 = The coffee is hers. = Kāfēi shì ___.
     answer: 她的
-    wrong: 她 | 她们
+    wrong: 她 | 你的
     why: With the noun left out, *她的* (tā de) means "hers".
   annas-cat:
     gap: 安娜___猫很大。 = Anna's cat is big. = Ānnà ___ māo hěn dà.

@@ -19,6 +19,9 @@ note: |
 tip: The family name comes first, so *李明* (Lǐ Míng) is Mr Li. Titles follow it, and a teacher named Wang is *王老师* (Wáng lǎoshī) even outside school.
 vocabulary:
   - 是 = to be = shì
+  - 不是 = to not be = bù shì
+  - 中国人 = Chinese person = Zhōngguórén
+  - 英国人 = British person = Yīngguórén
   - 叫 = to be called = jiào
   - 们 = plural ending for people = men
   - 我们 = we = wǒmen
@@ -53,7 +56,7 @@ exercises:
   chinese:
     choice: 李明是___。 = Li Ming is Chinese. = Lǐ Míng shì ___.
     answer: 中国人
-    wrong: 中国 | 人中国
+    wrong: 中国 | 英国人
     why: Without *人* (rén) after the country, you would be saying that he is China.
   called:
     gap: 我___安娜。 = I am called Anna. = Wǒ ___ Ānnà.

@@ -39,8 +39,10 @@ vocabulary:
   - 确认 = to confirm = quèrèn
   - 订单 = order = dìngdān
   - 付款 = to pay = fùkuǎn
-  - 费用 = costs = fèiyong
+  - 费用 = costs = fèiyòng
   - 承担 = to bear = chéngdān
+  - 需要 = to need = xūyào
+  - 帮助 = help = bāngzhù
 examples:
   - <会议|meeting|subject><将|will|detail><于九点|at nine|time><开始|begin|verb>。 = The meeting will commence at nine. = Huìyì jiāng yú jiǔ diǎn kāishǐ.
   - <如|if|connector><有|have|verb><问题|questions|object>，<请|please|expression><与我们|with us|detail><联系|make contact|verb>。 = Should you have any questions, please contact us. = Rú yǒu wèntí, qǐng yǔ wǒmen liánxì.
@@ -61,7 +63,7 @@ exercises:
     wrong: 如果 | 否则
     why: An embedded yes-or-no question is written with *是否*.
   borne-by:
-    choice: 费用___公司承担。 = Costs are borne by the company. = Fèiyong ___ gōngsī chéngdān.
+    choice: 费用___公司承担。 = Costs are borne by the company. = Fèiyòng ___ gōngsī chéngdān.
     answer: 由
     wrong: 把 | 于
     why: The party responsible for something is introduced by *由*.
