@@ -1,4 +1,5 @@
 title: Heavy letters and throat sounds
+teachesScript: true
 note: |
   The last seven letters are sounds that English lacks. Four are **heavy** partners of s, d, t and dh. Say the plain sound with your tongue pulled back, and the vowel beside it turns darker. Readings mark them with a dot below.
 

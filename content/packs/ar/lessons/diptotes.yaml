@@ -87,5 +87,5 @@ exercises:
   live-in-egypt:
     translate: We live in Egypt.
     answer: (/نحن) (نسكن/نعيش/نقيم) في مصرَ.
-    wrong: مصرِ | مصرٍ
+    wrong: مصرِ | مصرُ
     why: As the name of the country, *مصر* is a diptote and takes -a after *في*.

@@ -1,4 +1,5 @@
 title: Six letters and the short vowels
+teachesScript: true
 note: |
   Arabic runs **from right to left**. It has 28 letters and no capitals. Letters join up even in print, and most lose their tail when another letter follows.
 

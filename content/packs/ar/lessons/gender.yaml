@@ -32,61 +32,61 @@ examples:
 exercises:
   feminine-noun:
     choice: Which noun is feminine?
-    answer: مدينة
-    wrong: قلم | باب
+    answer: مَدِينَة
+    wrong: قَلَم | بَاب
     why: The ending *ة* (-a) marks *مدينة* (madīna) as feminine.
   big-car:
     choice: سيارة ___ = a big car = sayyāra ___
-    answer: كبيرة
-    wrong: كبير | صغير
+    answer: كَبِيرَة
+    wrong: كَبِير | صَغِير
     why: The noun *سيارة* (sayyāra) is feminine, so its adjective takes *ة* too.
   she-doctor:
     choice: هي ___. = She is a doctor. = hiya ___.
-    answer: طبيبة
-    wrong: طبيب | معلم
+    answer: طَبِيبَة
+    wrong: طَبِيب | مُعَلِّم
     why: A woman's job takes the feminine ending, giving *طبيبة* (ṭabība).
   small-girl:
     choice: بنت ___ = a small girl = bint ___
-    answer: صغيرة
-    wrong: صغير | كبير
+    answer: صَغِيرَة
+    wrong: صَغِير | كَبِير
     why: Although *بنت* (bint) has no *ة*, a girl is feminine, and the adjective shows it.
   new-pen:
     gap: قلم ___ = a new pen = qalam ___
-    answer: جديد
-    wrong: جديدة | جميلة
+    answer: جَدِيد
+    wrong: جَدِيدَة | جَمِيلَة
     why: The noun *قلم* (qalam) is masculine, so the adjective has no ending.
   you-student:
     gap: أنتِ ___. = You are a student. (to a woman) = anti ___.
-    answer: طالبة | تلميذة
-    wrong: طالب | طبيب
+    answer: طَالِبَة | تلميذة
+    wrong: طَالِب | طَبِيب
     why: The pronoun *أنتِ* (anti) addresses a woman, so "student" needs *ة*.
   it-city:
     gap: ___ مدينة صغيرة. = It is a small city. (use a pronoun) = ___ madīna ṣaghīra.
-    answer: هي | إنها
-    wrong: هو | هم
+    answer: هِيَ | إنها
+    wrong: هُوَ | هُمْ
     why: A city is feminine, so "it" is *هي* (hiya).
   tunis-big-city:
     order: Tunis is a big city.
-    answer: تونس مدينة كبيرة.
-    wrong: كبير
+    answer: تُونِس مَدِينَة كَبِيرَة.
+    wrong: كَبِير
     why: The adjective follows *مدينة* (madīna) and copies its feminine ending.
   omar-new-teacher:
     order: Omar is a new teacher.
-    answer: عمر معلم جديد.
-    wrong: جديدة
+    answer: عُمَر مُعَلِّم جَدِيد.
+    wrong: جَدِيدَة
     why: Omar is a man, so the noun and the adjective after it are both masculine.
   she-teacher:
     translate: She is a teacher.
-    answer: هي (معلمة/مدرسة/أستاذة).
-    wrong: معلم | هو
+    answer: هِيَ (مُعَلِّمَة/مدرسة/أستاذة).
+    wrong: مُعَلِّم | هُوَ
     why: Adding *ة* to *معلم* (muʿallim) makes it a woman teacher.
   beautiful-car:
     translate: a beautiful car
-    answer: سيارة جميلة
-    wrong: جميل
+    answer: سَيَّارَة جَمِيلَة
+    wrong: جَمِيل
     why: The noun comes first, and feminine *جميلة* (jamīla) agrees with it.
   small-house:
     translate: a small house
-    answer: (بيت/منزل) صغير
-    wrong: صغيرة
+    answer: (بَيْت/منزل) صَغِير
+    wrong: صَغِيرَة
     why: The word *بيت* (bayt) ends in an ordinary t, not *ة*, and is masculine.

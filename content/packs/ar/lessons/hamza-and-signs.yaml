@@ -1,4 +1,5 @@
 title: Hamza, doubling and special endings
+teachesScript: true
 note: |
   You now know all 28 letters. A few extra signs complete the script.
 
@@ -31,10 +32,10 @@ examples:
   - <لَا|no|expression>، <شُكْرًا|thanks|expression>. = No, thanks. = lā, shukran.
 exercises:
   doubled-letter:
-    choice: Which of these shows a doubled m?
-    answer: مّ
-    wrong: مْ | مُ
-    why: The shadda looks like a small w. The circle means no vowel, and the curl is u.
+    choice: Which word has a doubled consonant?
+    answer: سُكَّر
+    wrong: شُكْرًا | قَهْوَة
+    why: The shadda, shaped like a small w, doubles the k of *سُكَّر* (sukkar).
   word-la:
     choice: Which word reads lā, "no"?
     answer: لَا

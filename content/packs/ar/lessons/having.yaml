@@ -40,8 +40,8 @@ examples:
 exercises:
   he-has-dog:
     choice: ___ كلب. = He has a dog. = ___ kalb.
-    answer: عنده
-    wrong: عندها | هو
+    answer: عِنْدَهُ
+    wrong: عِنْدَهَا | هُوَ
     why: "\"He has\" is \"at him\", *عنده* (ʿindahu). The pronoun alone would say that he is a dog."
   woman-has-time:
     choice: هل ___ وقت؟ = Do you have time? (to a woman) = hal ___ waqt?
@@ -50,51 +50,51 @@ exercises:
     why: The ending -ki addresses a woman.
   layla-has-house:
     choice: ليلى ___ بيت جميل. = Layla has a beautiful house. = Laylā ___ bayt jamīl.
-    answer: عندها
-    wrong: عند | عنده
+    answer: عِنْدَهَا
+    wrong: عِنْدَ | عِنْدَهُ
     why: After the name, the ending -hā is still needed to point back to Layla.
   key-with-me:
     choice: المفتاح ___. = I have the key with me. = al-miftāḥ ___.
-    answer: معي
-    wrong: مع | أنا
+    answer: مَعِي
+    wrong: مَعَ | أَنَا
     why: Something you are carrying is "with me", *معي* (maʿī).
   we-have-lesson:
     gap: ___ درس. = We have a lesson. = ___ dars.
-    answer: عندنا | لدينا
-    wrong: نحن | عندكم
+    answer: عِنْدَنَا | لدينا
+    wrong: نَحْنُ | عِنْدَكُمْ
     why: Adding -nā to *عند* (ʿinda) gives "we have".
   they-have-restaurant:
     gap: ___ مطعم في تونس. = They have a restaurant in Tunis. = ___ maṭʿam fī Tūnis.
-    answer: عندهم | لديهم | لهم
-    wrong: هم | عنده
+    answer: عِنْدَهُمْ | لديهم | لهم
+    wrong: هُمْ | عِنْدَهُ
     why: The owners are "they", so the ending is -hum.
   i-have-brother:
     gap: ___ أخ في مصر. = I have a brother in Egypt. = ___ akh fī Miṣr.
-    answer: لي | عندي | لدي
-    wrong: أنا | عند
+    answer: لِي | عِنْدِي | لدي
+    wrong: أَنَا | عِنْدَ
     why: A relative is usually "to me", *لي* (lī), though *عندي* (ʿindī) is also heard.
   do-you-have-room:
     order: Do you have a room? (to the hotel staff)
-    answer: هل عندكم غرفة؟
-    wrong: عندهم
+    answer: هَلْ عِنْدَكُمْ غُرْفَة؟
+    wrong: عِنْدَهُمْ
     why: A business is addressed as a group, and *هل* (hal) does the work of "do".
   she-has-new-book:
     order: She has a new book.
-    answer: عندها كتاب جديد.
-    wrong: جديدة
+    answer: عِنْدَهَا كِتَاب جَدِيد.
+    wrong: جَدِيدَة
     why: The ending shows the female owner, but the adjective agrees with the masculine book.
   i-have-question:
     translate: I have a question.
-    answer: (/أنا) (عندي/لدي/لي) سؤال.
-    wrong: عند | وقت
+    answer: (/أَنَا) (عِنْدِي/لدي/لِي) سُؤَال.
+    wrong: عِنْدَ | وَقْت
     why: Arabic says "at me a question", *عندي سؤال* (ʿindī suʾāl).
   man-has-pen:
     translate: Do you have a pen? (to a man)
-    answer: (هل) (عِنْدَكَ/مَعَكَ/لَدَيْكَ) قلم؟
-    wrong: عِنْدَكِ | القلم
+    answer: (هَلْ) (عِنْدَكَ/مَعَكَ/لَدَيْكَ) قَلَم؟
+    wrong: عِنْدَكِ | الْقَلَم
     why: A man takes the ending -ka, and "a pen" has no article.
   i-have-sister:
     translate: I have a sister.
-    answer: (/أنا) (لي/عندي/لدي) أخت.
-    wrong: أخ | مع
+    answer: (/أَنَا) (لِي/عِنْدِي/لدي) أُخْت.
+    wrong: أَخ | مَعَ
     why: For family, put *لي* (lī) before the relative.

@@ -30,61 +30,61 @@ examples:
 exercises:
   house-door:
     choice: ___ البيت قديم. = The door of the house is old. = ___ al-bayt qadīm.
-    answer: باب
-    wrong: الباب | المفتاح
+    answer: بَاب
+    wrong: الْبَاب | الْمِفْتَاح
     why: The first noun has no article. It is made definite by *البيت* (al-bayt).
   teachers-book:
     choice: Which means "the teacher's book"?
-    answer: كتاب المعلم
-    wrong: المعلم كتاب | الكتاب المعلم
+    answer: كِتَاب الْمُعَلِّم
+    wrong: الْمُعَلِّم كِتَاب | الْكِتَاب الْمُعَلِّم
     why: The thing comes first without an article, then the owner, as in kitāb al-muʿallim.
   hotel-manager:
     choice: هو مدير ___. = He is the manager of the hotel. = huwa mudīr ___.
-    answer: الفندق
-    wrong: فندق | المدير
+    answer: الْفُنْدُق
+    wrong: فُنْدُق | الْمُدِير
     why: The article on the last noun makes the whole pair definite. Without it he is "a hotel manager".
   omars-car-new:
     choice: سيارة عمر ___. = Omar's car is new. = sayyārat ʿUmar ___.
-    answer: جديدة
-    wrong: جديد | الجديد
+    answer: جَدِيدَة
+    wrong: جَدِيد | الْجَدِيد
     why: The car is what is new, so the adjective agrees with feminine *سيارة* (sayyāra).
   room-key:
     gap: أين ___ الغرفة؟ = Where is the room key? = ayna ___ al-ghurfa?
-    answer: مفتاح
-    wrong: المفتاح | الرقم
+    answer: مِفْتَاح
+    wrong: الْمِفْتَاح | الرَّقْم
     why: Arabic says "key the-room", with bare *مفتاح* (miftāḥ) first.
   restaurant-name:
     gap: ما ___ المطعم؟ = What is the name of the restaurant? = mā ___ al-maṭʿam?
-    answer: اسم
-    wrong: اسمه | اسمي
+    answer: اِسْم
+    wrong: اِسْمُهُ | اِسْمِي
     why: The owner is named next, so *اسم* (ism) takes no ending and no article.
   managers-car:
     gap: هذه ___ المدير. = This is the manager's car. = hādhihi ___ al-mudīr.
-    answer: سيارة
-    wrong: السيارة | سيارته
+    answer: سَيَّارَة
+    wrong: السَّيَّارَة | سَيَّارَتُهُ
     why: As the first noun, *سيارة* keeps its spelling but is said sayyārat.
   layla-house-big:
     order: Layla's house is big.
-    answer: بيت ليلى كبير.
-    wrong: البيت
+    answer: بَيْت لَيْلَى كَبِير.
+    wrong: الْبَيْت
     why: The house comes before its owner, the reverse of English.
   cup-of-coffee:
     order: This is a cup of coffee.
-    answer: هذا فنجان قهوة.
-    wrong: هذه
+    answer: هَذَا فِنْجَان قَهْوَة.
+    wrong: هَذِهِ
     why: Neither noun has an article, so the pair is indefinite. "This" matches masculine *فنجان* (finjān).
   room-number:
     translate: the number of the room
-    answer: رقم (الغرفة/الحجرة)
-    wrong: الرقم | غرفة
+    answer: رَقْم (الْغُرْفَة/الحجرة)
+    wrong: الرَّقْم | غُرْفَة
     why: Only the last noun carries *الـ* (al-), and nothing stands for "of".
   omars-mother:
     translate: Omar's mother is a teacher.
-    answer: (أم/والدة) عمر (معلمة/مدرسة/أستاذة).
-    wrong: معلم | أمي
+    answer: (أُمّ/والدة) عُمَر (مُعَلِّمَة/مدرسة/أستاذة).
+    wrong: مُعَلِّم | أُمِّي
     why: The subject is *أم* (umm), the first noun of the pair, so the job is feminine.
   where-school-door:
     translate: Where is the door of the school?
-    answer: أين (/هو) باب المدرسة؟
-    wrong: الباب
+    answer: أَيْنَ (/هُوَ) بَاب الْمَدْرَسَة؟
+    wrong: الْبَاب
     why: The word *باب* (bāb) drops "the" because another noun follows as its owner.

@@ -1,4 +1,5 @@
 title: Letters that share a shape
+teachesScript: true
 note: |
   Many letters come in families that share one shape and differ only in their dots. Learn the shape once, then count the dots.
 

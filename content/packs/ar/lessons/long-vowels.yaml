@@ -1,4 +1,5 @@
 title: Long vowels and letters that do not join
+teachesScript: true
 note: |
   Short vowels are marks, but the three long vowels are full letters. Hold them twice as long. Readings show them with a bar: ā, ī, ū.
 

@@ -30,61 +30,61 @@ examples:
 exercises:
   many-books:
     choice: عندي كتب ___. = I have many books. = ʿindī kutub ___.
-    answer: كثيرة
-    wrong: كثيرون | كثير
+    answer: كَثِيرَة
+    wrong: كَثِيرُون | كَثِير
     why: Books are things, so "many" is feminine singular, *كثيرة* (kathīra).
   many-teachers:
     choice: في المدرسة معلمون ___. = There are many teachers in the school. = fī l-madrasa muʿallimūn ___.
-    answer: كثيرون
-    wrong: كثيرة | كثير
+    answer: كَثِيرُون
+    wrong: كَثِيرَة | كَثِير
     why: Teachers are people, so they take a true plural adjective.
   keys-they:
     choice: المفاتيح؟ ___ على المكتب. = The keys? They are on the desk. = al-mafātīḥ? ___ ʿalā l-maktab.
-    answer: هي
-    wrong: هم | هو
+    answer: هِيَ
+    wrong: هُمْ | هُوَ
     why: "\"They\" for things is *هي* (hiya). Keep *هم* (hum) for people."
   these-students:
     choice: ___ الطلاب من مصر. = These students are from Egypt. = ___ ṭ-ṭullāb min Miṣr.
-    answer: هؤلاء
-    wrong: هذا | ذلك
+    answer: هَؤُلَاءِ
+    wrong: هَذَا | ذَلِكَ
     why: People are pointed out with the plural *هؤلاء* (hāʾulāʾi).
   houses-small:
     gap: البيوت ___. = The houses are small. = al-buyūt ___.
-    answer: صغيرة
-    wrong: صغير | الصغير
+    answer: صَغِيرَة
+    wrong: صَغِير | الصَّغِير
     why: One house is masculine, but several count as feminine singular.
   these-cars:
     gap: ___ السيارات جديدة. = These cars are new. = ___ s-sayyārāt jadīda.
-    answer: هذه
-    wrong: هؤلاء | هذا
+    answer: هَذِهِ
+    wrong: هَؤُلَاءِ | هَذَا
     why: "\"These\" for things is the feminine singular *هذه* (hādhihi)."
   phones-not-work:
     gap: الهواتف لا ___ هنا. = The phones don't work here. = al-hawātif lā ___ hunā.
-    answer: تعمل
-    wrong: يعمل | أعمل
+    answer: تَعْمَل
+    wrong: يَعْمَل | أَعْمَل
     why: Phones are things, so the verb takes its "she" form.
   many-restaurants:
     order: There are many restaurants in the city.
-    answer: في المدينة مطاعم كثيرة. | مطاعم كثيرة في المدينة.
-    wrong: كثيرون
+    answer: فِي الْمَدِينَة مَطَاعِم كَثِيرَة. | مَطَاعِم كَثِيرَة فِي الْمَدِينَة.
+    wrong: كَثِيرُون
     why: Restaurants are not people, so *كثيرة* (kathīra) follows the noun.
   these-books-old:
     order: These books are old.
-    answer: هذه الكتب قديمة.
-    wrong: هؤلاء
+    answer: هَذِهِ الْكُتُب قَدِيمَة.
+    wrong: هَؤُلَاءِ
     why: Both "these" and "old" are feminine singular around *الكتب* (al-kutub).
   rooms-big:
     translate: The rooms are big.
-    answer: الغرف (كبيرة/واسعة).
-    wrong: كبير | الغرفة
+    answer: الْغُرَف (كَبِيرَة/واسعة).
+    wrong: كَبِير | الْغُرْفَة
     why: The plural *الغرف* (al-ghuraf) takes the same adjective as one room would.
   beautiful-houses:
     translate: beautiful houses
-    answer: (بيوت/منازل) جميلة
-    wrong: جميل | البيوت
+    answer: (بُيُوت/منازل) جَمِيلَة
+    wrong: جَمِيل | الْبُيُوت
     why: The noun is plural, but its adjective is feminine singular, *جميلة* (jamīla).
   we-have-new-books:
     translate: We have new books.
-    answer: (/نحن) (عندنا/لدينا) كُتُب جديدة.
-    wrong: جديد | كتاب
+    answer: (/نَحْنُ) (عِنْدَنَا/لدينا) كُتُب جَدِيدَة.
+    wrong: جَدِيد | كِتَاب
     why: A plural of things takes *ة* on its adjective, even though one book is masculine.

@@ -47,60 +47,60 @@ exercises:
   three-books:
     choice: عندي ثلاثة ___. = I have three books. = ʿindī thalāthat ___.
     answer: كُتُب
-    wrong: كتاب | كتابًا
+    wrong: كِتَاب | كِتَابًا
     why: The numbers from three to ten take a plural, here *كتب* (kutub).
   four-rooms:
     choice: في البيت ___ غرف. = There are four rooms in the house. = fī l-bayt ___ ghuraf.
-    answer: أربع
-    wrong: أربعة | سبعة
+    answer: أَرْبَع
+    wrong: أَرْبَعَة | سَبْعَة
     why: The singular *غرفة* (ghurfa) is feminine, so the number has no *ة*.
   seven-days:
     choice: في الأسبوع ___ أيام. = There are seven days in a week. = fī l-usbūʿ ___ ayyām.
-    answer: سبعة
-    wrong: سبع | ست
+    answer: سَبْعَة
+    wrong: سَبْع | سِتّ
     why: The singular *يوم* (yawm) is masculine, so the number takes *ة*.
   one-car:
     choice: عندنا سيارة ___. = We have one car. = ʿindanā sayyāra ___.
-    answer: واحدة
-    wrong: واحد | ثلاث
+    answer: وَاحِدَة
+    wrong: وَاحِد | ثَلَاث
     why: "\"One\" follows its noun and agrees in the ordinary way, feminine with feminine."
   ten-students:
     gap: في الغرفة ___ طلاب. = There are ten students in the room. = fī l-ghurfa ___ ṭullāb.
-    answer: عشرة
-    wrong: عشر | خمس
+    answer: عَشَرَة
+    wrong: عَشْر | خَمْس
     why: A *طالب* (ṭālib) is masculine, so "ten" is the form with *ة*.
   six-hours:
     gap: أدرس ست ___. = I study for six hours. = adrus sitt ___.
-    answer: ساعات
-    wrong: ساعة | أيام
+    answer: سَاعَات
+    wrong: سَاعَة | أَيَّام
     why: After "six", *ساعة* (sāʿa) must be plural.
   five-cars:
     gap: أمام الفندق ___ سيارات. = There are five cars in front of the hotel. = amāma l-funduq ___ sayyārāt.
-    answer: خمس
-    wrong: خمسة | ستة
+    answer: خَمْس
+    wrong: خَمْسَة | سِتَّة
     why: A car is feminine, so use the short form *خمس* (khams).
   want-three-rooms:
     order: I want three rooms.
-    answer: أريد ثلاث غرف.
-    wrong: ثلاثة
+    answer: أُرِيد ثَلَاث غُرَف.
+    wrong: ثَلَاثَة
     why: The number comes before the noun and drops *ة* because a room is feminine.
   one-question:
     order: I have one question.
-    answer: عندي سؤال واحد.
-    wrong: واحدة
+    answer: عِنْدِي سُؤَال وَاحِد.
+    wrong: وَاحِدَة
     why: Unlike the higher numbers, *واحد* (wāḥid) comes after its noun.
   five-days:
     translate: five days
-    answer: خمسة أيام
-    wrong: خمس | يوم
+    answer: خَمْسَة أَيَّام
+    wrong: خَمْس | يَوْم
     why: A day is masculine, so the number has *ة*, and the noun is plural.
   four-houses:
     translate: He has four houses.
-    answer: (/هو) (عنده/لديه/له) أربعة (بيوت/منازل).
-    wrong: أربع | بيت
+    answer: (/هُوَ) (عِنْدَهُ/لديه/له) أَرْبَعَة (بُيُوت/منازل).
+    wrong: أَرْبَع | بَيْت
     why: Go by the masculine singular *بيت* (bayt), which calls for *أربعة* (arbaʿa).
   ten-hours:
     translate: I work ten hours.
-    answer: (/أنا) أعمل عشر ساعات.
-    wrong: عشرة | ساعة
+    answer: (/أَنَا) أَعْمَل عَشْر سَاعَات.
+    wrong: عَشَرَة | سَاعَة
     why: An hour is feminine, so "ten" is *عشر* (ʿashr), followed by the plural.

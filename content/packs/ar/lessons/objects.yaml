@@ -39,61 +39,61 @@ examples:
 exercises:
   want-pen:
     choice: أريد ___. = I want a pen. = urīd ___.
-    answer: قلمًا
-    wrong: قلم | القلم
+    answer: قَلَمًا
+    wrong: قَلَم | الْقَلَم
     why: "\"A pen\" is an indefinite object, so it ends in -an, written with an alif."
   like-coffee:
     choice: أحب ___. = I like coffee. = uḥibb ___.
-    answer: القهوة
-    wrong: قهوة | الشاي
+    answer: الْقَهْوَة
+    wrong: قَهْوَة | الشَّاي
     why: Coffee in general takes the article, although English has none.
   what-drink:
     choice: ___ تشرب؟ = What are you drinking? = ___ tashrab?
-    answer: ماذا
-    wrong: هل | متى
+    answer: مَاذَا
+    wrong: هَلْ | مَتَى
     why: Before a verb, ask "what" with *ماذا* (mādhā).
   big-house:
     choice: يريد بيتًا ___. = He wants a big house. = yurīd baytan ___.
-    answer: كبيرًا
-    wrong: كبير | الكبير
+    answer: كَبِيرًا
+    wrong: كَبِير | الْكَبِير
     why: The adjective copies the -an of *بيتًا* (baytan).
   some-bread:
     gap: هل تريد ___؟ = Do you want some bread? = hal turīd ___?
-    answer: خبزًا | بعض الخبز
-    wrong: خبز | قلمًا
+    answer: خُبْزًا | بعض الْخُبْز
+    wrong: خُبْز | قَلَمًا
     why: "\"Some bread\" is indefinite, so *خبز* (khubz) adds -an."
   layla-wants:
     gap: ليلى ___ سيارة. = Layla wants a car. = Laylā ___ sayyāra.
-    answer: تريد
-    wrong: يريد | أريد
+    answer: تُرِيد
+    wrong: يُرِيد | أُرِيد
     why: "\"She\" takes the t prefix, which is tu- in *تريد* (turīd)."
   want-the-book:
     gap: أريد ___. = I want the book. = urīd ___.
-    answer: الكتاب
-    wrong: كتابًا | كتاب
+    answer: الْكِتَاب
+    wrong: كِتَابًا | كِتَاب
     why: A noun with *الـ* (al-) never takes -an.
   new-book:
     order: I want a new book.
-    answer: أريد كتابًا جديدًا.
-    wrong: جديد
+    answer: أُرِيد كِتَابًا جَدِيدًا.
+    wrong: جَدِيد
     why: The verb comes first, then the object and its adjective, both with -an.
   not-drink-tea:
     order: I don't drink tea.
-    answer: لا أشرب الشاي.
-    wrong: تشرب
+    answer: لَا أَشْرَب الشَّاي.
+    wrong: تَشْرَب
     why: The order is *لا* (lā), verb, object, and tea in general has the article.
   want-room:
     translate: I want a room.
-    answer: (/أنا) أريد (غرفة/حجرة).
-    wrong: الغرفة | يريد
+    answer: (/أَنَا) أُرِيد (غُرْفَة/حجرة).
+    wrong: الْغُرْفَة | يُرِيد
     why: A noun ending in *ة* takes no extra alif as an object.
   love-this-city:
     translate: I love this city.
-    answer: (/أنا) أحب هذه المدينة.
-    wrong: هذا | مدينة
+    answer: (/أَنَا) أُحِبّ هَذِهِ الْمَدِينَة.
+    wrong: هَذَا | مَدِينَة
     why: The object "this city" is definite and follows *أحب* (uḥibb) unchanged.
   he-wants-house:
     translate: He wants a house.
-    answer: (/هو) يريد (بيتًا/منزلًا).
-    wrong: بيت | تريد
+    answer: (/هُوَ) يُرِيد (بَيْتًا/منزلًا).
+    wrong: بَيْت | تُرِيد
     why: The house is masculine and indefinite, so as an object it is *بيتًا* (baytan).

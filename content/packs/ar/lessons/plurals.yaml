@@ -39,61 +39,61 @@ examples:
 exercises:
   they-teachers:
     choice: هم ___. = They are teachers. (men) = hum ___.
-    answer: معلمون
-    wrong: معلمات | معلم
+    answer: مُعَلِّمُون
+    wrong: مُعَلِّمَات | مُعَلِّم
     why: A group of men adds -ūn to *معلم* (muʿallim).
   plural-of-house:
     choice: What is the plural of bayt, "house"?
-    answer: بيوت
-    wrong: بيتون | بيتي
+    answer: بُيُوت
+    wrong: بَيْتُون | بَيْتِي
     why: A house is not a person, so it cannot take -ūn. Its broken plural is *بيوت* (buyūt).
   women-busy:
     choice: الطالبات ___. = The students are busy. (women) = aṭ-ṭālibāt ___.
-    answer: مشغولات
-    wrong: مشغولون | مشغول
+    answer: مَشْغُولَات
+    wrong: مَشْغُولُون | مَشْغُول
     why: An adjective for a group of women ends in -āt, like the noun.
   with-teachers:
     choice: المدير مع ___. = The manager is with the teachers. = al-mudīr maʿa ___.
-    answer: المعلمين
-    wrong: المعلمون | المعلم
+    answer: الْمُعَلِّمِين
+    wrong: الْمُعَلِّمُون | الْمُعَلِّم
     why: After the preposition *مع* (maʿa), -ūn becomes -īn.
   cars-in-front:
     gap: أمام الفندق ___. = There are cars in front of the hotel. = amāma l-funduq ___.
-    answer: سيارات
-    wrong: سيارة | سيارتي
+    answer: سَيَّارَات
+    wrong: سَيَّارَة | سَيَّارَتِي
     why: Drop the *ة* of *سيارة* (sayyāra) and add -āt.
   i-have-books:
     gap: عندي ___. = I have books. = ʿindī ___.
     answer: كُتُب
-    wrong: كتاب | كتابًا
+    wrong: كِتَاب | كِتَابًا
     why: The broken plural *كُتُب* (kutub) keeps k, t and b and changes the vowels.
   are-you-busy:
     gap: هل أنتم ___؟ = Are you busy? (to a mixed group) = hal antum ___?
-    answer: مشغولون
-    wrong: مشغول | مشغولات
+    answer: مَشْغُولُون
+    wrong: مَشْغُول | مَشْغُولَات
     why: A mixed group takes the masculine plural ending -ūn.
   boys-at-school:
     order: The boys are at school.
-    answer: الأولاد في المدرسة.
-    wrong: الولد
+    answer: الْأَوْلَاد فِي الْمَدْرَسَة.
+    wrong: الْوَلَد
     why: The plural of *ولد* (walad) is *أولاد* (awlād), and it takes the usual article.
   teachers-very-busy:
     order: The teachers are very busy. (men)
-    answer: المعلمون مشغولون جدًا.
-    wrong: مشغول
+    answer: الْمُعَلِّمُون مَشْغُولُون جِدًّا.
+    wrong: مَشْغُول
     why: The subject and its adjective both end in -ūn.
   we-students:
     translate: We are students.
-    answer: نحن (طلاب/طالبات/طلبة/تلاميذ).
-    wrong: طالب | الطلاب
+    answer: نَحْنُ (طُلَّاب/طالبات/طلبة/تلاميذ).
+    wrong: طَالِب | الطُّلَّاب
     why: Although it names a person, *طالب* (ṭālib) has a broken plural, *طلاب* (ṭullāb).
   where-books:
     translate: Where are the books?
-    answer: أين (/هي) الكتب؟
-    wrong: الكتاب | هل
+    answer: أَيْنَ (/هِيَ) الْكُتُب؟
+    wrong: الْكِتَاب | هَلْ
     why: The plural *الكتب* (al-kutub) loses the long ā of the singular.
   we-women-teachers:
     translate: We are teachers. (all women)
-    answer: نحن (معلمات/مدرسات/أستاذات).
-    wrong: معلمون | معلمة
+    answer: نَحْنُ (مُعَلِّمَات/مدرسات/أستاذات).
+    wrong: مُعَلِّمُون | مُعَلِّمَة
     why: A group of women changes the *ة* of *معلمة* (muʿallima) to -āt.

@@ -40,8 +40,8 @@ examples:
 exercises:
   her-name:
     choice: ___ ليلى. = Her name is Layla. = ___ Laylā.
-    answer: اسمها
-    wrong: اسمه | اسمي
+    answer: اِسْمُهَا
+    wrong: اِسْمُهُ | اِسْمِي
     why: The ending *ـها* (-hā) means "her".
   your-name-woman:
     choice: ما ___؟ = What is your name? (to a woman) = mā ___?
@@ -50,51 +50,51 @@ exercises:
     why: The ending -ki addresses a woman, with the same vowel as *أنتِ* (anti).
   our-house:
     choice: هذا ___. = This is our house. = hādhā ___.
-    answer: بيتنا
-    wrong: بيتكم | بيتهم
+    answer: بَيْتُنَا
+    wrong: بَيْتُكُمْ | بَيْتُهُمْ
     why: "\"Our\" is the ending *ـنا* (-nā)."
   my-new-car:
     choice: سيارتي ___ صغيرة. = My new car is small. = sayyāratī ___ ṣaghīra.
-    answer: الجديدة
-    wrong: جديد | الجديد
+    answer: الْجَدِيدَة
+    wrong: جَدِيد | الْجَدِيد
     why: "\"My car\" is definite and feminine, so its adjective takes both *الـ* (al-) and *ة*."
   where-my-room:
     gap: أين ___؟ = Where is my room? = ayna ___?
-    answer: غرفتي | حجرتي
-    wrong: غرفتها | الغرفة
+    answer: غُرْفَتِي | حجرتي
+    wrong: غُرْفَتُهَا | الْغُرْفَة
     why: The *ة* of *غرفة* (ghurfa) opens into t before the ending -ī.
   their-house:
     gap: ___ كبير. = Their house is big. = ___ kabīr.
-    answer: بيتهم | منزلهم
-    wrong: بيتكم | بيتنا
+    answer: بَيْتُهُمْ | منزلهم
+    wrong: بَيْتُكُمْ | بَيْتُنَا
     why: "\"Their\" is *ـهم* (-hum), just like the pronoun \"they\"."
   his-car:
     gap: ___ قديمة. = His car is old. = ___ qadīma.
-    answer: سيارته
-    wrong: سيارتي | السيارة
+    answer: سَيَّارَتُهُ
+    wrong: سَيَّارَتِي | السَّيَّارَة
     why: The ending -hu matches the male owner, while the adjective matches the feminine car.
   my-house-next-to-school:
     order: My house is next to the school.
-    answer: بيتي بجانب المدرسة.
-    wrong: أنا
+    answer: بَيْتِي بِجَانِب الْمَدْرَسَة.
+    wrong: أَنَا
     why: The ending of *بيتي* (baytī) already says "my", so no pronoun is needed.
   your-new-house:
     order: Your new house is beautiful. (to a group)
-    answer: بيتكم الجديد جميل.
-    wrong: جديد
+    answer: بَيْتُكُمْ الْجَدِيد جَمِيل.
+    wrong: جَدِيد
     why: The ending -kum makes the house definite, so "new" takes the article.
   my-name-omar:
     translate: My name is Omar.
-    answer: اسمي (/هو) عمر. | أنا اسمي عمر.
-    wrong: اسمه
+    answer: اِسْمِي (/هُوَ) عُمَر. | أَنَا اِسْمِي عُمَر.
+    wrong: اِسْمُهُ
     why: Add -ī to *اسم* (ism), "name", and follow it with the name.
   my-mother-doctor:
     translate: My mother is a doctor.
-    answer: (أمي/والدتي) (طبيبة/دكتورة).
-    wrong: طبيب | أم
+    answer: (أُمِّي/والدتي) (طَبِيبَة/دكتورة).
+    wrong: طَبِيب | أُمّ
     why: "\"My mother\" is *أمي* (ummī), and her job takes the feminine ending."
   her-room-small:
     translate: Her room is small.
-    answer: (غرفتها/حجرتها) صغيرة.
-    wrong: الصغيرة | غرفتي
+    answer: (غُرْفَتُهَا/حجرتها) صَغِيرَة.
+    wrong: الصَّغِيرَة | غُرْفَتِي
     why: A bare adjective after *غرفتها* (ghurfatuhā) makes a sentence. With the article it would be "her small room".

@@ -34,61 +34,61 @@ examples:
 exercises:
   pen-on-desk:
     choice: القلم ___ المكتب. = The pen is on the desk. = al-qalam ___ l-maktab.
-    answer: على
-    wrong: إلى | تحت
+    answer: عَلَى
+    wrong: إِلَى | تَحْتَ
     why: "\"On\" is *على* (ʿalā). The similar *إلى* (ilā) means \"to\"."
   dog-under-car:
     choice: الكلب ___ السيارة. = The dog is under the car. = al-kalb ___ s-sayyāra.
-    answer: تحت
-    wrong: في | أمام
+    answer: تَحْتَ
+    wrong: فِي | أَمَامَ
     why: The word *تحت* (taḥta), "under", follows the subject with no verb between.
   restaurant-in-hotel:
     choice: في الفندق ___. = There is a restaurant in the hotel. = fī l-funduq ___.
-    answer: مطعم
-    wrong: المطعم | المدرسة
+    answer: مَطْعَم
+    wrong: الْمَطْعَم | الْمَدْرَسَة
     why: "\"There is\" introduces something new, so the noun has no article."
   layla-at-school:
     choice: ليلى ___ المدرسة. = Layla is at school. = Laylā ___ l-madrasa.
-    answer: في
-    wrong: على | مع
+    answer: فِي
+    wrong: عَلَى | مَعَ
     why: Being at a place is *في* (fī), the same word as "in".
   with-teacher:
     gap: الولد ___ المعلم. = The boy is with the teacher. = al-walad ___ l-muʿallim.
-    answer: مع
-    wrong: في | على
+    answer: مَعَ
+    wrong: فِي | عَلَى
     why: Being in someone's company is *مع* (maʿa).
   behind-hotel:
     gap: المدرسة ___ الفندق. = The school is behind the hotel. = al-madrasa ___ l-funduq.
-    answer: وراء | خلف
-    wrong: أمام | تحت
+    answer: وَرَاءَ | خلف
+    wrong: أَمَامَ | تَحْتَ
     why: "\"Behind\" is *وراء* (warāʾa). A preposition does not change for a feminine subject."
   there-is-dog:
     gap: ___ كلب في البيت. = There is a dog in the house. = ___ kalb fī l-bayt.
-    answer: هناك | يوجد | ثمة | هنالك
-    wrong: هو | هذه
+    answer: هُنَاكَ | يوجد | ثمة | هنالك
+    wrong: هُوَ | هَذِهِ
     why: When the noun comes before the place, *هناك* (hunāka) opens the sentence.
   restaurant-next-to-school:
     order: The restaurant is next to the school.
-    answer: المطعم بجانب المدرسة.
-    wrong: إلى
+    answer: الْمَطْعَم بِجَانِب الْمَدْرَسَة.
+    wrong: إِلَى
     why: The single word *بجانب* (bi-jānib) covers "next to", so no word for "to" is added.
   hotel-in-city:
     order: There is a hotel in the city.
-    answer: في المدينة فندق.
-    wrong: الفندق
+    answer: فِي الْمَدِينَة فُنْدُق.
+    wrong: الْفُنْدُق
     why: Putting the place first and the bare noun last gives "there is".
   book-in-car:
     translate: The book is in the car.
-    answer: الكتاب في السيارة.
-    wrong: كتاب | على
+    answer: الْكِتَاب فِي السَّيَّارَة.
+    wrong: كِتَاب | عَلَى
     why: A known book has the article and comes first, followed by its place.
   we-in-front:
     translate: We are in front of the restaurant.
-    answer: نحن أمام المطعم.
-    wrong: وراء | في
+    answer: نَحْنُ أَمَامَ الْمَطْعَم.
+    wrong: وَرَاءَ | فِي
     why: All of "in front of" is the one word *أمام* (amāma).
   pen-under-book:
     translate: There is a pen under the book.
-    answer: (هناك/يوجد) قلم تحت الكتاب. | (/هناك/يوجد) تحت الكتاب قلم.
-    wrong: القلم
+    answer: (هُنَاكَ/يوجد) قَلَم تَحْتَ الْكِتَاب. | (/هُنَاكَ/يوجد) تَحْتَ الْكِتَاب قَلَم.
+    wrong: الْقَلَم
     why: The pen is indefinite, so begin with *هناك* (hunāka) or with the place.

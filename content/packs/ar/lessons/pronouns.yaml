@@ -37,8 +37,8 @@ examples:
 exercises:
   he-teacher:
     choice: ___ معلم. = He is a teacher. = ___ muʿallim.
-    answer: هو
-    wrong: هي | هم
+    answer: هُوَ
+    wrong: هِيَ | هُمْ
     why: One man is *هو* (huwa), and nothing is needed for "is".
   you-woman:
     choice: ___ من تونس. = You are from Tunisia. (to a woman) = ___ min Tūnis.
@@ -47,51 +47,51 @@ exercises:
     why: A woman is addressed as *أنتِ* (anti), with a final i.
   we-here:
     choice: ___ هنا. = We are here. = ___ hunā.
-    answer: نحن
-    wrong: أنا | أنتم
+    answer: نَحْنُ
+    wrong: أَنَا | أَنْتُمْ
     why: A group that includes the speaker is *نحن* (naḥnu).
   no-verb:
     choice: How does a man say "I am a student"?
-    answer: أنا طالب
-    wrong: أنا أكون طالب | هو طالب
+    answer: أَنَا طَالِب
+    wrong: أَنَا أَكُون طَالِب | هُوَ طَالِب
     why: The two words *أنا طالب* (anā ṭālib) are enough. The present has no "am".
   she-from-egypt:
     gap: ___ من مصر. = She is from Egypt. = ___ min Miṣr.
-    answer: هي
-    wrong: هو | نحن
+    answer: هِيَ
+    wrong: هُوَ | نَحْنُ
     why: A woman you are talking about is *هي* (hiya).
   they-in-lebanon:
     gap: ___ في لبنان. = They are in Lebanon. (a group of men) = ___ fī Lubnān.
-    answer: هم
-    wrong: هو | أنتم
+    answer: هُمْ
+    wrong: هُوَ | أَنْتُمْ
     why: A group you are talking about is *هم* (hum).
   you-all-from-egypt:
     gap: ___ من مصر. = You are from Egypt. (to a mixed group) = ___ min Miṣr.
-    answer: أنتم
-    wrong: هم | أَنْتَ
+    answer: أَنْتُمْ
+    wrong: هُمْ | أَنْتَ
     why: English has one "you", but a group in Arabic is *أنتم* (antum).
   we-from-lebanon:
     order: We are from Lebanon.
-    answer: نحن من لبنان.
-    wrong: في
+    answer: نَحْنُ مِنْ لُبْنَان.
+    wrong: فِي
     why: The pronoun is followed directly by *من* (min), "from", and the country.
   i-in-tunis:
     order: I am in Tunis.
-    answer: أنا في تونس.
-    wrong: أكون
+    answer: أَنَا فِي تُونِس.
+    wrong: أَكُون
     why: Saying where you are needs no verb either, so *أكون* (akūn) is left over.
   he-doctor:
     translate: He is a doctor.
-    answer: هو (طبيب/دكتور).
-    wrong: هي | أكون
+    answer: هُوَ (طَبِيب/دكتور).
+    wrong: هِيَ | أَكُون
     why: Both "is" and "a" disappear, leaving *هو طبيب* (huwa ṭabīb).
   you-teacher:
     translate: You are a teacher. (to a man)
-    answer: أَنْتَ (معلم/مدرس/أستاذ).
-    wrong: أَنْتِ | أنا
+    answer: أَنْتَ (مُعَلِّم/مدرس/أستاذ).
+    wrong: أَنْتِ | أَنَا
     why: A man is addressed as *أنتَ* (anta), with a final a.
   i-layla:
     translate: I am Layla.
-    answer: أنا ليلى.
-    wrong: أكون | هي
+    answer: أَنَا لَيْلَى.
+    wrong: أَكُون | هِيَ
     why: To introduce yourself, say *أنا* (anā) and then your name.

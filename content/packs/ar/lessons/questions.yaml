@@ -32,8 +32,8 @@ examples:
 exercises:
   are-you-doctor:
     choice: ___ أنتَ طبيب؟ = Are you a doctor? = ___ anta ṭabīb?
-    answer: هل
-    wrong: ما | أين
+    answer: هَلْ
+    wrong: مَا | أَيْنَ
     why: The answer is yes or no, so the question opens with *هل* (hal).
   who-girl:
     choice: ___ هذه البنت؟ = Who is this girl? = ___ hādhihi l-bint?
@@ -42,8 +42,8 @@ exercises:
     why: "\"Who\" is *مَنْ* (man), with a. With i, the word means \"from\"."
   when-lesson:
     choice: ___ الدرس؟ = When is the lesson? = ___ d-dars?
-    answer: متى
-    wrong: أين | كيف
+    answer: مَتَى
+    wrong: أَيْنَ | كَيْفَ
     why: A question about time starts with *متى* (matā).
   where-from-he:
     choice: ___ أين هو؟ = Where is he from? = ___ ayna huwa?
@@ -52,41 +52,41 @@ exercises:
     why: The preposition *مِنْ* (min) goes before "where", never at the end.
   what-this:
     gap: ___ هذا؟ = What is this? = ___ hādhā?
-    answer: ما
-    wrong: هل | متى
+    answer: مَا
+    wrong: هَلْ | مَتَى
     why: To ask what a thing is, use *ما* (mā).
   how-weather:
     gap: ___ الطقس في لبنان؟ = How is the weather in Lebanon? = ___ ṭ-ṭaqs fī Lubnān?
-    answer: كيف
-    wrong: أين | هل
+    answer: كَيْفَ
+    wrong: أَيْنَ | هَلْ
     why: The word *كيف* (kayfa) asks what state something is in.
   where-car:
     gap: ___ السيارة؟ = Where is the car? = ___ s-sayyāra?
-    answer: أين
-    wrong: متى | ما
+    answer: أَيْنَ
+    wrong: مَتَى | مَا
     why: The word *أين* (ayna) asks for a place, and the noun follows at once.
   is-she-from-egypt:
     order: Is she from Egypt?
-    answer: هل هي من مصر؟
-    wrong: أين
+    answer: هَلْ هِيَ مِنْ مِصْر؟
+    wrong: أَيْنَ
     why: The statement *هي من مصر* (hiya min Miṣr) keeps its order after *هل* (hal).
   teacher-where-from:
     order: Where is the teacher from?
-    answer: من أين المعلم؟ | المعلم من أين؟
-    wrong: هل
+    answer: مِنْ أَيْنَ الْمُعَلِّم؟ | الْمُعَلِّم مِنْ أَيْنَ؟
+    wrong: هَلْ
     why: The pair *من أين* (min ayna) stays together, and a question word needs no *هل* (hal).
   where-restaurant:
     translate: Where is the restaurant?
-    answer: أين (/هو) المطعم؟
-    wrong: هل | متى
+    answer: أَيْنَ (/هُوَ) الْمَطْعَم؟
+    wrong: هَلْ | مَتَى
     why: Two words are enough, since there is no "is".
   is-room-big:
     translate: Is the room big?
-    answer: (هل) الغرفة كبيرة؟
-    wrong: الكبيرة | ما
+    answer: (هَلْ/هَلِ/) الْغُرْفَة كَبِيرَة؟
+    wrong: الْكَبِيرَة | مَا
     why: Put *هل* (hal) before the statement, whose adjective has no article.
   who-he:
     translate: Who is he?
-    answer: مَنْ هو؟
-    wrong: ما | هل
+    answer: مَنْ هُوَ؟
+    wrong: مَا | هَلْ
     why: People are asked about with *مَنْ* (man), and things with *ما* (mā).

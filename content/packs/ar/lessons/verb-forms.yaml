@@ -35,7 +35,7 @@ exercises:
   he-taught:
     choice: ___ سامي العربية في الجامعة. = Sami taught Arabic at the university. = ___ Sāmī l-ʿarabiyya fī l-jāmiʿa.
     answer: دَرَّسَ
-    wrong: دَرَسَ | تَعَلَّمَ
+    wrong: يَدْرُس | تَعَلَّمَ
     why: Doubling the middle letter turns "study" into "make someone study".
   cup-broke:
     choice: ___ الفنجان. = The cup broke. = ___ l-finjān.
