@@ -34,3 +34,5 @@ export const DEFAULT_SETTINGS: Settings = {
   showsChatReadings: true,
   reminder: { isEnabled: false, time: '09:00', firstFireDate: null, lastFireDate: null },
 };
+
+export type ReminderPermission = 'granted' | 'denied' | 'unavailable';

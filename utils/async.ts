@@ -46,3 +46,13 @@ export function memoizeLoad<T>(load: (key: string) => Promise<T>): (key: string)
     return promise;
   };
 }
+
+/** Returns a function that runs each task after all earlier ones have settled. */
+export function createTaskQueue(): <T>(task: () => Promise<T>) => Promise<T> {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}

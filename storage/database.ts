@@ -1,0 +1,176 @@
+import { z } from 'zod';
+
+import { MAX_STORED_VALUE_BYTES } from '@/constants/limits';
+import { createTaskQueue } from '@/utils/async';
+import { logFailure } from '@/utils/logger';
+import { hashText } from '@/utils/text';
+
+import type { KeyValueStore } from './key-value-store';
+
+const JOURNAL_KEY = 'verbena/journal';
+export const QUARANTINE_PREFIX = 'verbena/quarantine/';
+
+/** Keys with their values, where null stands for "absent". */
+const entriesSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
+type Entries = z.infer<typeof entriesSchema>;
+
+export interface Transaction {
+  set(key: string, value: unknown): void;
+  remove(key: string): void;
+  /** Runs once the changes are stored, before any later transaction starts. */
+  onCommit(callback: () => void): void;
+}
+
+/** The store refused a write. Nothing changed, and the same transaction may succeed later. */
+export class WriteError extends Error {
+  override name = 'WriteError';
+}
+
+export class DatabaseClosedError extends Error {
+  override name = 'DatabaseClosedError';
+}
+
+export function parseStoredValue<T>(text: string, schema: z.ZodType<T>): T | undefined {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+function serializeValue(key: string, value: unknown): string {
+  const text = JSON.stringify(value);
+  const byteCount = new TextEncoder().encode(text).length;
+  if (byteCount > MAX_STORED_VALUE_BYTES) {
+    throw new RangeError(
+      `Value of "${key}" is ${byteCount} bytes; the limit is ${MAX_STORED_VALUE_BYTES}`,
+    );
+  }
+  return text;
+}
+
+/**
+ * Validated reads and serialised, all-or-nothing transactions over a key-value store. A transaction
+ * that changes several keys first saves their old values in a rollback journal, because
+ * async-storage's `multiSet` is atomic only on Android.
+ */
+export class Database {
+  private readonly enqueueTask = createTaskQueue();
+  private pendingRollback: Entries | null = null;
+  private isClosed = false;
+
+  private constructor(
+    private readonly store: KeyValueStore,
+    private readonly keys: Set<string>,
+    private readonly onQuarantine: (key: string) => void,
+  ) {}
+
+  /** Rolls back the transaction, if any, that was in flight when the app last stopped. */
+  static async open(store: KeyValueStore, onQuarantine: (key: string) => void): Promise<Database> {
+    const database = new Database(store, new Set(await store.getAllKeys()), onQuarantine);
+    database.pendingRollback = (await database.read(JOURNAL_KEY, entriesSchema)) ?? null;
+    await database.rollBack();
+    return database;
+  }
+
+  listKeys(prefix: string): string[] {
+    return [...this.keys].filter((key) => key.startsWith(prefix));
+  }
+
+  /**
+   * Resolves to undefined for an absent key, and for an invalid value once it is quarantined.
+   * Rejects when the store fails, so that a failed read is never taken for an empty one.
+   */
+  async read<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+    const text = await this.store.getItem(key);
+    if (text === null) return undefined;
+    const value = parseStoredValue(text, schema);
+    if (value === undefined) {
+      await this.writeEntries([
+        [`${QUARANTINE_PREFIX}${key}/${hashText(text)}`, text],
+        [key, null],
+      ]);
+      this.onQuarantine(key);
+    }
+    return value;
+  }
+
+  /** Runs `work` after all earlier transactions and stores its changes atomically. */
+  transact<T>(work: (transaction: Transaction) => T | Promise<T>): Promise<T> {
+    return this.enqueue(async () => {
+      const changes = new Map<string, string | null>();
+      const callbacks: (() => void)[] = [];
+      const result = await work({
+        set: (key, value) => changes.set(key, serializeValue(key, value)),
+        remove: (key) => changes.set(key, null),
+        onCommit: (callback) => callbacks.push(callback),
+      });
+      if (changes.size > 0) await this.commit([...changes]);
+      for (const callback of callbacks) callback();
+      return result;
+    });
+  }
+
+  /** Removes keys that nothing refers to any more. Not atomic, and needs no free space. */
+  purge(keys: readonly string[]): Promise<void> {
+    return this.enqueue(() => this.writeEntries(keys.map((key) => [key, null])));
+  }
+
+  /** Resolves when the queued transactions have ended. Later ones reject. */
+  close(): Promise<void> {
+    return this.enqueueTask(async () => {
+      this.isClosed = true;
+    });
+  }
+
+  private enqueue<T>(task: () => Promise<T>): Promise<T> {
+    return this.enqueueTask(() => {
+      if (this.isClosed) throw new DatabaseClosedError('The database is closed');
+      return task();
+    });
+  }
+
+  private async commit(changes: Entries): Promise<void> {
+    try {
+      await this.rollBack();
+      if (changes.length === 1) return await this.writeEntries(changes);
+
+      const oldEntries: Entries = await Promise.all(
+        changes.map(async ([key]): Promise<Entries[number]> => [
+          key,
+          await this.store.getItem(key),
+        ]),
+      );
+      this.pendingRollback = oldEntries;
+      await this.writeEntries([
+        [JOURNAL_KEY, serializeValue(JOURNAL_KEY, oldEntries)],
+        ...changes,
+        [JOURNAL_KEY, null],
+      ]);
+      this.pendingRollback = null;
+    } catch (cause) {
+      // A rollback that fails here is repeated before the next commit, or at the next start.
+      await this.rollBack().catch((error: unknown) => logFailure('Rollback', error));
+      throw new WriteError(`Could not store ${changes.length} key(s)`, { cause });
+    }
+  }
+
+  private async rollBack(): Promise<void> {
+    if (!this.pendingRollback) return;
+    // In reverse order, each step restores a state that has already fitted in the store.
+    await this.writeEntries([...[...this.pendingRollback].reverse(), [JOURNAL_KEY, null]]);
+    this.pendingRollback = null;
+  }
+
+  private async writeEntries(entries: Entries): Promise<void> {
+    for (const [key, text] of entries) {
+      if (text === null) {
+        await this.store.removeItem(key);
+        this.keys.delete(key);
+      } else {
+        await this.store.setItem(key, text);
+        this.keys.add(key);
+      }
+    }
+  }
+}

@@ -1,0 +1,58 @@
+import { EMPTY_STREAK } from '@/rules/streak';
+import type { LanguageCode } from '@/types/language';
+import { DEFAULT_SETTINGS } from '@/types/settings';
+import {
+  profileSnapshotSchema,
+  type LanguageSnapshot,
+  type ProfileSnapshot,
+} from '@/types/transfer';
+
+import type { AppStorage } from './open-storage';
+
+export async function readProfileSnapshot(
+  { profile }: AppStorage,
+  languageCodes: readonly LanguageCode[],
+  exportedAt: string,
+): Promise<ProfileSnapshot> {
+  const languages: Record<LanguageCode, LanguageSnapshot> = {};
+  for (const code of languageCodes) {
+    languages[code] = {
+      progress: (await profile.openProgress(code).read()) ?? null,
+      cards: await profile.openCards(code).load(),
+      lessonResults: await profile.openLessonResults(code).load(),
+      phrases: await profile.openPhrases(code).load(),
+      dailyWords: await profile.openDailyWords(code).load(),
+    };
+  }
+  // Parsing drops the record ids, which the snapshot leaves out.
+  return profileSnapshotSchema.parse({
+    exportedAt,
+    settings: (await profile.settings.read()) ?? DEFAULT_SETTINGS,
+    streak: (await profile.streak.read()) ?? EMPTY_STREAK,
+    activityDays: await profile.openActivityDays().load(),
+    languages,
+  });
+}
+
+/** Fills an empty profile generation. */
+export async function writeProfileSnapshot(
+  { database, profile }: AppStorage,
+  snapshot: ProfileSnapshot,
+  createId: () => string,
+): Promise<void> {
+  const addId = <T>(record: T): T & { id: string } => ({ ...record, id: createId() });
+
+  await database.transact((transaction) => profile.settings.write(transaction, snapshot.settings));
+  await database.transact((transaction) => profile.streak.write(transaction, snapshot.streak));
+  await profile.openActivityDays().fill(snapshot.activityDays);
+  for (const [code, { progress, ...lists }] of Object.entries(snapshot.languages)) {
+    if (progress)
+      await database.transact((transaction) =>
+        profile.openProgress(code).write(transaction, progress),
+      );
+    await profile.openCards(code).fill(lists.cards.map(addId));
+    await profile.openLessonResults(code).fill(lists.lessonResults.map(addId));
+    await profile.openPhrases(code).fill(lists.phrases.map(addId));
+    await profile.openDailyWords(code).fill(lists.dailyWords);
+  }
+}
