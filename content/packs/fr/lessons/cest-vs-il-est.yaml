@@ -30,7 +30,7 @@ exercises:
   who-is-he:
     choice: Qui est cet homme ? ___ un collègue. = Who is that man? He is a colleague.
     answer: C'est
-    wrong: Il a | Ce sont
+    wrong: Il est | Ce sont
     why: You are identifying one person with *un* and a noun, which takes *c'est*.
   she-lawyer:
     choice: Ma sœur ? ___ avocate. = My sister? She is a lawyer.

@@ -39,7 +39,7 @@ exercises:
     answer: le
     wrong: de | du
     why: The definite article after *aimer* is untouched by the negative.
-  not-a-hotel:
+  not-a-restaurant:
     choice: Ce n'est pas ___ restaurant. = It isn't a restaurant.
     answer: un
     wrong: de | du

@@ -65,7 +65,7 @@ exercises:
     answer: Mon père fait la vaisselle.
     wrong: est
     why: This chore is *faire* plus the definite article.
-  going-to-swim:
+  wants-to-swim:
     order: She wants to go swimming.
     answer: Elle veut faire de la natation.
     wrong: du

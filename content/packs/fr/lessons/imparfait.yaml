@@ -19,6 +19,7 @@ note: |
   **Unlike English**, French needs no helper here. *Je jouais* means "I used to play" and "I was playing".
 
   **Watch out:** "would" for an old habit, as in "every summer we would swim", is also the imparfait.
+tip: A taste or smell that brings back childhood is called *une madeleine de Proust*, after the little cake that sets off the narrator's memories in Marcel Proust's novel.
 vocabulary:
   - jouer = to play
   - avant = before, in the past

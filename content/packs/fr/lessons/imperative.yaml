@@ -17,6 +17,7 @@ note: |
   A reflexive verb keeps its extra pronoun. It follows the verb with a hyphen, and *te* becomes *toi*: *Lève-toi*, *Reposez-vous*. In the negative it goes back in front: *Ne te lève pas*.
 
   **Watch out:** verbs in *-er*, including *aller*, lose the final *-s* of the *tu* form. *Tu manges* gives *Mange !* and *tu vas* gives *Va !*
+tip: French recipes and public notices often give instructions in the infinitive instead, which is why doors say *Pousser* or *Tirer* as well as *Poussez* or *Tirez*.
 vocabulary:
   - tourner = to turn
   - fermer = to close

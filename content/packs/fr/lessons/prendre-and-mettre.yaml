@@ -68,7 +68,7 @@ exercises:
   have-soup:
     order: I'm going to have the soup.
     answer: Je vais prendre la soupe.
-    wrong: prends
+    wrong: avoir
     why: To order a dish, use *prendre*, here in the infinitive after *vais*.
   children-coats:
     order: The children are putting on their coats.

@@ -16,6 +16,7 @@ note: |
   French does not always picture a place as English does. You are *dans le train* and *dans le bus*, because you are inside them, but *sur la photo*.
 
   **Watch out:** *en face de* looks like "in front of" but means facing, often across a street. "In front of" is *devant*, which takes no *de*.
+tip: In a French building, street level is *le rez-de-chaussée*, marked RC or 0 in the lift. *Le premier étage* is one flight up.
 vocabulary:
   - sur = on
   - sous = under

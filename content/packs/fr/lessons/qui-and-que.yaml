@@ -45,7 +45,7 @@ exercises:
     answer: qui
     wrong: que | qu'il
     why: The *m'* is an object, so *aide* still needs *qui* as its subject.
-  book-you-want:
+  book-looked-for:
     gap: Voici le livre ___ tu cherches. = Here is the book you are looking for.
     answer: que
     why: English drops the link, but French needs *que* before the subject *tu*.

@@ -61,7 +61,7 @@ exercises:
     why: The question has no negative in it, so "yes" is the ordinary *oui*.
   have-ticket:
     order: Do you have a ticket?
-    answer: Est-ce que vous avez un billet ?
+    answer: (Est-ce que) vous avez un billet ?
     wrong: êtes
     why: The statement *vous avez un billet* keeps its order after *est-ce que*.
   is-there-restaurant:
