@@ -73,7 +73,7 @@ exercises:
     why: Here "is" means "takes place", which is *ser*.
   we-ready:
     translate: We are ready.
-    answer: (Nosotros) estamos (listos/preparados). | (Nosotras) estamos (listas/preparadas). | Ya estamos (listos/listas).
+    answer: (/Nosotros) estamos (listos/preparados). | (/Nosotras) estamos (listas/preparadas). | Ya estamos (listos/listas).
     why: With *estar*, *listo* means "ready".
   he-boring:
     translate: He is boring.

@@ -74,7 +74,7 @@ exercises:
     why: Driving is an action, so it takes the adverb *mal*.
   understand-perfectly:
     translate: I understand perfectly.
-    answer: (Yo) (/lo) (entiendo/comprendo) perfectamente.
+    answer: (/Yo) (/lo) (entiendo/comprendo) perfectamente.
     why: Feminine *perfecta* plus *-mente* follows the verb.
   cook-well:
     translate: They cook well.

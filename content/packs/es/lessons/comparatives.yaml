@@ -77,7 +77,7 @@ exercises:
     why: English "-er" becomes *más* before the adjective.
   taller-you:
     translate: I am taller than you. (to a friend)
-    answer: (Yo) soy más (alto/alta) que tú.
+    answer: (/Yo) soy más (alto/alta) que tú.
     why: Use *más alto* or *más alta*, then *que* and the subject pronoun.
   shoes-better:
     translate: These shoes are better.

@@ -69,7 +69,7 @@ exercises:
     why: You do not know it, so the obstacle is unreal and takes *supiera*.
   go-even-rains:
     translate: I will go even if it rains. (use aunque)
-    answer: (Yo) (iré/voy a ir/voy) aunque llueva. | Aunque llueva, (/yo) (iré/voy a ir/voy).
+    answer: (/Yo) (iré/voy a ir/voy) aunque llueva. | Aunque llueva, (/yo) (iré/voy a ir/voy).
     why: The rain may or may not come, so use *llueva*.
   although-small:
     translate: Although it is small, I like it. (stating a fact about el hotel)
@@ -77,5 +77,5 @@ exercises:
     why: You are reporting its size as a fact, so *es* stays indicative.
   even-if-not-want:
     translate: You have to eat even if you don't want to. (to a friend, with aunque)
-    answer: (Tú) (tienes que/debes) comer aunque no quieras. | Aunque no quieras, (tienes que/debes) comer.
+    answer: (/Tú) (tienes que/debes) comer aunque no quieras. | Aunque no quieras, (tienes que/debes) comer.
     why: Whether the friend wants to makes no difference, so use *quieras*.

@@ -73,13 +73,13 @@ exercises:
     why: The phrase *con tal de que* is followed by the subjunctive.
   not-go-unless:
     translate: I won't go unless you come. (to a friend)
-    answer: (Yo) no (iré/voy/voy a ir) (a menos que/a no ser que/salvo que) (/tú) vengas. | (A menos que/A no ser que) (/tú) vengas, no (iré/voy/voy a ir).
+    answer: (/Yo) no (iré/voy/voy a ir) (a menos que/a no ser que/salvo que) (/tú) vengas. | (A menos que/A no ser que) (/tú) vengas, no (iré/voy/voy a ir).
     why: After "unless", *vienes* becomes *vengas*.
   as-long-cheap:
     translate: I will go as long as it is cheap.
-    answer: (Yo) (iré/voy/voy a ir) (siempre y cuando/siempre que/con tal de que/mientras) sea barato.
+    answer: (/Yo) (iré/voy/voy a ir) (siempre y cuando/siempre que/con tal de que/mientras) sea barato.
     why: A requirement takes the subjunctive, so *es* becomes *sea*.
   unless-rains:
     translate: We will walk unless it rains.
-    answer: (Nosotros/Nosotras/) (caminaremos/vamos a caminar) (a menos que/a no ser que/salvo que) llueva. | (A menos que/A no ser que) llueva, (caminaremos/vamos a caminar).
+    answer: (/Nosotros/Nosotras) (caminaremos/vamos a caminar) (a menos que/a no ser que/salvo que) llueva. | (A menos que/A no ser que) llueva, (caminaremos/vamos a caminar).
     why: The exception takes the subjunctive *llueva*, with no extra *no*.

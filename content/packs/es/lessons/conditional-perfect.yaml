@@ -70,13 +70,13 @@ exercises:
     why: The pronoun goes before *habría*, whose *r* marks "would".
   would-have-paid:
     translate: I would have paid.
-    answer: (Yo) (habría/hubiera/hubiese) pagado.
+    answer: (/Yo) (habría/hubiera/hubiese) pagado.
     why: The single word *habría* covers "would have".
   should-have-studied:
     translate: I should have studied.
-    answer: (Yo) (debería/debí/debía/tendría que) haber estudiado. | (Yo) (debí estudiar/hubiera estudiado/habría debido estudiar).
+    answer: (/Yo) (debería/debí/debía/tendría que) haber estudiado. | (/Yo) (debí estudiar/hubiera estudiado/habría debido estudiar).
     why: Put *deber* in the conditional and add *haber estudiado*.
   could-have-won:
     translate: We could have won.
-    answer: (Nosotros/Nosotras/) (podríamos/pudimos/podíamos) haber ganado. | (Nosotros/Nosotras/) (habríamos/hubiéramos) podido ganar.
+    answer: (/Nosotros/Nosotras) (podríamos/pudimos/podíamos) haber ganado. | (/Nosotros/Nosotras) (habríamos/hubiéramos) podido ganar.
     why: A missed possibility is *podríamos haber* with the participle.

@@ -76,7 +76,7 @@ exercises:
     why: You do not know the thing's name or gender, so use *esto*.
   want-shirt:
     translate: I want that shirt.
-    answer: (Yo) quiero (esa/aquella) camisa.
+    answer: (/Yo) quiero (esa/aquella) camisa.
     why: Feminine *camisa* takes *esa*.
   hotel-cheap:
     translate: This hotel is cheap.

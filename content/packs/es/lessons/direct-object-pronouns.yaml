@@ -72,13 +72,13 @@ exercises:
     why: The verb agrees with Luis, and *nos* sits between *no* and the verb.
   know-her:
     translate: I know her.
-    answer: (Yo) la conozco. | La conozco a ella.
+    answer: (/Yo) la conozco. | La conozco a ella.
     why: The object "her" is *la*, placed before *conozco*.
   want-buy-it:
     translate: I want to buy it. (el libro)
-    answer: (Yo) (quiero comprarlo/lo quiero comprar).
+    answer: (/Yo) (quiero comprarlo/lo quiero comprar).
     why: Masculine *lo* joins the infinitive or goes before both verbs.
   need-you:
     translate: We need you. (to a friend)
-    answer: (Nosotros/Nosotras/) te necesitamos.
+    answer: (/Nosotros/Nosotras) te necesitamos.
     why: The friend is the object, *te*, while the ending shows "we".

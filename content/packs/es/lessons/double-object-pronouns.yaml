@@ -65,7 +65,7 @@ exercises:
     why: The pair *se lo* stands before both verbs.
   promise:
     translate: I promise it to you. (to a friend)
-    answer: (Yo) te lo prometo.
+    answer: (/Yo) te lo prometo.
     why: The friend is *te*, and *lo* stands for the thing promised.
   sold-it-me:
     translate: She sold it to me. (el carro)
@@ -73,5 +73,5 @@ exercises:
     why: The receiver *me* comes before masculine *lo*.
   gave-it-her:
     translate: I gave it to her. (la llave)
-    answer: (Yo) se la di (/a ella).
+    answer: (/Yo) se la di (/a ella).
     why: Here *se* means "to her", and *la* is the key.

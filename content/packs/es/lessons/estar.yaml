@@ -78,11 +78,11 @@ exercises:
     why: The negative goes before *está*, and *enferma* matches *la maestra*.
   i-fine:
     translate: I am fine.
-    answer: (Yo) estoy bien.
+    answer: (/Yo) estoy bien.
     why: How you are takes *estar*, and *bien* is the same for everyone.
   we-in-mexico:
     translate: We are in Mexico.
-    answer: (Nosotros/Nosotras/) estamos en México.
+    answer: (/Nosotros/Nosotras) estamos en México.
     why: Where you are takes *estar en*; "we" gives *estamos*.
   hotel-near:
     translate: The hotel is near.

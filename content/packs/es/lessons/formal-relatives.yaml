@@ -75,7 +75,7 @@ exercises:
     why: Move "for" to the front and add *la que*.
   prefer-the-one:
     translate: I prefer the one we saw yesterday. (la casa)
-    answer: (Yo) prefiero la que vimos ayer.
+    answer: (/Yo) prefiero la que vimos ayer.
     why: For a feminine thing, "the one that" is *la que*.
   author-whose:
     translate: He is an author whose books are famous.

@@ -69,13 +69,13 @@ exercises:
     why: Only *tener* goes into the future; the verb after *que* is an infinitive.
   do-it:
     translate: I will do it tomorrow. (future tense)
-    answer: (Yo) (lo/la) haré mañana. | Mañana (lo/la) haré.
+    answer: (/Yo) (lo/la) haré mañana. | Mañana (lo/la) haré.
     why: The future stem of *hacer* is *har-*, and the pronoun comes first.
   leave-early:
     translate: We will leave early. (salir, future tense)
-    answer: (Nosotros/Nosotras/) saldremos temprano.
+    answer: (/Nosotros/Nosotras) saldremos temprano.
     why: The stem of *salir* is *saldr-*.
   say-nothing:
     translate: I won't say anything. (future tense)
-    answer: (Yo) no diré nada.
+    answer: (/Yo) no diré nada.
     why: Use the short stem *dir-* inside the double negative.

@@ -71,7 +71,7 @@ exercises:
     why: The pronoun *se* comes before *habrán*, and the participle stays *ido*.
   finished-monday:
     translate: I will have finished by Monday.
-    answer: (Yo) (/ya) habré (terminado/acabado) para el lunes. | Para el lunes, (/yo) (/ya) habré (terminado/acabado).
+    answer: (/Yo) (/ya) habré (terminado/acabado) para el lunes. | Para el lunes, (/yo) (/ya) habré (terminado/acabado).
     why: Use *habré* with the participle, and *para* for "by".
   wonder-happened:
     translate: I wonder what happened. (ask with the future perfect)

@@ -74,13 +74,13 @@ exercises:
     why: The subject *nada* is singular and, coming first, needs no *no*.
   will-pay:
     translate: I will pay tomorrow. (future tense)
-    answer: (Yo) pagaré mañana. | Mañana (yo) pagaré.
+    answer: (/Yo) pagaré mañana. | Mañana (yo) pagaré.
     why: Add *-é* to *pagar*; no spelling change is needed.
   be-home:
     translate: We will be at home. (future tense)
-    answer: (Nosotros/Nosotras/) estaremos en (casa/la casa).
+    answer: (/Nosotros/Nosotras) estaremos en (casa/la casa).
     why: Location takes *estar*, and *-emos* is the one ending with no accent.
   where-live:
     translate: Where will they live? (future tense)
-    answer: ¿(Dónde/En dónde) vivirán (/ellos/ellas)?
+    answer: ¿(Dónde/En dónde) vivirán? | ¿(Dónde/En dónde) vivirán (ellos/ellas)?
     why: The infinitive *vivir* takes *-án* for "they".

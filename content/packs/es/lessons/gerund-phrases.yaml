@@ -75,7 +75,7 @@ exercises:
     why: The command *sigue* takes a gerund, just like English "keep".
   studying-year:
     translate: I have been studying for a year. (use llevar)
-    answer: (Yo) llevo (un año estudiando/estudiando un año).
+    answer: (/Yo) llevo (un año estudiando/estudiando un año).
     why: Use present *llevo*, with no word for "for".
   still-live:
     translate: They still live in Lima. (use seguir)

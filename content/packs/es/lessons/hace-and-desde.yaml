@@ -69,13 +69,13 @@ exercises:
     why: The time comes after *hace*, and the present shows that it is still true.
   arrived-week:
     translate: I arrived a week ago.
-    answer: (Yo) llegué hace una semana. | Hace una semana (/que) llegué.
+    answer: (/Yo) llegué hace una semana. | Hace una semana (/que) llegué.
     why: Use the preterite, with *hace* in front of the time.
   here-since-monday:
     translate: We have been here since Monday.
-    answer: (Nosotros/Nosotras/) (estamos/hemos estado/llevamos) aquí desde el lunes. | Desde el lunes estamos aquí.
+    answer: (/Nosotros/Nosotras) (estamos/hemos estado/llevamos) aquí desde el lunes. | Desde el lunes estamos aquí.
     why: You are still here, so use *estamos*, and the day keeps its article.
   lived-two-years:
     translate: I have lived here for two years. (use hace)
-    answer: (Yo) vivo aquí (desde) hace dos años. | Hace dos años (que) vivo aquí. | Desde hace dos años vivo aquí.
+    answer: (/Yo) vivo aquí (desde) hace dos años. | Hace dos años (que) vivo aquí. | Desde hace dos años vivo aquí.
     why: A situation that continues takes the present with *desde hace*.

@@ -73,11 +73,11 @@ exercises:
     why: Polite *quisiera* takes an infinitive when the subject stays the same.
   wanted-come:
     translate: I wanted you to come. (to a friend)
-    answer: (Yo) (quería/quise) que (/tú) (vinieras/vinieses).
+    answer: (/Yo) (quería/quise) que (/tú) (vinieras/vinieses).
     why: The preterite *vinieron* gives *vinieras*.
   didnt-think-easy:
     translate: I didn't think it was easy. (use the subjunctive)
-    answer: (Yo) no (creía/creí/pensaba/pensé) que (fuera/fuese) fácil.
+    answer: (/Yo) no (creía/creí/pensaba/pensé) que (fuera/fuese) fácil.
     why: Present *no creo que sea* moves back to *no creía que fuera*.
   necessary-wait:
     translate: It was necessary for us to wait. (use que)

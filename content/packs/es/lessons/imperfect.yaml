@@ -77,7 +77,7 @@ exercises:
     why: The verb still agrees with the thing liked, singular *el pescado*.
   lived-mexico:
     translate: I used to live in Mexico.
-    answer: (Yo) (/antes) vivía en México. | Antes yo vivía en México. | (Yo) solía vivir en México.
+    answer: (/Yo) (/antes) vivía en México. | Antes yo vivía en México. | (/Yo) solía vivir en México.
     why: The ending *-ía* expresses "used to".
   were-friends:
     translate: We used to be friends.

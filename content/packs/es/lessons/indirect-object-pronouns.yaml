@@ -72,11 +72,11 @@ exercises:
     why: The present is what you buy; he is who it is for, so attach *le*.
   send-you-message:
     translate: I am sending you a message. (to a friend)
-    answer: (Yo) te (mando/envío/estoy mandando/estoy enviando) un mensaje. | Estoy (mandándote/enviándote) un mensaje.
+    answer: (/Yo) te (mando/envío/estoy mandando/estoy enviando) un mensaje. | Estoy (mandándote/enviándote) un mensaje.
     why: The receiver *te* comes before the verb, and the thing sent comes after.
   give-them-money:
     translate: We give them money.
-    answer: (Nosotros/Nosotras/) les damos dinero (/a ellos/a ellas).
+    answer: (/Nosotros/Nosotras) les damos dinero (/a ellos/a ellas).
     why: The money goes to them, so "them" is *les*.
   writes-me:
     translate: She writes to me.

@@ -70,13 +70,13 @@ exercises:
     why: Both *dejar* and *comer* are infinitives, linked by *de*.
   just-arrived:
     translate: We have just arrived. (use acabar)
-    answer: (Nosotros/Nosotras/) acabamos de llegar.
+    answer: (/Nosotros/Nosotras) acabamos de llegar.
     why: The phrase *acabamos de* replaces both "have" and "just".
   stopped-smoking:
     translate: I stopped smoking.
-    answer: (Yo) (dejé/paré) de fumar.
+    answer: (/Yo) (dejé/paré) de fumar.
     why: Stopping is an event, so *dejar* is preterite, followed by *de*.
   usually-home:
     translate: I usually eat at home. (use soler)
-    answer: (Yo) suelo comer en (casa/mi casa/la casa).
+    answer: (/Yo) suelo comer en (casa/mi casa/la casa).
     why: The form *suelo* shows the person, and *comer* follows directly.

@@ -73,11 +73,11 @@ exercises:
     why: The word *al* already contains "the".
   going-market:
     translate: I am going to the market.
-    answer: (Yo) voy al mercado.
+    answer: (/Yo) voy al mercado.
     why: The noun *mercado* is masculine, so "to the" is *al*.
   going-study:
     translate: I am going to study tomorrow.
-    answer: (Yo) voy a estudiar mañana. | Mañana (yo) voy a estudiar.
+    answer: (/Yo) voy a estudiar mañana. | Mañana (yo) voy a estudiar.
     why: A plan is *voy a* with the infinitive *estudiar*.
   not-going-work:
     translate: They are not going to work. (they won't do any work)

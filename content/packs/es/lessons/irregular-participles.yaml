@@ -76,13 +76,13 @@ exercises:
     why: The verb *devolver* follows *volver*.
   seen-film:
     translate: Have you seen this film? (to a friend, with haber)
-    answer: ¿(Tú) has visto esta película?
+    answer: ¿(/Tú) has visto esta película?
     why: The participle of *ver* is *visto*.
   written-book:
     translate: I have written a book. (use haber)
-    answer: (Yo) he escrito un libro.
+    answer: (/Yo) he escrito un libro.
     why: The participle of *escribir* is *escrito*.
   what-done:
     translate: What have they done? (use haber)
-    answer: ¿Qué han hecho (/ellos/ellas)?
+    answer: ¿Qué han hecho? | ¿Qué han hecho (ellos/ellas)?
     why: The words *han hecho* stay together after the question word.

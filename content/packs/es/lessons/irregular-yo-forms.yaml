@@ -76,13 +76,13 @@ exercises:
     why: The "we" form of *hacer* is regular.
   tell-truth:
     translate: I always tell the truth.
-    answer: (Yo) siempre digo la verdad. | (Yo) digo (siempre la verdad/la verdad siempre).
+    answer: (/Yo) siempre digo la verdad. | (/Yo) digo (siempre la verdad/la verdad siempre).
     why: For "I", *decir* changes both its vowel and its consonant, giving *digo*.
   come-tomorrow:
     translate: I am coming tomorrow. (use venir)
-    answer: (Yo) (vengo/voy a venir) mañana. | Mañana (vengo/voy a venir).
+    answer: (/Yo) (vengo/voy a venir) mañana. | Mañana (vengo/voy a venir).
     why: The *yo* form of *venir* has a *g* and no stem change.
   make-bed:
     translate: I make the bed.
-    answer: (Yo) (hago/tiendo) la cama.
+    answer: (/Yo) (hago/tiendo) la cama.
     why: The verb *hacer* covers "make" as well as "do", and "I" is *hago*.

@@ -78,5 +78,5 @@ exercises:
     why: The statement *es fácil* becomes a question with no extra word.
   not-from-mexico:
     translate: We are not from Mexico.
-    answer: (Nosotros/Nosotras/) no somos de México.
+    answer: (/Nosotros/Nosotras) no somos de México.
     why: Put *no* before *somos*, and after the pronoun if you use one.

@@ -73,13 +73,13 @@ exercises:
     why: The word *nunca* makes the sentence negative, so "anything" is *nada*.
   understand-nothing:
     translate: I don't understand anything.
-    answer: (Yo) no (entiendo/comprendo) nada.
+    answer: (/Yo) no (entiendo/comprendo) nada.
     why: Both negatives are needed, one on each side of the verb.
   never-meat:
     translate: I never eat meat.
-    answer: (Yo) (nunca/jamás) como carne. | (Yo) no como (carne nunca/nunca carne).
+    answer: (/Yo) (nunca/jamás) como carne. | (/Yo) no como (carne nunca/nunca carne).
     why: When *nunca* comes first, there is no *no*.
   want-something:
     translate: Do you want something? (to a friend)
-    answer: ¿(Tú) quieres algo?
+    answer: ¿(/Tú) quieres algo?
     why: Nothing is negated here, so use positive *algo*.

@@ -69,11 +69,11 @@ exercises:
     why: Only *tengo* shows the person; *hacer* stays in the infinitive.
   have-to-work:
     translate: I have to work.
-    answer: (Yo) (tengo que/debo) trabajar.
+    answer: (/Yo) (tengo que/debo) trabajar.
     why: Your own obligation is *tengo que* with the infinitive.
   have-to-talk:
     translate: We have to talk.
-    answer: (Nosotros/Nosotras/) (tenemos que/debemos) (hablar/platicar).
+    answer: (/Nosotros/Nosotras) (tenemos que/debemos) (hablar/platicar).
     why: Change *tener* to *tenemos* and keep *que*.
   one-must-wait:
     translate: One has to wait.

@@ -71,7 +71,7 @@ exercises:
     why: Both statements are true together, so they are joined with *pero*.
   not-tea-coffee:
     translate: I don't want tea but coffee.
-    answer: (Yo) no quiero té, sino café.
+    answer: (/Yo) no quiero té, sino café.
     why: Coffee takes the place of tea, so use *sino*.
   small-comfortable:
     translate: The bed is small but comfortable.

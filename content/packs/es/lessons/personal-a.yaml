@@ -73,13 +73,13 @@ exercises:
     why: A museum is not a person, so it follows the verb directly.
   visit-parents:
     translate: I visit my parents.
-    answer: (Yo) visito a mis (padres/papás).
+    answer: (/Yo) visito a mis (padres/papás).
     why: Your parents are particular people, so they take *a*.
   wait-bus:
     translate: I am waiting for the bus.
-    answer: (Yo) (espero/estoy esperando) el (autobús/camión/bus).
+    answer: (/Yo) (espero/estoy esperando) el (autobús/camión/bus).
     why: A bus is a thing, and *esperar* needs no word for "for".
   look-ana:
     translate: We are looking for Ana.
-    answer: (Nosotros/Nosotras/) (buscamos/estamos buscando) a Ana.
+    answer: (/Nosotros/Nosotras) (buscamos/estamos buscando) a Ana.
     why: The *a* is there because Ana is a person, not as a translation of "for".

@@ -70,11 +70,11 @@ exercises:
     why: After *había* comes the participle, not a preterite.
   never-seen-sea:
     translate: I had never seen the sea.
-    answer: (Yo) (nunca/jamás/nunca antes) había visto el mar. | (Yo) no había visto (nunca el mar/el mar nunca).
+    answer: (/Yo) (nunca/jamás/nunca antes) había visto el mar. | (/Yo) no había visto (nunca el mar/el mar nunca).
     why: Put *nunca* before *había visto*.
   already-eaten:
     translate: We had already eaten.
-    answer: (Nosotros/Nosotras/) ya habíamos comido. | (Nosotros/Nosotras/) habíamos comido ya.
+    answer: (/Nosotros/Nosotras) ya habíamos comido. | (/Nosotros/Nosotras) habíamos comido ya.
     why: Use *habíamos* with *comido*, keeping the two together.
   lost-keys:
     translate: She had lost the keys.

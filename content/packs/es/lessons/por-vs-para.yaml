@@ -83,5 +83,5 @@ exercises:
     why: Ana is the receiver of the coffee.
   study-to-learn:
     translate: I read to learn.
-    answer: (Yo) leo para aprender.
+    answer: (/Yo) leo para aprender.
     why: A purpose is *para* plus the infinitive.

@@ -77,7 +77,7 @@ exercises:
     why: The noun *familia* is singular, so it takes *mi* and *es*.
   your-keys:
     translate: I have your keys. (to a friend)
-    answer: (Yo) tengo tus llaves.
+    answer: (/Yo) tengo tus llaves.
     why: A friend's things take *tu*, which becomes *tus* before plural *llaves*.
   our-car:
     translate: It is our car.

@@ -80,5 +80,5 @@ exercises:
     why: The phrase "with me" is the single word *conmigo*.
   going-with-them:
     translate: I am going with them.
-    answer: (Yo) (voy/me voy/voy a ir) con (ellos/ellas).
+    answer: (/Yo) (voy/me voy/voy a ir) con (ellos/ellas).
     why: With "them", *con* stays separate and takes the subject form.

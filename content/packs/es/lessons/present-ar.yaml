@@ -74,13 +74,13 @@ exercises:
     why: The single word *compra* covers "is buying".
   work-hotel:
     translate: I work in a hotel.
-    answer: (Yo) trabajo en un hotel.
+    answer: (/Yo) trabajo en un hotel.
     why: The stem *trabaj-* takes *-o* for "I".
   speak-spanish:
     translate: Do you speak Spanish? (to a friend)
-    answer: ¿(Tú) hablas español? | ¿Hablas tú español?
+    answer: ¿(/Tú) hablas español? | ¿Hablas tú español?
     why: A friend takes *-as*, and the question marks do the work of "do".
   need-study:
     translate: We need to study.
-    answer: (Nosotros/Nosotras/) (necesitamos/tenemos que) estudiar.
+    answer: (/Nosotros/Nosotras) (necesitamos/tenemos que) estudiar.
     why: Only the first verb takes *-amos*; *estudiar* does not change.

@@ -77,11 +77,11 @@ exercises:
     why: Ana is "she", so the verb is *vive* with no *-s*.
   live-mexico:
     translate: I live in Mexico.
-    answer: (Yo) vivo en México.
+    answer: (/Yo) vivo en México.
     why: The *yo* ending is *-o* for *-ir* verbs too.
   no-meat:
     translate: We don't eat meat.
-    answer: (Nosotros/Nosotras/) no comemos carne.
+    answer: (/Nosotros/Nosotras) no comemos carne.
     why: The verb *comer* takes *-emos*, with *no* in front.
   opens-door:
     translate: He opens the door.

@@ -72,7 +72,7 @@ exercises:
     why: The statement *han llegado* becomes *hayan llegado* in a hope.
   dont-think-seen:
     translate: I don't think she has seen it. (el mensaje)
-    answer: (Yo) no (creo/pienso) que (/ella) lo haya visto.
+    answer: (/Yo) no (creo/pienso) que (/ella) lo haya visto.
     why: Doubt triggers *haya*, and the pronoun goes in front of it.
   glad-came:
     translate: I'm glad you have come. (to a friend)

@@ -72,13 +72,13 @@ exercises:
     why: Unlike "never" in English, *nunca* stands before the helping verb.
   learned-lot:
     translate: I have learned a lot. (use haber)
-    answer: (Yo) he aprendido mucho.
+    answer: (/Yo) he aprendido mucho.
     why: Combine *he* with the *-ido* form of *aprender*.
   been-mexico:
     translate: Have you been in Mexico? (to a friend)
-    answer: ¿(Tú) has estado (/alguna vez) en México? | ¿(Tú) has ido a México? | ¿Alguna vez has estado en México?
+    answer: ¿(/Tú) has estado (/alguna vez) en México? | ¿(/Tú) has ido a México? | ¿Alguna vez has estado en México?
     why: Being in a place is *estar*, whose participle is *estado*.
   not-finished:
     translate: We haven't finished yet.
-    answer: (Todavía/Aún) no (hemos terminado/hemos acabado/terminamos). | (Nosotros/Nosotras/) no hemos (terminado/acabado) (todavía/aún). | (Nosotros/Nosotras) (todavía/aún) no hemos terminado.
+    answer: (Todavía/Aún) no (hemos terminado/hemos acabado/terminamos). | (/Nosotros/Nosotras) no hemos (terminado/acabado) (todavía/aún). | (Nosotros/Nosotras) (todavía/aún) no hemos terminado.
     why: Something still pending takes *todavía no* with the present perfect.

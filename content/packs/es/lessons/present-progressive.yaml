@@ -69,13 +69,13 @@ exercises:
     why: The negative comes before *están*, and the gerund follows.
   eating:
     translate: I am eating. (use estar)
-    answer: (Yo) estoy comiendo.
+    answer: (/Yo) estoy comiendo.
     why: Combine *estoy* with the *-iendo* form of *comer*.
   what-doing:
     translate: What are you doing? (to a friend, with estar)
-    answer: ¿Qué estás haciendo (/tú)? | ¿Tú qué estás haciendo?
+    answer: ¿Qué estás haciendo? | ¿Qué estás haciendo tú? | ¿Tú qué estás haciendo?
     why: The gerund of *hacer* is regular, *haciendo*.
   waiting-ana:
     translate: We are waiting for Ana. (use estar)
-    answer: (Nosotros/Nosotras/) estamos esperando a Ana.
+    answer: (/Nosotros/Nosotras) estamos esperando a Ana.
     why: Use *estamos* with *esperando*, and keep the personal *a*.

@@ -72,11 +72,11 @@ exercises:
     why: Put *no* before *pagó*; there is no word for "did".
   bought-bread:
     translate: I bought bread.
-    answer: (Yo) compré pan.
+    answer: (/Yo) compré pan.
     why: The stem *compr-* takes *-é* for a finished action of your own.
   talk-ana:
     translate: Did you speak with Ana? (to a friend)
-    answer: ¿(Tú) (hablaste/platicaste) con Ana?
+    answer: ¿(/Tú) (hablaste/platicaste) con Ana?
     why: The ending *-aste* carries both "did" and "you".
   arrived-yesterday:
     translate: They arrived yesterday.

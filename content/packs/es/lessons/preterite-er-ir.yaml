@@ -74,11 +74,11 @@ exercises:
     why: In the preterite, *perder* keeps its plain *e*.
   wrote-letter:
     translate: I wrote a letter.
-    answer: (Yo) escribí una carta.
+    answer: (/Yo) escribí una carta.
     why: The stem *escrib-* takes accented *-í*.
   what-eat:
     translate: What did you eat? (to a friend)
-    answer: ¿Qué comiste (/tú)? | ¿Tú qué comiste?
+    answer: ¿Qué comiste? | ¿Qué comiste tú? | ¿Tú qué comiste?
     why: The ending *-iste* does the work of "did you".
   lived-lima:
     translate: She lived in Lima for two years.

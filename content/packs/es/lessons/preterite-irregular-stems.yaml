@@ -72,7 +72,7 @@ exercises:
     why: The irregular stem *tuv-* is used for every person, including "we".
   couldnt-sleep:
     translate: I couldn't sleep last night.
-    answer: (Yo) no pude dormir anoche. | Anoche (yo) no pude dormir.
+    answer: (/Yo) no pude dormir anoche. | Anoche (yo) no pude dormir.
     why: The stem of *poder* is *pud-*, followed here by an infinitive.
   what-did:
     translate: What did you do yesterday? (to a friend)
@@ -80,5 +80,5 @@ exercises:
     why: The single word *hiciste* means "did you do".
   told-truth:
     translate: I told the truth.
-    answer: (Yo) (dije/conté) la verdad.
+    answer: (/Yo) (dije/conté) la verdad.
     why: The stem of *decir* is *dij-*, and *dije* has no accent.

@@ -70,7 +70,7 @@ exercises:
     why: Both the attempt and its failure are events, so both verbs are preterite.
   met-luis:
     translate: I met Luis yesterday. (for the first time)
-    answer: (Yo) conocí a Luis ayer. | Ayer (yo) conocí a Luis. | Conocí ayer a Luis.
+    answer: (/Yo) conocí a Luis ayer. | Ayer (/yo) conocí a Luis. | Conocí ayer a Luis.
     why: The preterite *conocí* marks the start of knowing him.
   knew-answer:
     translate: She already knew the answer.

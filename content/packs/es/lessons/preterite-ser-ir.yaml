@@ -70,11 +70,11 @@ exercises:
     why: The trip is over and judged as a whole, so use *fue*.
   went-beach:
     translate: I went to the beach.
-    answer: (Yo) (fui/me fui) a la playa.
+    answer: (/Yo) (fui/me fui) a la playa.
     why: The past of *voy* is *fui*, with no accent.
   where-go:
     translate: Where did you go? (to a friend)
-    answer: ¿(Adónde/A dónde/Dónde) (/te) fuiste (/tú)?
+    answer: ¿(Adónde/A dónde/Dónde) (/te) fuiste? | ¿(Adónde/A dónde/Dónde) (/te) fuiste tú?
     why: Ask "to where" with *adónde*, followed by *fuiste*.
   accident:
     translate: It was an accident.

@@ -66,13 +66,13 @@ exercises:
     why: Not coming is what happened; being ill is the state behind it.
   went-cinema:
     translate: Yesterday I went to the cinema.
-    answer: Ayer (yo) fui al cine. | (Yo) fui (al cine ayer/ayer al cine).
+    answer: Ayer (/yo) fui al cine. | (/Yo) fui (al cine ayer/ayer al cine).
     why: One finished outing takes the preterite *fui*.
   reading-called:
     translate: I was reading when Ana called.
-    answer: (Yo) (leía/estaba leyendo) cuando (llamó Ana/Ana llamó/me llamó Ana/Ana me llamó). | Cuando (llamó Ana/Ana llamó), (yo) (leía/estaba leyendo).
+    answer: (/Yo) (leía/estaba leyendo) cuando (llamó Ana/Ana llamó/me llamó Ana/Ana me llamó). | Cuando (llamó Ana/Ana llamó), (yo) (leía/estaba leyendo).
     why: The reading in progress is imperfect, and the call is preterite.
   ate-hungry:
     translate: I ate because I was hungry.
-    answer: (Yo) comí porque tenía hambre.
+    answer: (/Yo) comí porque tenía hambre.
     why: Eating is the event, and hunger is the state that explains it.

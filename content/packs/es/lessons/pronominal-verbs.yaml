@@ -73,11 +73,11 @@ exercises:
     why: Giving an impression is plain *parecer*.
   leaving-now:
     translate: I have to leave. (use irse)
-    answer: (Yo) (tengo que irme/me tengo que ir/debo irme/me debo ir).
+    answer: (/Yo) (tengo que irme/me tengo que ir/debo irme/me debo ir).
     why: With no destination, leaving needs the pronoun, here *me*.
   look-like-father:
     translate: You look like your father. (to a friend)
-    answer: (Tú) te pareces a tu (padre/papá).
+    answer: (/Tú) te pareces a tu (padre/papá).
     why: Use *parecerse* with *te*, and *a* before the other person.
   she-fell-asleep:
     translate: She fell asleep.

@@ -80,11 +80,11 @@ exercises:
     why: The verb comes straight after *qué*, and the subject follows it.
   where-live:
     translate: Where do you live? (to a friend)
-    answer: ¿(Dónde/En dónde) vives (tú)? | ¿Tú dónde vives?
+    answer: ¿(Dónde/En dónde) vives? | ¿(Dónde/En dónde) vives tú? | ¿Tú dónde vives?
     why: Put *dónde* before the *tú* form; there is no word for "do".
   how-old:
     translate: How old are you? (to a friend)
-    answer: ¿(Cuántos años/Qué edad) tienes (tú)? | ¿Tú cuántos años tienes?
+    answer: ¿(Cuántos años/Qué edad) tienes? | ¿(Cuántos años/Qué edad) tienes tú? | ¿Tú cuántos años tienes?
     why: Age uses *tener*, so you ask "how many years do you have?"
   what-need:
     translate: What do we need?

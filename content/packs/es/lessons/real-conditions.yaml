@@ -74,7 +74,7 @@ exercises:
     why: A command pairs with *si* and the present.
   rains-not-go:
     translate: If it rains, I won't go.
-    answer: Si llueve, (/yo) no (iré/voy a ir/voy). | (Yo) no (iré/voy a ir/voy) si llueve.
+    answer: Si llueve, (/yo) no (iré/voy a ir/voy). | (/Yo) no (iré/voy a ir/voy) si llueve.
     why: The rain is the condition, so *llueve* stays in the present.
   hungry-eat:
     translate: If you are hungry, eat something. (to a friend)

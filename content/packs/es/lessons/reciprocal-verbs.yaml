@@ -73,9 +73,9 @@ exercises:
     why: The pronoun *se* with a plural verb is enough for "each other".
   met-mexico:
     translate: We met in Mexico. (for the first time)
-    answer: (Nosotros/Nosotras/) nos conocimos en México.
+    answer: (/Nosotros/Nosotras) nos conocimos en México.
     why: You met each other, so add *nos* to the preterite of *conocer*.
   write-every-day:
     translate: We write to each other every day.
-    answer: (Nosotros/Nosotras/) nos escribimos (todos los días/cada día/a diario). | Todos los días nos escribimos.
+    answer: (/Nosotros/Nosotras) nos escribimos (todos los días/cada día/a diario). | Todos los días nos escribimos.
     why: The pronoun *nos* also covers "to each other".

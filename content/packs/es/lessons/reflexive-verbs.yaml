@@ -73,13 +73,13 @@ exercises:
     why: The order is *no*, then the pronoun, then the verb.
   get-up-early:
     translate: I get up early.
-    answer: (Yo) me levanto temprano.
+    answer: (/Yo) me levanto temprano.
     why: The *-se* of *levantarse* becomes *me* and moves in front.
   your-name:
     translate: What is your name? (to a friend, with llamarse)
-    answer: ¿Cómo te llamas (/tú)? | ¿Tú cómo te llamas?
+    answer: ¿Cómo te llamas? | ¿Cómo te llamas tú? | ¿Tú cómo te llamas?
     why: Spanish asks "how do you call yourself?"
   wake-six:
     translate: We wake up at six.
-    answer: (Nosotros/Nosotras/) (nos) despertamos a las (seis/6). | A las seis nos despertamos.
+    answer: (/Nosotros/Nosotras) (nos) despertamos a las (seis/6). | A las seis nos despertamos.
     why: With "we", use *nos* and keep the plain *e* in the stem.

@@ -68,7 +68,7 @@ exercises:
     why: The preposition *con* moves in front of unaccented *quien*.
   friend-lives:
     translate: I have a friend who lives in Chile.
-    answer: (Yo) tengo (un amigo/una amiga) que vive en Chile.
+    answer: (/Yo) tengo (un amigo/una amiga) que vive en Chile.
     why: With no preposition, "who" is *que*.
   city-where:
     translate: It is the city where I work.

@@ -60,7 +60,7 @@ exercises:
   begged-not-tell:
     order: She begged me not to say anything.
     answer: Me rogó que no dijera nada.
-    wrong: decir
+    wrong: dije
     why: English "not to say" becomes the clause *que no dijera*.
   asked-bring:
     order: I asked him to bring the bill.

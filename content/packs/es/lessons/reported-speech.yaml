@@ -73,7 +73,7 @@ exercises:
     why: A promise made in the past is reported with the conditional.
   didnt-have-time:
     translate: I said that I didn't have time.
-    answer: (Yo) dije que (/yo) no tenía tiempo.
+    answer: (/Yo) dije que (/yo) no tenía tiempo.
     why: Your *no tengo* moves back to *no tenía*.
   asked-where-lived:
     translate: She asked me where I lived.

@@ -71,13 +71,13 @@ exercises:
     why: A clause that begins with a question word gives information, so use *saber*.
   dont-know:
     translate: I don't know.
-    answer: (Yo) no (/lo) sé.
+    answer: (/Yo) no (/lo) sé.
     why: Lacking the answer to a question is *no sé*, from *saber*.
   can-swim:
     translate: Do you know how to swim? (to a friend)
-    answer: ¿(Tú) sabes nadar?
+    answer: ¿(/Tú) sabes nadar?
     why: The verb *saber* already includes "how to".
   know-restaurant:
     translate: I know that restaurant.
-    answer: (Yo) conozco (ese/aquel) restaurante.
+    answer: (/Yo) conozco (ese/aquel) restaurante.
     why: A place takes *conocer*, with no personal *a*.

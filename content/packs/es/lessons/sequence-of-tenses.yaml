@@ -68,11 +68,11 @@ exercises:
     why: A purpose in the past takes *para que* with the imperfect subjunctive.
   want-read:
     translate: I want you to read it. (to a friend, el libro)
-    answer: (Yo) quiero que (/tú) lo leas.
+    answer: (/Yo) quiero que (/tú) lo leas.
     why: Present *quiero* takes the present subjunctive.
   wanted-read:
     translate: I wanted you to read it. (to a friend, el libro)
-    answer: (Yo) (quería/quise) que (/tú) lo (leyeras/leyeses).
+    answer: (/Yo) (quería/quise) que (/tú) lo (leyeras/leyeses).
     why: Past *quería* moves *leas* back to *leyeras*.
   like-them-come:
     translate: I would like them to come.

@@ -73,7 +73,7 @@ exercises:
     why: The sentence says what Puebla is, not where, so choose *es*.
   i-tired:
     translate: I am tired.
-    answer: (Yo) estoy (cansado/cansada).
+    answer: (/Yo) estoy (cansado/cansada).
     why: Tiredness is a state, so use *estoy*, with the adjective in your own gender.
   he-kind:
     translate: He is kind. (that is his character)

@@ -72,7 +72,7 @@ exercises:
     why: Before masculine *tren*, *primero* becomes *primer*.
   another-coffee:
     translate: I want another coffee.
-    answer: (Yo) quiero (otro café/un café más).
+    answer: (/Yo) quiero (otro café/un café más).
     why: No *un* goes before *otro*.
   good-idea:
     translate: It is a good idea.

@@ -82,7 +82,7 @@ exercises:
     why: The verb *costar* changes *o* to *ue*, and the book is its subject.
   dont-understand:
     translate: I don't understand.
-    answer: (Yo) no (entiendo/comprendo).
+    answer: (/Yo) no (entiendo/comprendo).
     why: In *entender* it is the second *e*, the stressed one, that becomes *ie*.
   can-pay:
     translate: Can I pay here?
@@ -90,5 +90,5 @@ exercises:
     why: The verb *poder* becomes *puedo*, followed by the infinitive.
   want-eat:
     translate: We want to eat.
-    answer: (Nosotros/Nosotras/) queremos comer.
+    answer: (/Nosotros/Nosotras) queremos comer.
     why: The form *queremos* keeps its *e*, and *comer* already means "to eat".

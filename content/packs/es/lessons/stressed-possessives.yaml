@@ -79,5 +79,5 @@ exercises:
     why: Feminine plural *llaves* takes *tuyas*.
   prefer-mine:
     translate: I prefer mine. (la mochila)
-    answer: (Yo) prefiero la mía.
+    answer: (/Yo) prefiero la mía.
     why: The possessive replaces *mochila*, so it takes the article *la*.

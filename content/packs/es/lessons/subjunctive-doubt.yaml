@@ -75,7 +75,7 @@ exercises:
     why: After *no creo que*, *es* becomes *sea*.
   think-right:
     translate: I think she is right.
-    answer: (Yo) (creo/pienso) que (/ella) tiene (/la) razón. | Me parece que (/ella) tiene razón.
+    answer: (/Yo) (creo/pienso) que (/ella) tiene (/la) razón. | Me parece que (/ella) tiene razón.
     why: An opinion that you hold takes the indicative *tiene*.
   possible-come:
     translate: It is possible that they will come.

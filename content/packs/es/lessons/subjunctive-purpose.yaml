@@ -68,7 +68,7 @@ exercises:
     why: The subject changes from Ana to "I", so use *sin que* and *pida*.
   work-children-study:
     translate: I work so that my children can study.
-    answer: (Yo) trabajo para que mis (hijos/hijas/niños) (estudien/puedan estudiar). | (Yo) trabajo para que (estudien/puedan estudiar) mis hijos.
+    answer: (/Yo) trabajo para que mis (hijos/hijas/niños) (estudien/puedan estudiar). | (/Yo) trabajo para que (estudien/puedan estudiar) mis hijos.
     why: The children are a new subject, so use *para que* and the subjunctive.
   call-so-come:
     translate: Call Luis so that he comes. (to a friend)
@@ -76,5 +76,5 @@ exercises:
     why: His coming is the aim of the call, so *viene* becomes *venga*.
   left-without-eating:
     translate: I left without eating.
-    answer: (Yo) (salí/me fui) sin comer.
+    answer: (/Yo) (salí/me fui) sin comer.
     why: There is only one subject, so *sin* takes an infinitive, not a gerund.

@@ -75,9 +75,9 @@ exercises:
     why: You are asking whether such a person exists, so use *hable*.
   car-works:
     translate: I need a car that works. (any car)
-    answer: (Yo) necesito un (carro/coche/auto) que (funcione/sirva).
+    answer: (/Yo) necesito un (carro/coche/auto) que (funcione/sirva).
     why: No particular car is meant, so *funciona* becomes *funcione*.
   nobody-lives:
     translate: I don't know anyone who lives here.
-    answer: (Yo) no conozco a nadie que viva (aquí/acá).
+    answer: (/Yo) no conozco a nadie que viva (aquí/acá).
     why: The word *nadie* keeps the personal *a* and triggers the subjunctive.

@@ -67,7 +67,7 @@ exercises:
     why: A preference about someone else's action takes the subjunctive.
   want-help:
     translate: I want you to help me. (to a friend)
-    answer: (Yo) quiero que (/tú) me ayudes.
+    answer: (/Yo) quiero que (/tú) me ayudes.
     why: Start a new clause with *que*, and put *me* before *ayudes*.
   not-want-go:
     translate: She doesn't want us to go.
@@ -75,5 +75,5 @@ exercises:
     why: English "us" becomes the subject of *vayamos*.
   need-them-wait:
     translate: We need them to wait.
-    answer: (Nosotros/Nosotras/) necesitamos que (/ellos/ellas) (/se) esperen.
+    answer: (/Nosotros/Nosotras) necesitamos que (/ellos/ellas) (/se) esperen.
     why: Other people are to do the waiting, so use *que* and *esperen*.

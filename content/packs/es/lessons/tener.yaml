@@ -78,7 +78,7 @@ exercises:
     why: The verb agrees with the one house, not with the two bathrooms.
   i-hungry:
     translate: I am hungry.
-    answer: (Yo) tengo hambre.
+    answer: (/Yo) tengo hambre.
     why: The word *hambre* means "hunger", so you have it.
   she-fifteen:
     translate: She is fifteen years old.
@@ -86,5 +86,5 @@ exercises:
     why: Age is *tener*, the number and *años*.
   we-sister:
     translate: We have a sister.
-    answer: (Nosotros/Nosotras/) tenemos una hermana.
+    answer: (/Nosotros/Nosotras) tenemos una hermana.
     why: The "we" form is *tenemos*, and *hermana* takes *una*.

@@ -67,7 +67,7 @@ exercises:
     why: English "slept" is not a real past here, so it becomes *durmieras*.
   could-go:
     translate: If I could, I would go.
-    answer: Si (/yo) (pudiera/pudiese), (/yo) iría. | (Yo) iría si (/yo) (pudiera/pudiese).
+    answer: Si (/yo) (pudiera/pudiese), (/yo) iría. | (/Yo) iría si (/yo) (pudiera/pudiese).
     why: After *si*, "could" is *pudiera*, not *podría*.
   had-money-travel:
     translate: If we had money, we would travel.
@@ -75,5 +75,5 @@ exercises:
     why: The condition is subjunctive and the result conditional, both with an accent.
   buy-if-cheaper:
     translate: I would buy it if it were cheaper. (el reloj)
-    answer: (Yo) lo compraría si (fuera/fuese/estuviera) más barato. | Si (fuera/fuese/estuviera) más barato, (/yo) lo compraría.
+    answer: (/Yo) lo compraría si (fuera/fuese/estuviera) más barato. | Si (fuera/fuese/estuviera) más barato, (/yo) lo compraría.
     why: The watch is not cheaper, so *es* becomes *fuera*.

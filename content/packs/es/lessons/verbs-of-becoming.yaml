@@ -72,11 +72,11 @@ exercises:
     why: A way of life that you choose takes *hacerse*.
   got-nervous:
     translate: I got nervous.
-    answer: (Yo) me puse (nervioso/nerviosa).
+    answer: (/Yo) me puse (nervioso/nerviosa).
     why: Nerves are a passing state, so use the preterite of *ponerse*.
   became-friends:
     translate: We became friends.
-    answer: (Nosotros) nos (hicimos/volvimos) amigos. | (Nosotras) nos (hicimos/volvimos) amigas.
+    answer: (/Nosotros) nos (hicimos/volvimos) amigos. | (/Nosotras) nos (hicimos/volvimos) amigas.
     why: Friendship grows gradually, so the usual verb is *hacerse*.
   dont-get-sad:
     translate: Don't get sad. (to a friend)

@@ -73,7 +73,7 @@ exercises:
     why: The verb *acordarse* needs both its pronoun and *de*.
   count-on-me:
     translate: You can count on me. (to a friend)
-    answer: (Tú) puedes contar conmigo.
+    answer: (/Tú) puedes contar conmigo.
     why: The verb *contar* takes *con*, which fuses with *mí*.
   married-luis:
     translate: She married Luis.
@@ -81,5 +81,5 @@ exercises:
     why: In Spanish you marry "with" someone, and the verb is reflexive.
   think-about-you:
     translate: I think about you. (to a friend)
-    answer: (Yo) pienso en ti. | Te pienso.
+    answer: (/Yo) pienso en ti. | Te pienso.
     why: Having someone on your mind is *pensar en*, followed by *ti*.
