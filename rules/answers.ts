@@ -21,7 +21,9 @@ function foldPunctuation(text: string, languageCode: LanguageCode): string {
 function tokenizeAnswer(text: string, languageCode: LanguageCode): string[] {
   const folded = foldPunctuation(foldKeyboardVariants(text), languageCode);
   const spaced = usesWordSpaces(languageCode) ? folded : folded.replace(/ /g, '');
-  const tokens = spaced.match(/[.,!?;:~]|[^.,!?;:~ ]+/g) ?? [];
+  // Japanese commas only mark a pause, so one may stand after any phrase.
+  const significant = languageCode === 'ja' ? spaced.replace(/,/g, '') : spaced;
+  const tokens = significant.match(/[.,!?;:~]|[^.,!?;:~ ]+/g) ?? [];
   const lastWordIndex = tokens.findLastIndex((token) => !PUNCTUATION_TOKEN.test(token));
   return tokens.slice(0, lastWordIndex + 1);
 }

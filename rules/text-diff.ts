@@ -80,21 +80,6 @@ export function markDifference(
   return hasMarks ? wordDifference : compareTokens(before, after, languageCode, isVisible);
 }
 
-/** The share of letters that two texts have in common and in order, from 0 to 1. */
-export function measureSimilarity(first: string, second: string): number {
-  const toLetters = (text: string): string[] =>
-    text
-      .toLowerCase()
-      .normalize('NFD')
-      .match(/[\p{L}\p{N}]/gu) ?? [];
-  const firstLetters = toLetters(first);
-  const secondLetters = toLetters(second);
-  const sharedCount = diffArrays(firstLetters, secondLetters)
-    .filter((change) => !change.added && !change.removed)
-    .reduce((count, change) => count + change.count, 0);
-  return (2 * sharedCount) / Math.max(1, firstLetters.length + secondLetters.length);
-}
-
 /** The accepted form that the learner was aiming at: the first of those sharing the most words. */
 export function findClosestAnswer(
   typed: string,

@@ -14,6 +14,12 @@ export function splitList(value: string | undefined): string[] {
     .filter(Boolean);
 }
 
+/** French sets a space before some marks, which must not break the line. Other languages set none. */
+function setPunctuationSpacing(text: string, languageCode: LanguageCode): string {
+  const space = languageCode === 'fr' ? '\u00a0' : '';
+  return text.replace(/ (?=[?!;:])/g, space).replace(/ (?=[.,])|(?<=[¿¡]) /g, '');
+}
+
 /** Parses `text = meaning = reading`. */
 export function parseGlossedText(value: string, language: Language): GlossedText {
   const [text, meaning, reading, ...rest] = value.split(' = ').map((field) => field.trim());
@@ -22,7 +28,7 @@ export function parseGlossedText(value: string, language: Language): GlossedText
     throw new Error(`expected "${expected}", found "${value}"`);
   }
   if (language.readingAid && !reading) throw new Error(`the reading is missing in "${value}"`);
-  return { text, meaning, reading };
+  return { text: setPunctuationSpacing(text, language.code), meaning, reading };
 }
 
 function parsePart([, text = '', gloss = '', roleName]: RegExpMatchArray): SentencePart {
@@ -61,10 +67,7 @@ export function expandAnswers(value: string, languageCode: LanguageCode): string
     const startsWithCapital = /^\P{L}*\p{Lu}/u.test(template);
     return expandGroups(template).map((expansion) => {
       if (/[()/]/.test(expansion)) throw new Error(`unbalanced or nested group in "${template}"`);
-      const answer = expansion
-        .replace(/ +/g, ' ')
-        .replace(/ ([.,])|([¿¡]) /g, '$1$2')
-        .trim();
+      const answer = setPunctuationSpacing(expansion.replace(/ +/g, ' ').trim(), languageCode);
       return startsWithCapital ? capitalizeFirstLetter(answer, languageCode) : answer;
     });
   });
