@@ -29,7 +29,7 @@ words:
     lesson: time-conjunctions
   tandis-que:
     conjunction: tandis que = whereas, while
-    example: <En outre|moreover|connector>, <les loyers|the rents|subject> <augmentent|rise|verb>, <tandis que|whereas|connector> <les salaires|the wages|subject> <stagnent|stagnate|verb>. = Moreover, rents are rising, whereas wages are stagnating.
+    example: <De plus|moreover|connector>, <les loyers|the rents|subject> <augmentent|rise|verb>, <tandis que|whereas|connector> <les salaires|the wages|subject> <stagnent|stagnate|verb>. = What's more, rents are rising, whereas wages are stagnating.
     lesson: argument-connectors
   au-cas-ou:
     conjunction: au cas où = in case

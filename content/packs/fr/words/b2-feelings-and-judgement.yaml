@@ -13,7 +13,7 @@ words:
     article: le
     forms: { plural: préjugés }
     note: The similar word *préjudice* means harm or damage.
-    example: <Certains préjugés|certain prejudices|subject> <ont|have|verb> <la vie dure|the life hard|object>. = Some prejudices die hard.
+    example: <Quoi qu'on fasse|whatever one does|detail>, <les préjugés|the prejudices|subject> <ont|have|verb> <la vie dure|the life hard|object>. = Whatever you do, prejudices die hard.
     lesson: indefinites
   souci:
     noun: souci = worry, problem

@@ -117,7 +117,7 @@ words:
     gender: m
     article: le
     forms: { plural: gaspillages }
-    example: <Chacun|each one|subject> <peut agir|can act|verb> <contre le gaspillage alimentaire|against the food waste|detail>. = Everyone can do something about food waste.
+    example: <N'importe qui|anyone|subject> <peut agir|can act|verb> <contre le gaspillage alimentaire|against the food waste|detail>. = Anyone can do something about food waste.
     lesson: indefinites
   mesure:
     noun: mesure = measure

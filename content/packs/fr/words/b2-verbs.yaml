@@ -40,7 +40,7 @@ words:
   envisager:
     verb: envisager = to consider, to contemplate
     forms: { I: envisage, we: envisageons, past participle: envisagé }
-    example: <Certains de mes collègues|some of my colleagues|subject> <envisagent|consider|verb> <de changer de métier|changing of job|object>. = Some of my colleagues are considering a change of career.
+    example: <Quelle que soit leur offre|whatever their offer may be|detail>, <je|I|subject> <n'|not|negation><envisage|consider|verb> <pas|not|negation> <de vendre|selling|object>. = Whatever their offer, I'm not considering selling.
     lesson: indefinites
   renoncer:
     verb: renoncer = to give up

@@ -20,7 +20,7 @@ words:
     gender: f
     article: la
     forms: { plural: démarches }
-    example: <Certaines démarches|certain procedures|subject> <peuvent se faire|can be done|verb> <en ligne|on line|place>. = Some of the paperwork can be done online.
+    example: <Vous|you|subject> <pouvez faire|can do|verb> <cette démarche|this procedure|object> <dans n'importe quelle mairie|in any town hall|place>. = You can do this paperwork at any town hall.
     lesson: indefinites
   candidature:
     noun: candidature = application (for a job)
@@ -34,7 +34,7 @@ words:
     gender: f
     article: la
     forms: { plural: compétences }
-    example: <Chacun d'entre vous|each of you|subject> <a|has|verb> <des compétences différentes|some skills different|object>. = Each of you has different skills.
+    example: <Où que tu ailles|wherever you go|place>, <tes compétences|your skills|subject> <seront|will be|verb> <utiles|useful|complement>. = Wherever you go, your skills will be useful.
     lesson: indefinites
   concurrence:
     noun: concurrence = competition (in business)
