@@ -17,6 +17,7 @@ note: |
 tip: Remarks on the weather work as greetings. In summer neighbours say *暑いですね* (atsui desu ne), "Hot, isn't it?", and the expected reply is simply to agree.
 vocabulary:
   - 今日 = today = きょう
+  - 寒い = cold (weather) = さむい
   - 天気 = weather = てんき
   - 旅行 = trip, travel = りょこう
   - 楽しかった = was fun = たのしかった
@@ -72,7 +73,7 @@ exercises:
     order: It was hot yesterday.
     answer: 昨日 は 暑かった です。 | 昨日 暑かった です。
     wrong: でした
-    why: The form *暑かった* (atsukatta) is already past, so plain *です* (desu) follows.
+    why: The form *暑かった* (atsukatta) is already past, so *です* (desu) stays as it is.
   not-expensive:
     order: This book is not expensive.
     answer: この 本 は 高くない です。
@@ -80,7 +81,7 @@ exercises:
     why: An i-adjective carries its own negative and needs no *じゃ* (ja).
   bread-was-tasty:
     translate: The bread was tasty.
-    answer: パン (は/が) (おいしかった/美味しかった) です。
+    answer: (/その/この/あの) パン (は/が) (おいしかった/美味しかった) です。
     wrong: おいしい | でした
     why: Replace the last sign of *おいしい* (oishii) with *かった* (katta).
   weather-not-good:
@@ -90,6 +91,6 @@ exercises:
     why: The negative of *いい* (ii) is *よくない* (yokunai).
   hotel-was-clean:
     translate: The hotel was clean.
-    answer: ホテル (は/が) (きれい/綺麗) でした。
+    answer: (/その/この/あの) ホテル (は/が) (きれい/綺麗) でした。
     wrong: きれいな | です
     why: As a na-adjective, *きれい* (kirei) stays the same and takes *でした* (deshita).

@@ -63,7 +63,7 @@ exercises:
     why: The word *有名* (yūmei) is a na-adjective, and a noun follows it.
   very-tasty:
     gap: このパンは___おいしいです。 = This bread is very tasty. = この パン は ___ おいしい です。
-    answer: とても | すごく | とっても
+    answer: とても | すごく | とっても | 本当に | ほんとうに | 大変 | たいへん
     wrong: きれい | 高い
     why: The word *とても* (totemo) stands right before the adjective that it strengthens.
   quiet-town:
@@ -83,7 +83,7 @@ exercises:
     why: The adjective ends the sentence, and *です* (desu) makes it polite.
   famous-film:
     translate: It is a famous film.
-    answer: (有名な/ゆうめいな) (映画/えいが) です。
+    answer: (/それ は/これ は/あれ は) (有名な/ゆうめいな) (映画/えいが) です。
     wrong: 有名 | の
     why: The link *な* (na) joins *有名* (yūmei) to the noun.
   room-clean:

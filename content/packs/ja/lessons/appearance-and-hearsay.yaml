@@ -63,7 +63,7 @@ exercises:
     why: Before a noun, *高そう* takes *な*.
   bag-heavy:
     order: That bag of yours looks heavy.
-    answer: その かばん は 重そう です。
+    answer: その かばん は 重そう です。 | その かばん 重そう です。
     wrong: 重い
     why: You have not lifted it, so you guess with *重そう*.
   hear-famous:

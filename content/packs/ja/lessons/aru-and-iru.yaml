@@ -74,7 +74,7 @@ exercises:
     why: The place takes *に* (ni), and a dog needs *います* (imasu).
   umbrella-under:
     order: The umbrella is under the desk.
-    answer: 傘 は 机 の 下 に あります。
+    answer: 傘 は 机 の 下 に あります。 | 机 の 下 に 傘 は あります。
     wrong: います
     why: The known umbrella is the topic, and *机の下に* (tsukue no shita ni) says where it is.
   there-is-store:
@@ -84,11 +84,11 @@ exercises:
     why: A shop is a thing, so it takes *があります* (ga arimasu).
   where-cat:
     translate: Where is the cat?
-    answer: (猫/ねこ) は どこ (に います/です) か。
+    answer: (猫/ねこ/ネコ) は どこ (に います/です) か。
     wrong: あります | で
     why: The cat is the topic and, as an animal, takes *います* (imasu).
   friend-tokyo:
     translate: I have a friend in Tokyo.
-    answer: (/私 は/わたし は/僕 は) (東京/とうきょう) に (友達/ともだち) が います。 | (/私 は/わたし は/僕 は) (友達/ともだち) が (東京/とうきょう) に います。
+    answer: (/私 は/わたし は/僕 は/ぼく は/私 に は/わたし に は) (東京/とうきょう) に (友達/ともだち/友だち) が います。 | (/私 は/わたし は/僕 は/ぼく は) (友達/ともだち/友だち) が (東京/とうきょう) に います。
     wrong: あります | で
     why: Having a friend is expressed as a person existing, with *います* (imasu).

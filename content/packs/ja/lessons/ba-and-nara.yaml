@@ -10,7 +10,7 @@ note: |
 
   The adjective *いい* becomes *よければ*. Two set patterns are worth learning: *どうすればいいですか* asks what you should do, and *すればよかった* regrets what you did not do.
 
-  The word *なら* picks up something just mentioned, like "if that's the case", and leads into advice or an opinion. It follows a noun or a plain form directly.
+  The word *なら* picks up something just mentioned, like "if that's the case", and leads into advice or an opinion. It follows a plain form, but a noun or na-adjective drops its *だ*.
 
   **Watch out:** English "if" hides the order of events. With *なら*, the advice can apply **before** the condition. "If you're going to Kyoto, book before you leave" needs *行くなら* (いくなら), because *行ったら* (いったら) would mean after you get there.
 tip: A well-known road safety slogan turns on two conditionals. *飲んだら乗るな、乗るなら飲むな* (のんだらのるな、のるならのむな) means "If you have drunk, don't drive. If you are going to drive, don't drink."
@@ -52,12 +52,12 @@ exercises:
     why: The ba-form of *する* is *すれば*.
   regret:
     gap: 傘を持ってくれば___。 = I should have brought an umbrella. (plain) = かさ を もって くれば ___。
-    answer: よかった
+    answer: よかった | 良かった | (よかった/良かった)(な/のに)
     wrong: いい | よければ
     why: Regret is the ba-form plus the past, "it would have been good".
   unless-book:
     gap: 予約___、入れません。 = Unless you book, you can't get in. (ba-form) = よやく ___、 はいれません。
-    answer: しなければ | をしなければ | がなければ
+    answer: しなければ | をしなければ | がなければ | (を)していなければ
     wrong: すれば | しないで
     why: The negative *しない* becomes *しなければ*, "unless".
   medicine:
@@ -72,16 +72,16 @@ exercises:
     why: You are advising on their plan, so use *行くなら*.
   if-cheap:
     translate: If it is cheap, I will buy it. (polite, ba-form)
-    answer: (/もし) (安ければ/やすければ)(/、) (買います/かいます)。
+    answer: (/もし) (安ければ/やすければ)(/、) (/私 は/わたし は/僕 は/ぼく は) (/それ を) (買います/かいます)。
     wrong: 安い | ば
     why: Replace the last *い* of *安い* with *ければ*.
   if-tomorrow:
     translate: If it's tomorrow, I can go. (polite)
-    answer: (明日/あした) (なら/だったら/ならば/で あれば)(/、) (行けます/いけます)。
+    answer: (明日/あした) (なら/だったら/ならば/で あれば)(/、) (/私 は/わたし は/僕 は/ぼく は) (行けます/いけます)。
     wrong: ければ | だ
     why: The word *なら* singles out the day on which it would work.
   should-have-studied:
     translate: I should have studied. (plain)
-    answer: (勉強/べんきょう) (/を) (すれば/して おけば/して いれば) (よかった/良かった)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (勉強/べんきょう) (/を) (すれば/して おけば/して いれば/したら) (よかった/良かった)。 | (/私 は/わたし は/僕 は/ぼく は) (勉強/べんきょう) (/を) (する/す/して おく) べき だった。
     wrong: なら | いい
     why: The pattern *すればよかった* regrets something left undone.

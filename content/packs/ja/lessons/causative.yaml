@@ -20,6 +20,8 @@ note: |
 vocabulary:
   - 作文 = essay = さくぶん
   - 上司 = boss, superior = じょうし
+  - 歌う = to sing = うたう
+  - 考える = to think over = かんがえる
   - 休ませて = let rest (te-form) = やすませて
   - 休んで = rest (te-form) = やすんで
   - 休まれて = rest (passive te-form) = やすまれて
@@ -94,11 +96,11 @@ exercises:
     why: The form *させてください* asks permission for your own action.
   made-wait:
     translate: I was made to wait for an hour. (polite)
-    answer: (/私 は/わたし は/僕 は) (一時間/いちじかん/1時間) (/も) (待たされました/またされました/待たせられました/またせられました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (一時間/いちじかん/1時間) (/も) (待たされました/またされました/待たせられました/またせられました)。
     wrong: 待たせました | に
     why: The u-verb *待つ* usually takes the short form *待たされる*.
   let-play:
     translate: I let the children play in the park. (polite, past)
-    answer: (/私 は/わたし は/僕 は) (子供/こども/子ども/子供たち/こどもたち) を (公園/こうえん) で (遊ばせました/あそばせました/遊ばせて あげました/あそばせて あげました)。 | (/私 は/わたし は/僕 は) (公園/こうえん) で (子供/こども/子ども/子供たち/こどもたち) を (遊ばせました/あそばせました/遊ばせて あげました/あそばせて あげました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (子供/こども/子ども/子供たち/こどもたち/子どもたち/子供達) を (公園/こうえん) で (遊ばせました/あそばせました/遊ばせて あげました/あそばせて あげました)。 | (/私 は/わたし は/僕 は/ぼく は) (公園/こうえん) で (子供/こども/子ども/子供たち/こどもたち/子どもたち/子供達) を (遊ばせました/あそばせました/遊ばせて あげました/あそばせて あげました)。
     wrong: 遊びました
     why: The verb *遊ぶ* has no object of its own, so the children take *を*.

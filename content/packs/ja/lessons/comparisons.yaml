@@ -79,7 +79,7 @@ exercises:
     why: The question word takes *が*, and *一番* precedes the adjective.
   summer-best:
     translate: I like summer best. (polite)
-    answer: (/私 は/わたし は/僕 は) (夏/なつ) が (一番/いちばん) (好き/すき) です。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (夏/なつ) が (一番/いちばん) (好き/すき) です。 | (/私 は/わたし は/僕 は/ぼく は) (一番/いちばん) (夏/なつ) が (好き/すき) です。
     wrong: より | を
     why: The phrase *一番好き* means "most liked".
   today-hotter:

@@ -10,7 +10,7 @@ note: |
   | *ものの* | admittedly, but (written) | *雨であるものの* (あめであるものの) |
   | *にもかかわらず* | despite (formal) | *雨にもかかわらず* (あめにもかかわらず) |
 
-  Only the first can describe something that has not happened. It often pairs with *たとえ*, "even supposing", or with *いくら*, "however much". The others follow the plain form of a verb and state facts. Left hanging at the end of a sentence, *のに* expresses regret.
+  Only the first can describe a mere possibility. It often pairs with *たとえ*, "even supposing", or with *いくら*, "however much". The others follow the plain form of a verb and state facts. Left hanging at the end of a sentence, *のに* expresses regret.
 
   **Watch out:** *のに* cannot lead into your own intention or an ordinary request. For "It's expensive, but I'll buy it", use *けど* or *が*. And *くせに* is an accusation, so keep it out of polite conversation.
 vocabulary:
@@ -20,11 +20,11 @@ vocabulary:
   - 機会 = opportunity = きかい
   - ものの = admittedly, but = ものの
   - 考えて = think (te-form) = かんがえて
-  - 考える = to think over = かんがえる
   - 考えた = thought = かんがえた
   - 深夜 = late at night = しんや
   - たとえ = even supposing = たとえ
   - せっかく = with much trouble, specially = せっかく
+  - だれも = nobody (with a negative) = だれ も
   - 努力 = effort = どりょく
   - 計画 = plan = けいかく
   - 失敗 = failure = しっぱい
@@ -61,12 +61,12 @@ exercises:
     why: The word *いくら* pairs with the te-form and *も*.
   despite:
     gap: 深夜にも___、店は混んでいた。 = Despite the late hour, the restaurant was crowded. = しんや に も ___、 みせ は こんで いた。
-    answer: かかわらず | 関わらず
+    answer: かかわらず | 関わらず | 拘らず | 拘わらず
     wrong: ものの | のに
     why: The formal "despite" is the fixed phrase *にもかかわらず*.
   even-supposing:
     gap: ___反対されても、留学するつもりだ。 = Even supposing they object, I intend to study abroad. = ___ はんたい されて も、 りゅうがく する つもり だ。
-    answer: たとえ | 仮に | かりに | もし
+    answer: たとえ | 仮に | かりに | もし | もしも | 例え
     wrong: せっかく | なぜ
     why: The word *たとえ* announces an "even if" in advance.
   nobody-ate:
@@ -81,7 +81,7 @@ exercises:
     why: A noun goes directly before *にもかかわらず*.
   even-if-expensive:
     translate: Even if it is expensive, I will buy it. (polite)
-    answer: (/たとえ) (高くて/たかくて) も(/、) (/私 は/わたし は) (買います/かいます)。
+    answer: (/たとえ) (高くて/たかくて) も(/、) (/私 は/わたし は/僕 は/ぼく は) (/それ を) (買います/かいます)。
     wrong: 高い | のに
     why: Your intention follows, so use *高くても* and not *のに*.
   promised:
@@ -91,6 +91,6 @@ exercises:
     why: The promise is a fact and you are annoyed, so *のに* follows the plain past.
   however-much-eat:
     translate: No matter how much I eat, I don't gain weight. (plain)
-    answer: (/私 は/わたし は/僕 は) (いくら/どんなに/どれだけ) (食べて/たべて) も(/、) (太らない/ふとらない)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (いくら/どんなに/どれだけ) (食べて/たべて) も(/、) (太らない/ふとらない/体重 が 増えない/たいじゅう が ふえない)。
     wrong: のに | 食べる
     why: The frame *いくら* plus *食べても* means "no matter how much I eat".

@@ -79,12 +79,12 @@ exercises:
     why: Four people are *四人* (yonin), with the same short sound as in four o'clock.
   one-beer:
     order: One bottle of beer, please.
-    answer: ビール を 一本 ください。 | ビール 一本 ください。
+    answer: ビール を 一本 ください。 | ビール 一本 ください。 | 一本 ビール を ください。 | ビール 一本 を ください。
     wrong: 一枚
     why: A bottle is long, and *一本* (ippon) follows the particle.
   three-friends:
     order: Three friends came.
-    answer: 友達 が 三人 来ました。 | 三人 友達 が 来ました。
+    answer: 友達 が 三人 来ました。 | 三人 友達 が 来ました。 | 友達 三人 が 来ました。
     wrong: 三つ
     why: Friends are people, and *三人* (sannin) needs no particle.
   two-coffees:
@@ -94,7 +94,7 @@ exercises:
     why: The general counter *二つ* (futatsu) is normal when ordering.
   one-child:
     translate: I have one child.
-    answer: (/私 は/わたし は/僕 は) (子供/こども) が (一人/ひとり/1人) います。
+    answer: (/私 は/わたし は/僕 は/ぼく は/私 に は/わたし に は) (子供/こども/子ども) が (一人/ひとり/1人) います。
     wrong: 一つ | あります
     why: A child is counted with *一人* (hitori) and takes *います* (imasu).
   one-ticket:

@@ -89,16 +89,16 @@ exercises:
     why: The verb comes first and *前に* follows it.
   like-films:
     translate: I like watching films. (polite)
-    answer: (/私 は/わたし は/僕 は) (映画/えいが) を (見る/みる/観る) (の/こと) が (好き/すき) です。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (映画/えいが) を (見る/みる/観る) (の/こと) が (好き/すき) です。
     wrong: 見ます
     why: The dictionary form *見る* takes *の* before *が好き*.
   can-speak:
     translate: I can speak Japanese. (polite, using koto)
-    answer: (/私 は/わたし は/僕 は) (日本語/にほんご) を (話す/はなす) こと が できます。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (日本語/にほんご) を (話す/はなす) こと が (できます/出来ます)。
     wrong: 話します | の
     why: The verb before *こと* is plain, and *できます* supplies the politeness.
   before-going:
     translate: I will phone before I go. (polite)
-    answer: (/私 は/わたし は/僕 は) (行く/いく) (前/まえ) に(/、) (電話/でんわ) (/を) します。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (行く/いく) (前/まえ) に(/、) (電話/でんわ) (/を) (します/かけます)。
     wrong: 行って | から
-    why: The form *行く* is needed before *前に*.
+    why: The going has not happened yet when you phone, so *前に* follows the dictionary form.

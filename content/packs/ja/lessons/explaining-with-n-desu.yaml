@@ -50,7 +50,7 @@ exercises:
     why: The soft *が* presents your wish as background to the request.
   no-time:
     gap: すみません、時間が___んです。 = Sorry, it's just that I have no time. = すみません、 じかん が ___ ん です。
-    answer: ない
+    answer: ない | 無い
     wrong: ありません | なくて
     why: The polite *ありません* must become plain *ない* here.
   was-ill:
@@ -75,11 +75,11 @@ exercises:
     why: The past negative goes on the verb, and *んです* stays in the present.
   like-cats:
     translate: The thing is, I like cats. (polite)
-    answer: (/実 は/じつ は/実 は、/じつ は、) (/私 は/わたし は) (猫/ねこ) が (好き/すき) な (ん/の) です。
+    answer: (/実 は/じつ は/実 は、/じつ は、) (/私 は/わたし は/僕 は/ぼく は) (猫/ねこ/ネコ) が (好き/すき) な (ん/の) です。
     wrong: だ | を
     why: The na-adjective *好き* takes *な* before *んです*.
   where-off-to:
     translate: So where are you going? (politely, seeing a suitcase)
-    answer: (どこ/どちら) (に/へ) (行く/いく) (ん/の) です か。
+    answer: (/じゃあ/それ で/で) (どこ/どちら) (に/へ) (行く/いく) (ん/の) です か。
     wrong: 行きます | な
     why: The suitcase prompts the question, so *んですか* fits.

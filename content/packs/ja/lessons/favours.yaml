@@ -79,11 +79,11 @@ exercises:
     why: Both "kindly" and "for me" are carried by *くれました*.
   had-friend-come:
     translate: I had a friend come. (polite, as a favour)
-    answer: (/私 は/わたし は/僕 は) (友達/ともだち) に (来て/きて) もらいました。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (友達/ともだち/友だち) に (来て/きて) もらいました。
     wrong: が | くれました
     why: You arranged the favour, so the friend takes *に* with *もらう*.
   bought-sister:
     translate: I bought my younger sister a book. (polite, as a favour)
-    answer: (/私 は/わたし は/僕 は) (妹/いもうと) (に/の ため に) (本/ほん) を (買って/かって) (あげました/やりました)。 | (/私 は/わたし は/僕 は) (本/ほん) を (妹/いもうと) (に/の ため に) (買って/かって) (あげました/やりました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (妹/いもうと) (に/の ため に) (本/ほん) を (買って/かって) (あげました/やりました)。 | (/私 は/わたし は/僕 は/ぼく は) (本/ほん) を (妹/いもうと) (に/の ため に) (買って/かって) (あげました/やりました)。
     wrong: くれました
     why: The kindness moves away from you, so add *あげました*.

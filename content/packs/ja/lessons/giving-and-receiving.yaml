@@ -1,6 +1,6 @@
 title: Giving and receiving
 note: |
-  **Unlike English**, Japanese has two verbs for "give", and the direction decides between them. Use *あげる* when the gift moves away from you, or between other people. Use *くれる* when it comes towards you or your family.
+  **Unlike English**, Japanese has two verbs for "give", and the direction decides between them. Use *あげる* when the gift moves away from you, or between other people. Use *くれる* when it comes to you, or from an outsider to your family.
 
   | Japanese | English |
   |---|---|
@@ -51,7 +51,7 @@ exercises:
     why: Your family counts as your side, so a gift to her takes *くれる*.
   to-friend:
     gap: 友達___プレゼントをあげます。 = I will give my friend a present. = ともだち ___ プレゼント を あげます。
-    answer: に
+    answer: に | へ
     wrong: を | から
     why: The receiver of *あげる* is marked by *に*.
   who-gave:
@@ -61,7 +61,7 @@ exercises:
     why: With *くれる*, the giver is the subject.
   from-company:
     gap: 会社から手紙を___。 = I received a letter from the company. (polite) = かいしゃ から てがみ を ___。
-    answer: もらいました | いただきました | 受け取りました | うけとりました
+    answer: もらいました | いただきました | 受け取りました | うけとりました | 貰いました | 頂きました
     wrong: くれました | あげました
     why: The source has *から* and you are the subject, so use *もらう*.
   sister-gave:
@@ -76,16 +76,16 @@ exercises:
     why: With *もらう*, the particle *に* marks the giver.
   gave-ken:
     translate: I gave Ken a book. (polite)
-    answer: (/私 は/わたし は/僕 は) (ケンさん/ケン) に (本/ほん) を あげました。 | (/私 は/わたし は/僕 は) (本/ほん) を (ケンさん/ケン) に あげました。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (ケンさん/ケン) に (本/ほん) を あげました。 | (/私 は/わたし は/僕 は/ぼく は) (本/ほん) を (ケンさん/ケン) に あげました。
     wrong: くれました
     why: You are the giver, so use *あげました*.
   friend-gave:
     translate: A friend gave me flowers. (polite, with the friend as subject)
-    answer: (友達/ともだち) (が/は) (/私 に/わたし に) (花/はな/お花/おはな) を くれました。 | (友達/ともだち) (が/は) (花/はな/お花/おはな) を (/私 に/わたし に) くれました。
+    answer: (友達/ともだち/友だち) (が/は) (/私 に/わたし に) (花/はな/お花/おはな) を くれました。 | (友達/ともだち/友だち) (が/は) (花/はな/お花/おはな) を (/私 に/わたし に) くれました。
     wrong: あげました
     why: The gift comes to you, so it must be *くれました*.
   what-received:
     translate: What did you receive? (polite)
-    answer: (何/なに) を (もらいました/受け取りました/うけとりました) か。
+    answer: (/あなた は) (何/なに) を (もらいました/受け取りました/うけとりました) か。
     wrong: あげました | に
     why: The listener is the receiver and the subject, so use *もらう*.

@@ -53,8 +53,8 @@ exercises:
     wrong: だ | に
     why: A noun is linked to *はず* by *の*.
   impossible:
-    gap: 彼がうそをつくはずが___。 = He can't possibly be lying. (plain) = かれ が うそ を つく はず が ___。
-    answer: ない
+    gap: 彼がうそをつくはずが___。 = There is no way he would lie. (plain) = かれ が うそ を つく はず が ___。
+    answer: ない | 無い
     wrong: ある | だ
     why: The phrase *はずがない* says that there are no grounds to expect it.
   should-have:
@@ -84,7 +84,7 @@ exercises:
     why: You are inferring what she knows, so add *はず* to *知っている*.
   ought-to-go:
     translate: I ought to have gone. (polite, a duty)
-    answer: (/私 は/わたし は/僕 は) (行く/いく) べき (でした/だった です)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (行く/いく) べき でした。
     wrong: 行った | はず
     why: The verb stays as *行く*, and the past comes after *べき*.
   cannot-forget:

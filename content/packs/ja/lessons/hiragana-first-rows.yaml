@@ -12,7 +12,7 @@ note: |
   | t | た ち つ て と | ta chi tsu te to |
   | n | な に ぬ ね の | na ni nu ne no |
 
-  Give each sign the same length: *ねこ* (neko) is "cat" and *さかな* (sakana) is "fish".
+  Give each sign the same length: *ねこ* (neko) is "cat" and *さかな* (sakana) is "fish". You need no Japanese keyboard, since you can answer by tapping tiles.
 
   **Watch out:** three sounds break the pattern: *し* (shi), *ち* (chi) and *つ* (tsu). And *さ* (sa) and *ち* look like mirror images.
 teachesScript: true
@@ -34,7 +34,7 @@ exercises:
     choice: Which sign is read "a"?
     answer: あ
     wrong: お | ぬ
-    why: The sign *あ* (a) has a cross above its loop, while *お* (o) has a separate dash at the top right.
+    why: Both *あ* (a) and *お* (o) have a cross above a loop, but only *お* has a separate dash at the top right.
   sign-ki:
     choice: Which sign is read "ki"?
     answer: き

@@ -6,9 +6,11 @@ note: |
   |---|---|---|
   | k to g | が ぎ ぐ げ ご | ga gi gu ge go |
   | s to z | ざ じ ず ぜ ぞ | za ji zu ze zo |
-  | t to d | だ で ど | da de do |
+  | t to d | だ ぢ づ で ど | da ji zu de do |
   | h to b | ば び ぶ べ ぼ | ba bi bu be bo |
   | h to p | ぱ ぴ ぷ ぺ ぽ | pa pi pu pe po |
+
+  The signs ぢ and づ are rare: ji and zu are normally *じ* and *ず*.
 
   A small ゃ, ゅ or ょ (ya, yu, yo) merges with the sign before it into one beat: *きゃ* (kya), *しゅ* (shu), *ちょ* (cho). A small っ is a silent beat that doubles the next consonant: *きって* (kitte), "stamp".
 

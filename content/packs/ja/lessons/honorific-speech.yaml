@@ -46,10 +46,10 @@ exercises:
     wrong: なさって | ご覧になって
     why: The guest is the one eating, so use *召し上がる*.
   about-yourself:
-    choice: A client asks whether you will be at the office tomorrow. Which reply is right?
+    choice: A client asks whether you will be at the office tomorrow. Which of these replies is correct Japanese?
     answer: はい、います。
     wrong: はい、いらっしゃいます。 | はい、なさいます。
-    why: You cannot raise yourself, so drop the honorific in your answer.
+    why: You cannot raise yourself, so drop the honorific in your answer. The humble *おります* would suit a client even better.
   please-wait:
     choice: 少々___ください。 = One moment, please. (to a customer) = しょうしょう ___ ください。
     answer: お待ち
@@ -62,7 +62,7 @@ exercises:
     why: The honorific for knowing is *ご存じ*, which takes *です*.
   as-you-say:
     gap: 部長の___とおりです。 = It is just as you say. (honorific, to your manager) = ぶちょう の ___ とおり です。
-    answer: おっしゃる | おっしゃった
+    answer: おっしゃる | おっしゃった | 仰る | 仰った
     wrong: なさる | いらっしゃる
     why: The manager is the speaker of those words, so *言う* becomes *おっしゃる*.
   wrote-book:
@@ -92,6 +92,6 @@ exercises:
     why: The honorific of *する* is *なさる*, with the polite form *なさいます*.
   customer-came:
     translate: A customer has come. (honorific)
-    answer: (お客様/おきゃくさま) が (いらっしゃいました/お見え に なりました/おみえ に なりました/お越し に なりました/おこし に なりました/来られました/こられました/見えました/みえました/おいで に なりました)。
+    answer: (お客様/おきゃくさま/お客さま/お客さん/おきゃくさん) が (いらっしゃいました/お見え に なりました/おみえ に なりました/お越し に なりました/おこし に なりました/来られました/こられました/見えました/みえました/おいで に なりました/お見え です/おみえ です)。
     wrong: おっしゃいました | を
     why: The verb *いらっしゃる* covers coming as well as going and being.

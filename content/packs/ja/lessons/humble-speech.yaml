@@ -69,7 +69,7 @@ exercises:
     why: The humble form of *います* is *おります*.
   received-gift:
     gap: 先生からお土産を___。 = I received a souvenir from my teacher. (humble) = せんせい から おみやげ を ___。
-    answer: いただきました | 頂きました | 頂戴しました | ちょうだいしました
+    answer: いただきました | 頂きました | 頂戴しました | ちょうだいしました | 頂戴いたしました | ちょうだいいたしました
     wrong: 召し上がりました | くださいました
     why: Receiving from a superior is *いただく*.
   contact-later:
@@ -84,7 +84,7 @@ exercises:
     why: The verb *伺う* is the humble word for asking as well as visiting.
   visit-tomorrow:
     translate: I will visit you tomorrow. (humble)
-    answer: (明日/あした)(/、) (伺います/うかがいます/お伺い します/おうかがい します/お伺い いたします/おうかがい いたします/参ります/まいります/お訪ね します/おたずね します/お邪魔 します/おじゃま します)。
+    answer: (明日/あした/あす)(/、) (/そちら に/そちら へ) (伺います/うかがいます/お伺い します/おうかがい します/お伺い いたします/おうかがい いたします/参ります/まいります/お邪魔 します/おじゃま します)。 | (明日/あした/あす) (お訪ね/おたずね) (します/いたします)。
     wrong: いらっしゃいます | に
     why: Going to see someone you respect is *伺う*.
   send-documents:
@@ -94,6 +94,6 @@ exercises:
     why: The verb *送る* follows the regular pattern, *お送りする*.
   came-from-canada:
     translate: I have come from Canada. (humble)
-    answer: (/私 は/わたし は/僕 は) カナダ から (参りました/まいりました)。
+    answer: (/私 は/わたし は/わたくし は) カナダ から (参りました/まいりました)。
     wrong: いらっしゃいました | 申します
     why: Your own coming is expressed with *参る*.

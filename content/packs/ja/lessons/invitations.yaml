@@ -82,7 +82,7 @@ exercises:
     why: The time takes *に* (ni), and "let's" is the ending *ましょう* (mashō).
   invite-film:
     translate: Would you like to see a film? (an invitation)
-    answer: (/一緒に/いっしょに) (映画/えいが) を (見ません/みません/見 に 行きません/み に いきません) か。
+    answer: (/一緒に/いっしょに) (映画/えいが) を (見ません/みません/見 に 行きません/見 に いきません/み に いきません/観ません/観 に 行きません) か。
     wrong: 見ました
     why: An invitation is a negative question, *見ませんか* (mimasen ka).
   buy-cake:

@@ -57,7 +57,7 @@ exercises:
     why: The question word for a place is *どこ* (doko).
   that-person:
     gap: ___人はだれですか。 = Who is that person over there? = ___ ひと は だれ です か。
-    answer: あの
+    answer: あの | あそこの | あちらの
     wrong: あれ | この
     why: The person is far from you both, and a noun follows, so use *あの* (ano).
   which-one:
@@ -82,7 +82,7 @@ exercises:
     why: The thing is near you and has no noun, so it is *これ* (kore).
   toilet-here:
     translate: The toilet is here.
-    answer: トイレ は (ここ/こちら) です。 | ここ が トイレ です。
+    answer: (トイレ/お手洗い/おてあらい) は (ここ/こちら) (です/に あります)。 | ここ が トイレ です。
     wrong: この | どこ
     why: The place where you stand is *ここ* (koko).
   that-my-car:

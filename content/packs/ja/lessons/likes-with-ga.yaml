@@ -56,7 +56,7 @@ exercises:
     why: The skill is marked by *が* (ga) before *上手* (jōzu).
   dislike-rain:
     gap: 私は雨が___です。 = I dislike rain. = わたし は あめ が ___ です。
-    answer: 嫌い | きらい | 苦手 | にがて
+    answer: 嫌い | きらい | 苦手 | にがて | 嫌 | いや | (好き/すき)(じゃ/では)ない
     wrong: 好き | 上手
     why: The opposite of *好き* (suki) is *嫌い* (kirai), and it uses the same pattern.
   what-like:
@@ -81,11 +81,11 @@ exercises:
     why: Dogs are what is pleasing, so it is *犬が* (inu ga).
   ken-good-japanese:
     translate: Ken is good at Japanese.
-    answer: (ケンさん/ケン) は (日本語/にほんご) が (上手/じょうず/得意/とくい) です。
+    answer: (ケンさん/ケン) は (日本語/にほんご) が (上手/じょうず/得意/とくい/うまい/上手い) です。
     wrong: で | を
     why: English says "good at", but the skill takes *が* (ga).
   liked-school:
     translate: I liked school.
-    answer: (/私 は/わたし は/僕 は) (学校/がっこう) が (好き/すき) でした。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (学校/がっこう) が (好き/すき) でした。
     wrong: を | です
     why: As a na-adjective, *好き* (suki) forms its past with *でした* (deshita).

@@ -58,7 +58,7 @@ exercises:
     why: To ask "whose", put *だれ* (dare) before *の* (no).
   kens:
     gap: 車はケンさん___です。 = The car is Ken's. = くるま は ケン さん ___ です。
-    answer: の
+    answer: の | のもの | の物
     wrong: も | は
     why: The particle *の* (no) stays even when the word for "car" is not repeated.
   my-umbrella:
@@ -73,16 +73,16 @@ exercises:
     why: The whole phrase *田中さんの本* (tanaka san no hon) stands before *ですか* (desu ka).
   ken-my-friend:
     translate: Ken is my friend.
-    answer: (ケンさん/ケン) は (私 の/わたし の/僕 の/ぼく の/) (友達/ともだち) です。
+    answer: (ケンさん/ケン) は (私 の/わたし の/僕 の/ぼく の/) (友達/ともだち/友だち) です。
     wrong: も
     why: The phrase *私の友達* (watashi no tomodachi) acts as a single noun.
   not-my-car:
     translate: It is not my car.
-    answer: (私/わたし/僕/ぼく) の (車/くるま) (じゃ/で は) (ありません/ない です)。
+    answer: (/それ は/これ は/あれ は) (私/わたし/僕/ぼく) の (車/くるま) (じゃ/で は) (ありません/ない です)。
     wrong: か
     why: The negative follows the whole phrase *私の車* (watashi no kuruma).
   whose-book:
     translate: Whose book is it?
-    answer: (だれ/誰/どなた) の (本/ほん) です か。
+    answer: (/それ は/これ は/あれ は) (だれ/誰/どなた) の (本/ほん) です か。
     wrong: は
     why: The question word *だれ* (dare) takes the owner's position before *の* (no).

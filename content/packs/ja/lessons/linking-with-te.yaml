@@ -44,7 +44,7 @@ exercises:
     choice: 六時に___、朝ご飯を食べました。 = I got up at six and ate breakfast. = ろくじ に ___、 あさごはん を たべました。
     answer: おきて
     wrong: おきましたと | おきって
-    why: The first action takes the te-form, and the last verb supplies the past.
+    why: The first action takes the te-form, and *起きます* is a ru-verb. The last verb supplies the past.
   weather-good:
     choice: 天気が___、暖かいです。 = The weather is fine and warm. = てんき が ___、 あたたかい です。
     answer: よくて
@@ -77,7 +77,7 @@ exercises:
     why: The word *親切* is a na-adjective, so it links with *で*.
   shop-and-bought:
     translate: I went to the shop and bought bread. (polite)
-    answer: (/私 は/わたし は/僕 は) (店/みせ/お店/おみせ) (に/へ) (行って/いって/行き/いき)(/、) パン を (買いました/かいました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (店/みせ/お店/おみせ) (に/へ) (行って/いって/行き/いき)(/、) パン を (買いました/かいました)。
     wrong: と | 行きました
     why: Only the final verb is past, and *行って* leads into it.
   new-clean:
@@ -87,6 +87,6 @@ exercises:
     why: The first adjective takes its linking form, *新しくて*.
   after-eating:
     translate: Let's go after eating. (polite)
-    answer: (食べて から/たべて から/食べた 後 で/たべた あと で/食べた 後/たべた あと)(/、) (行きましょう/いきましょう)。
+    answer: (/ご飯 を/ごはん を) (食べて から/たべて から/食べた 後 で/たべた あと で/食べた 後/たべた あと/食べた あと で/食べた 後 に/たべた あと に)(/、) (行きましょう/いきましょう)。
     wrong: まで | 食べます
     why: The phrase *食べてから* makes it clear that eating comes first.

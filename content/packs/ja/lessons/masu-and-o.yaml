@@ -58,7 +58,7 @@ exercises:
     why: The object comes first, *を* (o) follows it, and the verb is last.
   watch-tv:
     gap: 毎日テレビを___。 = I watch television every day. (polite) = まいにち テレビ を ___。
-    answer: 見ます | みます
+    answer: 見ます | みます | 観ます | (見て/みて/観て)います
     wrong: 見ません | 読みます
     why: A habit takes the *ます* (masu) form, here *見ます* (mimasu).
   what-eat:
@@ -73,7 +73,7 @@ exercises:
     why: The negative *飲みません* (nomimasen) is the same for every person.
   ken-bread:
     order: Ken eats bread.
-    answer: ケンさん は パン を 食べます。
+    answer: ケンさん は パン を 食べます。 | パン を ケンさん は 食べます。
     wrong: です
     why: The order is topic, object, verb, with no *です* (desu) after the verb.
   drink-coffee:
@@ -83,16 +83,16 @@ exercises:
     why: Leave out "you" and add *か* (ka) to the verb.
   buy-water:
     translate: I will buy water.
-    answer: (/私 は/わたし は/僕 は) (水/みず/お水/おみず) を (買います/かいます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (水/みず/お水/おみず) を (買います/かいます)。
     wrong: お | 飲みます
     why: There is no word for "will", so *買います* (kaimasu) is enough.
   no-tv:
     translate: I don't watch television.
-    answer: (/私 は/わたし は/僕 は) テレビ (を/は) (見ません/みません/見ない です/みない です)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) テレビ (を/は) (見ません/みません/観ません/見ない です/みない です)。
     wrong: 見ます | の
     why: The "don't" is inside the verb ending of *見ません* (mimasen).
   what-drink:
     translate: What will you drink?
-    answer: (何/なに) を (飲みます/のみます) か。
+    answer: (/あなた は) (何/なに) を (飲みます/のみます) か。
     wrong: は | です
     why: Ask with *何を* (nani o) in the object's usual position.

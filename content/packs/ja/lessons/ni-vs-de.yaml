@@ -81,16 +81,16 @@ exercises:
     why: Buying happens at the station, so it is *駅で* (eki de).
   go-station:
     translate: I am going to the station.
-    answer: (/私 は/わたし は/僕 は) (駅/えき) (に/へ/まで) (行きます/いきます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (駅/えき) (に/へ/まで) (行きます/いきます)。
     wrong: で | 来ます
     why: The station is your destination, so *に* (ni) follows it.
   coffee-home:
     translate: I drink coffee at home.
-    answer: (/私 は/わたし は/僕 は) (家/いえ/うち) で コーヒー を (飲みます/のみます)。 | (/私 は/わたし は/僕 は) コーヒー を (家/いえ/うち) で (飲みます/のみます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (家/いえ/うち) で コーヒー を (飲みます/のみます)。 | (/私 は/わたし は/僕 は/ぼく は) コーヒー を (家/いえ/うち) で (飲みます/のみます)。
     wrong: に
     why: Home is the scene of the action, so it takes *で* (de).
   where-going:
     translate: Where are you going?
-    answer: (どこ/どちら) (に/へ) (行きます/いきます) か。
+    answer: (/あなた は) (どこ/どちら) (に/へ) (行きます/いきます) か。
     wrong: で
     why: This "where" asks for a destination, so it is *どこに* (doko ni).

@@ -56,7 +56,7 @@ exercises:
     why: Change the *ない* of *飲まない* to *なければ*.
   no-booking:
     gap: 予約___もいいです。 = You don't have to book. (suru) = よやく ___ も いい です。
-    answer: しなくて
+    answer: しなくて | をしなくて | はしなくて
     wrong: して | しなければ
     why: The negative *しない* becomes *しなくて* before *もいい*.
   better-not-go:
@@ -76,16 +76,16 @@ exercises:
     why: The ta-form *行った* gives advice here and does not refer to the past.
   must-go-home:
     translate: I have to go home. (polite)
-    answer: (/私 は/わたし は/僕 は) (/家 に/いえ に/うち に) (帰らなければ/かえらなければ/帰らなくて は/かえらなくて は) (なりません/いけません)。 | (/私 は/わたし は/僕 は) (/家 に/いえ に/うち に) (帰らない/かえらない) と いけません。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (/家 に/いえ に/うち に/家 へ/いえ へ/うち へ) (帰らなければ/かえらなければ/帰らなくて は/かえらなくて は/帰らなきゃ/かえらなきゃ) (なりません/いけません)。 | (/私 は/わたし は/僕 は/ぼく は) (/家 に/いえ に/うち に/家 へ/いえ へ/うち へ) (帰らない/かえらない) と いけません。
     wrong: 帰って | いい
     why: Build on *帰らない*, since this is a u-verb.
   need-not-wait:
     translate: You don't have to wait. (polite)
-    answer: (待たなくて/またなくて) (も/) (いい/大丈夫/だいじょうぶ) です (/よ)。
+    answer: (/あなた は) (待たなくて/またなくて) (も/) (いい/大丈夫/だいじょうぶ) です (/よ)。
     wrong: 待って | なりません
     why: The form *待たなくても* means "even if you don't wait".
   must-study:
     translate: I have to study. (polite)
-    answer: (/私 は/わたし は/僕 は) (勉強/べんきょう) (/を) (しなければ/しなくて は) (なりません/いけません)。 | (/私 は/わたし は/僕 は) (勉強/べんきょう) (/を) しない と いけません。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (勉強/べんきょう) (/を) (しなければ/しなくて は/しなきゃ) (なりません/いけません)。 | (/私 は/わたし は/僕 は/ぼく は) (勉強/べんきょう) (/を) しない と いけません。
     wrong: して | も
     why: The irregular negative *しない* gives *しなければ*.

@@ -14,6 +14,7 @@ note: |
 
   **Watch out:** when something happens to your belongings, you remain the subject and the thing keeps *を*. The natural way to say "My wallet was stolen" is *財布を盗まれました* (さいふをぬすまれました).
 vocabulary:
+  - 叱る = to scold = しかる
   - 建てられました = was built = たてられました
   - 建てました = built = たてました
   - 建てます = build = たてます
@@ -77,21 +78,21 @@ exercises:
     why: The asker takes *に*, and the thing asked keeps *を*.
   read-worldwide:
     order: This book is read all over the world.
-    answer: この 本 は 世界中 で 読まれて います。
+    answer: この 本 は 世界中 で 読まれて います。 | 世界中 で この 本 は 読まれて います。
     wrong: 読んで
     why: A continuing fact combines the passive with *いる*.
   praised:
     translate: I was praised by the teacher. (polite)
-    answer: (/私 は/わたし は/僕 は) (先生/せんせい) (に/から) (褒められました/ほめられました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (先生/せんせい) (に/から) (褒められました/ほめられました)。
     wrong: 褒めました | を
     why: The ru-verb *褒める* becomes *褒められる*.
   wallet-stolen:
     translate: I had my wallet stolen. (polite)
-    answer: (/私 は/わたし は/僕 は) (財布/さいふ) を (盗まれました/ぬすまれました/取られました/とられました/盗まれて しまいました/ぬすまれて しまいました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (財布/さいふ) を (盗まれました/ぬすまれました/取られました/とられました/盗られました/すられました/盗まれて しまいました/ぬすまれて しまいました)。
     wrong: 盗みました | に
     why: You are the unspoken victim, and the wallet stays the object.
   laughed-at:
     translate: I was laughed at by my friends. (polite)
-    answer: (/私 は/わたし は/僕 は) (友達/ともだち) に (笑われました/わらわれました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (友達/ともだち/友だち) (/たち) に (笑われました/わらわれました)。
     wrong: 笑いました | を
     why: The *う* of *笑う* becomes *わ* before *れる*.

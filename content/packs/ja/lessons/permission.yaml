@@ -21,6 +21,7 @@ vocabulary:
   - 開けます = open = あけます
   - 開けたい = want to open = あけたい
   - 帰って = go home (te-form) = かえって
+  - よ = you know (at the end of a sentence) = よ
   - 写真 = photograph = しゃしん
   - 撮って = take a photo (te-form) = とって
   - たばこ = cigarette = たばこ
@@ -59,15 +60,15 @@ exercises:
     gap: この部屋に入って___いけません。 = You must not enter this room. = この へや に はいって ___ いけません。
     answer: は
     wrong: も | が
-    why: The particle before *いけません* is *は*.
+    why: A prohibition links the te-form with *は*. The particle *も* belongs to permission.
   may-go-home:
     gap: もう帰っても___ですよ。 = You may go home now. = もう かえって も ___ です よ。
-    answer: いい | 大丈夫 | だいじょうぶ | よい | 結構 | けっこう
+    answer: いい | 大丈夫 | だいじょうぶ | よい | 結構 | けっこう | 良い
     wrong: いけません | ほしい
     why: Permission says that going home is "fine", *いい*.
   take-photo:
     order: May I take a photo?
-    answer: 写真 を 撮って も いい です か。
+    answer: 写真 を 撮って も いい です か。 | 写真 を 撮って いい です か。
     wrong: いけません
     why: The te-form *撮って* is followed by *もいいですか*.
   no-smoking:
@@ -77,16 +78,16 @@ exercises:
     why: The forbidden action is in the te-form, before *はいけません*.
   may-eat:
     translate: May I eat this? (polite)
-    answer: これ (を/は/) (食べて/たべて) (も/) いい (です/でしょう) か。
+    answer: これ (を/は/) (食べて/たべて) (も/) (いい/良い/よろしい/大丈夫/だいじょうぶ) (です/でしょう) か。
     wrong: いけません
     why: Ask whether it is fine even if you eat, *食べてもいい*.
   no-alcohol:
     translate: You must not drink alcohol. (polite)
-    answer: (お酒/おさけ/酒/さけ/アルコール) (を/は) (飲んで/のんで) は (いけません/だめ です/なりません/いけない です)。
+    answer: (/あなた は) (お酒/おさけ/酒/さけ/アルコール) (を/は) (飲んで/のんで) は (いけません/だめ です/ダメ です/駄目 です/なりません/いけない です)。
     wrong: も | いい
     why: The te-form *飲んで* takes *はいけません* to state a rule.
   may-wait:
     translate: May I wait here? (polite)
-    answer: ここ で (待って/まって/待って いて/まって いて) (も/) いい (です/でしょう) か。
+    answer: ここ で (待って/まって/待って いて/まって いて) (も/) (いい/良い/よろしい/大丈夫/だいじょうぶ) (です/でしょう) か。
     wrong: は | に
     why: Waiting takes place here, with *で*, and *もいいですか* asks permission.

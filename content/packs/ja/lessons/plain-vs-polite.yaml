@@ -1,6 +1,6 @@
 title: "Plain or polite: choosing a style"
 note: |
-  Every Japanese sentence is either polite or plain, and its last word shows which. Use the polite style with strangers, staff, teachers and anyone senior. Use the plain style with family, close friends and children.
+  Every Japanese sentence is either polite or plain, and its ending shows which. Use the polite style with strangers, staff, teachers and anyone senior. Use the plain style with family, close friends and children.
 
   | Polite | Plain |
   |---|---|
@@ -51,7 +51,7 @@ exercises:
     why: The plain form of *でした* is *だった*.
   plain-not-understand:
     gap: ごめん、___。 = Sorry, I don't understand. (to a friend) = ごめん、 ___。
-    answer: わからない | 分からない | わかんない
+    answer: わからない | 分からない | わかんない | 分かんない | (わからない/分からない/わかんない/分かんない)よ
     wrong: わかりません | わかる
     why: With a friend, *わかりません* becomes *わからない*.
   polite-bought:
@@ -71,17 +71,17 @@ exercises:
     why: A plain question ends with the verb and a rising tone.
   tanaka-where-live:
     order: Where do you live? (politely, to Ms Tanaka)
-    answer: 田中さん は どこ に 住んで います か。 | どこ に 住んで います か。
+    answer: 田中さん は どこ に 住んで います か。 | どこ に 住んで います か。 | 田中さん どこ に 住んで います か。
     wrong: あなた | いる
     why: Her name stands for "you", and *いますか* keeps the question polite.
   friend-not-going:
     translate: I'm not going tomorrow. (to a friend)
-    answer: (/私 は/わたし は/僕 は) (明日/あした) (は/) (行かない/いかない) (/よ)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (明日/あした) (は/) (行かない/いかない) (/よ)。
     wrong: 行きません
     why: The plain negative *行かない* suits a friend.
   friend-fun:
     translate: It was fun. (to a friend)
-    answer: (楽しかった/たのしかった) (/よ/ね)。
+    answer: (楽しかった/たのしかった/おもしろかった/面白かった) (/よ/ね)。
     wrong: です | だった
     why: Leaving off *です* is all it takes to make *楽しかった* plain.
   stranger-english:

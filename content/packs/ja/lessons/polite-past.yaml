@@ -81,12 +81,12 @@ exercises:
     why: The negative verb comes first and *でした* (deshita) follows it.
   drank-tea:
     translate: I drank tea.
-    answer: (/私 は/わたし は/僕 は) (お茶/おちゃ) を (飲みました/のみました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (お茶/おちゃ/紅茶/こうちゃ) を (飲みました/のみました)。
     wrong: 飲みます | でした
-    why: The regular ending gives *飲みました* (nomimashita).
+    why: The drinking is over, so the *ます* (masu) of *飲みます* (nomimasu) becomes *ました* (mashita).
   no-school:
     translate: I didn't go to school.
-    answer: (/私 は/わたし は/僕 は) (学校/がっこう) (に/へ/に は) (行きません でした/いきません でした/行かなかった です/いかなかった です)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (学校/がっこう) (に/へ/に は) (行きません でした/いきません でした/行かなかった です/いかなかった です)。
     wrong: 行きました | で
     why: Start from *行きません* (ikimasen) and add *でした* (deshita).
   was-student:

@@ -85,16 +85,16 @@ exercises:
     why: The potential *眠れる* forms its past negative like any other verb.
   read-kanji:
     translate: I can read kanji. (polite)
-    answer: (/私 は/わたし は/僕 は) (漢字/かんじ) (が/を/は) (読めます/よめます)。 | (/私 は/わたし は/僕 は) (漢字/かんじ) を (読む/よむ) こと が できます。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (漢字/かんじ) (が/を/は) (読めます/よめます)。 | (/私 は/わたし は/僕 は/ぼく は) (漢字/かんじ) を (読む/よむ) こと が できます。
     wrong: 読みます
     why: The *む* of *読む* becomes *め*.
   come-tomorrow:
     translate: Can you come tomorrow? (polite)
-    answer: (明日/あした) (/は) (来られます/こられます/来れます/これます/来る こと が できます/くる こと が できます) か。
+    answer: (/あなた は) (明日/あした) (/は) (来られます/こられます/来れます/これます/来る こと が できます/くる こと が できます) か。
     wrong: 来ます | に
     why: The irregular *来る* has the potential *来られる*.
   cannot-eat:
     translate: I can't eat meat. (polite)
-    answer: (/私 は/わたし は/僕 は) (肉/にく/お肉/おにく) (が/は/を) (食べられません/たべられません/食べれません/たべれません/食べられない です/たべられない です)。 | (/私 は/わたし は/僕 は) (肉/にく) を (食べる/たべる) こと が できません。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (肉/にく/お肉/おにく) (が/は/を) (食べられません/たべられません/食べれません/たべれません/食べられない です/たべられない です)。 | (/私 は/わたし は/僕 は/ぼく は) (肉/にく) を (食べる/たべる) こと が できません。
     wrong: 食べません
     why: The form *食べられません* means "can't", while *食べません* is only "don't".

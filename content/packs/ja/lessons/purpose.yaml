@@ -71,21 +71,21 @@ exercises:
     why: The people who benefit come before *のために*.
   not-late:
     order: I got up early so as not to be late.
-    answer: 遅れない よう に 早く 起きました。
+    answer: 遅れない よう に 早く 起きました。 | 遅れない よう 早く 起きました。
     wrong: 遅れる
     why: The negative goal comes first, closed by *ように*.
   go-buy-bread:
     translate: I'm going out to buy bread. (polite, as an errand)
-    answer: (/私 は/わたし は/僕 は) パン を (買い/かい) に (行きます/いきます/行って きます/いって きます/出かけます/でかけます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) パン を (買い/かい) に (行きます/いきます/行って きます/いって きます/出かけます/でかけます)。 | (/私 は/わたし は/僕 は/ぼく は) パン を (買って/かって) (きます/来ます)。
     wrong: 買う | よう
     why: The stem *買い* plus *に* names the errand.
   write-not-forget:
     translate: I'll write it down so that I don't forget. (polite)
-    answer: (/私 は/わたし は/僕 は) (忘れない/わすれない) よう (に/)(/、) (書きます/かきます/書いて おきます/かいて おきます/メモ します/メモ して おきます/メモ を します)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (忘れない/わすれない) よう (に/)(/、) (書きます/かきます/書いて おきます/かいて おきます/メモ します/メモ して おきます/メモ を します)。
     wrong: 忘れる | の
     why: Forgetting is not under your control, so use *忘れないように*.
   came-to-work:
     translate: I came to Japan in order to work. (polite, using tame)
-    answer: (/私 は/わたし は/僕 は) (働く/はたらく/仕事 の/しごと の/仕事 を する/しごと を する) ため に(/、) (日本/にほん) (に/へ) (来ました/きました)。 | (/私 は/わたし は/僕 は) (日本/にほん) (に/へ) (働く/はたらく/仕事 の/しごと の/仕事 を する/しごと を する) ため に(/、) (来ました/きました)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (働く/はたらく/仕事 の/しごと の/仕事 を する/しごと を する) ため に(/、) (日本/にほん) (に/へ) (来ました/きました)。 | (/私 は/わたし は/僕 は/ぼく は) (日本/にほん) (に/へ) (働く/はたらく/仕事 の/しごと の/仕事 を する/しごと を する) ため に(/、) (来ました/きました)。
     wrong: よう
     why: Working is your own chosen goal, so the dictionary form takes *ために*.

@@ -76,16 +76,16 @@ exercises:
     why: His own words were "I will go", so *行く* stays in the present.
   think-tasty:
     translate: I think it's tasty. (polite)
-    answer: (/私 は/わたし は/僕 は) (おいしい/美味しい) と (思います/おもいます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (/それ は/これ は) (おいしい/美味しい) と (思います/おもいます)。
     wrong: だ | です
     why: Nothing comes between the i-adjective and *と*.
   think-famous:
     translate: I think it's famous. (polite)
-    answer: (/私 は/わたし は/僕 は) (有名/ゆうめい) だ と (思います/おもいます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (/それ は/これ は) (有名/ゆうめい) だ と (思います/おもいます)。
     wrong: です | 有名な
     why: The na-adjective *有名* needs *だ* here.
   think-not-come:
     translate: I think Ken won't come. (polite)
-    answer: (/私 は/わたし は/僕 は) (ケンさん/ケン) (は/が) (来ない/こない) と (思います/おもいます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (ケンさん/ケン) (は/が) (来ない/こない) と (思います/おもいます)。
     wrong: 来ません
     why: The plain negative *来ない* goes before *と*.

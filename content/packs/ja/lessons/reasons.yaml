@@ -17,7 +17,6 @@ tip: When a train runs late, the railway issues a *遅延証明書* (ちえん�
 vocabulary:
   - ので = because, so = ので
   - 閉めて = close something (te-form) = しめて
-  - 寒い = cold (weather) = さむい
   - どうして = why = どうして
   - 遅れた = was late = おくれた
   - 遅れて = be late (te-form) = おくれて
@@ -52,7 +51,7 @@ exercises:
     why: An i-adjective joins *から* directly.
   why:
     gap: ___日本語を勉強していますか。 = Why are you studying Japanese? = ___ にほんご を べんきょう して います か。
-    answer: どうして | なぜ | なんで
+    answer: どうして | なぜ | なんで | 何で | 何故
     wrong: どこ | ので
     why: The question word for a reason is *どうして*.
   because-like:
@@ -77,16 +76,16 @@ exercises:
     why: A na-adjective keeps *な* before *ので*.
   busy-not-go:
     translate: I'm busy, so I won't go. (polite)
-    answer: (/私 は/わたし は/僕 は) (忙しい/いそがしい) (ので/から/です から/です ので)(/、) (行きません/いきません/行かない です/いかない です)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (忙しい/いそがしい) (ので/から/です から/です ので)(/、) (行きません/いきません/行かない です/いかない です)。
     wrong: な | だ
     why: The reason *忙しい* leads, with no link word after an i-adjective.
   tired-sleep:
     translate: I got tired, so I'm going to bed. (polite)
-    answer: (/私 は/わたし は/僕 は) (疲れた/つかれた/疲れました/つかれました/疲れて いる/つかれて いる) (から/ので)(/、) (/もう) (寝ます/ねます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (疲れた/つかれた/疲れました/つかれました/疲れて いる/つかれて いる) (から/ので)(/、) (/もう) (寝ます/ねます)。
     wrong: 疲れて | だ
     why: Use the ta-form for a reason, since *疲れてから* would mean "after getting tired".
   student-money:
     translate: I'm a student, so I have no money. (polite)
-    answer: (/私 は/わたし は/僕 は) (学生/がくせい) (な ので/だ から/です から)(/、) (お金/おかね) (が/は) (ありません/ない です)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (学生/がくせい) (な ので/だ から/です から)(/、) (お金/おかね) (が/は) (ありません/ない です)。
     wrong: の | いません
     why: The noun *学生* needs *な* before *ので*, or *だ* before *から*.

@@ -63,7 +63,7 @@ exercises:
     why: Before a noun, *読んでいます* becomes the plain *読んでいる*.
   ate-cake:
     order: I ate the cake that my mother made.
-    answer: 母 が 作った ケーキ を 食べました。
+    answer: 母 が 作った ケーキ を 食べました。 | 母 が 作った ケーキ は 食べました。
     wrong: は
     why: The clause *母が作った* stands before the cake that it describes.
   no-time-read:
@@ -83,6 +83,6 @@ exercises:
     why: Ken is the subject inside the clause, so he takes *が*.
   shop-often:
     translate: It is a shop that I often go to. (polite)
-    answer: (/私 が/わたし が) よく (行く/いく) (店/みせ/お店/おみせ) です。
+    answer: (/それ は/これ は/そこ は/ここ は) (/私 が/わたし が) よく (行く/いく) (店/みせ/お店/おみせ) です。
     wrong: 行きます | の
     why: The English "to" disappears, leaving *よく行く* before the noun.

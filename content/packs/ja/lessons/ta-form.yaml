@@ -79,21 +79,21 @@ exercises:
     why: The ta-form *読んだ* comes before *ことがあります*.
   after-swim:
     order: I had lunch after swimming.
-    answer: 泳いだ 後 で 昼ご飯 を 食べました。 | 昼ご飯 を 泳いだ 後 で 食べました。
+    answer: 泳いだ 後 で 昼ご飯 を 食べました。 | 昼ご飯 を 泳いだ 後 で 食べました。 | 泳いだ 後 昼ご飯 を 食べました。
     wrong: 泳ぐ
     why: The earlier action takes the ta-form before *後で*.
   been-japan:
     translate: I have been to Japan. (polite)
-    answer: (/私 は/わたし は/僕 は) (日本/にほん) (に/へ) (行った/いった) こと が あります。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (日本/にほん) (に/へ) (行った/いった) こと が あります。
     wrong: 行く | います
     why: Japanese says "have gone", *行った*, where English says "have been".
   never-sushi:
     translate: I have never eaten sushi. (polite)
-    answer: (/私 は/わたし は/僕 は) (すし/寿司/お寿司/おすし) (を/は) (食べた/たべた) こと (が/は) (ありません/ない です)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (すし/寿司/お寿司/おすし) (を/は) (食べた/たべた) こと (が/は) (ありません/ない です)。
     wrong: 食べなかった
     why: The verb stays positive, and *ありません* supplies the "never".
   seen-film:
     translate: Have you ever seen this film? (polite)
-    answer: この (映画/えいが) (を/は) (見た/みた/観た) こと (が/は) あります か。
+    answer: (/あなた は) この (映画/えいが) (を/は) (見た/みた/観た) こと (が/は) あります か。
     wrong: 見る
     why: The "ever" is expressed by *見たことがありますか*.

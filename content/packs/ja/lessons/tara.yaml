@@ -9,7 +9,7 @@ note: |
   | *安い* (やすい) | *安かったら* (やすかったら) |
   | *暇だ* (ひまだ) | *暇だったら* (ひまだったら) |
 
-  It means "once this has happened". **Unlike English**, it does not separate "if" from "when": *駅に着いたら* (えきについたら) is "when I get to the station". Begin with *もし* to make it clearly an "if". When the sentence ends in the past, it tells what you then discovered.
+  It means "once this has happened". **Unlike English**, it does not separate "if" from "when": *駅に着いたら* (えきについたら) is "when I get to the station". Begin with *もし* to make it clearly an "if". When the sentence ends in the past, it usually tells what you then discovered.
 
   The dictionary form plus *と* is for results that follow automatically, as with machines, nature and directions: *押すと、開きます* (おすと、あきます), "Press it and it opens".
 
@@ -64,12 +64,12 @@ exercises:
     why: The negative past *来なかった* takes *ら*.
   supposing:
     gap: ___雨が降ったら、中止です。 = If by any chance it rains, it's cancelled. = ___ あめ が ふったら、 ちゅうし です。
-    answer: もし | もしも | 万一 | まんいち | 万が一 | まんがいち
+    answer: もし | もしも | 万一 | まんいち | 万が一 | まんがいち | 仮に | かりに
     wrong: もう | まだ
     why: The word *もし* signals at the start that this is only a possibility.
   discovery:
     gap: 窓を___、雪が降っていました。 = When I opened the window, I found it was snowing. = まど を ___、 ゆき が ふって いました。
-    answer: 開けたら | あけたら | 開けると | あけると
+    answer: 開けたら | あけたら | 開けると | あけると | (開けた/あけた)(とき/時)
     wrong: 開いたら | 開ける
     why: With a past ending, *開けたら* introduces a discovery.
   after-work:
@@ -84,7 +84,7 @@ exercises:
     why: This happens every year without fail, which suits *と*.
   if-time:
     translate: If I have time, I'll go. (polite)
-    answer: (/もし) (時間/じかん) が (あったら/あれば)(/、) (行きます/いきます)。
+    answer: (/もし) (時間/じかん) が (あったら/あれば)(/、) (/私 は/わたし は/僕 は/ぼく は) (行きます/いきます)。
     wrong: ある | と
     why: Your own decision follows, so use *あったら*.
   if-cold:

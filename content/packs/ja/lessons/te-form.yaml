@@ -2,7 +2,7 @@ title: The te-form and polite requests
 note: |
   To ask someone to do something, use the **te-form** of the verb plus *ください* (kudasai). How you make it depends on the verb's group.
 
-  **Ru-verbs** simply swap *ます* (masu) for *て* (te): *食べて* (tabete). They include all verbs with an e sound before *ます*, and a few others, such as *見て* (mite). The two irregular verbs, "do" and "come", work the same way: *して* (shite), *来て* (kite).
+  **Ru-verbs** simply swap *ます* (masu) for *て* (te): *食べて* (tabete). They include all verbs with an e sound before *ます*, and a few others, such as *見て* (mite) and *起きて* (okite). The two irregular verbs, "do" and "come", work the same way: *して* (shite), *来て* (kite).
 
   **U-verbs** change the sound before *ます*.
 
@@ -96,6 +96,6 @@ exercises:
     why: The *ぎ* (gi) of *急ぎます* (isogimasu) becomes *いで* (ide), keeping its voiced sound.
   in-english:
     translate: Please speak in English.
-    answer: (英語/えいご) で (話して/はなして) (ください/下さい)。
+    answer: (英語/えいご) で (話して/はなして) (ください/下さい)。 | (英語/えいご) を (話して/はなして) (ください/下さい)。
     wrong: 話します | に
     why: The language is the means, with *で* (de), and the request uses *話して* (hanashite).

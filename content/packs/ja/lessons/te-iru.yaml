@@ -83,12 +83,12 @@ exercises:
     why: The form *しています* asks about an action under way.
   live-tokyo:
     translate: I live in Tokyo. (polite)
-    answer: (/私 は/わたし は/僕 は) (東京/とうきょう) に (住んで/すんで) (います/ます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (東京/とうきょう) に (住んで/すんで) (います/ます)。
     wrong: で
     why: Where you live is a lasting state, so it is *住んでいます*.
   know-tanaka:
     translate: Do you know Ms Tanaka? (polite)
-    answer: (田中さん/たなかさん) (を/の こと を) (知って います/しって います/知って ます/しって ます/ご存じ です/ごぞんじ です) か。
+    answer: (/あなた は) (田中さん/たなかさん) (を/の こと を) (知って います/しって います/知って ます/しって ます/ご存じ です/ごぞんじ です) か。
     wrong: 知りません
     why: Knowing is the state after finding out, so it needs *知っています*.
   ken-watching:

@@ -1,6 +1,6 @@
 title: Numbers and telling the time
 note: |
-  The numbers from one to ten are *一* (ichi), *二* (ni), *三* (san), *四* (yon), *五* (go), *六* (roku), *七* (nana), *八* (hachi), *九* (kyū) and *十* (jū). Larger ones are built like sums: *十二* (jūni) is twelve and *二十* (nijū) is twenty.
+  The numbers from one to ten are *一* (ichi), *二* (ni), *三* (san), *四* (yon), *五* (go), *六* (roku), *七* (nana), *八* (hachi), *九* (kyū) and *十* (jū). Larger ones combine them: *十二* (jūni) is ten plus two, and *二十* (nijū) is two tens.
 
   For the hour, add *時* (ji): *三時* (sanji) is three o'clock. Add *半* (han) for half past, and ask with *何時* (nanji). Three hours have special readings.
 
@@ -66,7 +66,7 @@ exercises:
     why: The end of a stretch of time is marked by *まで* (made).
   half-past:
     gap: 今七時___です。 = It is half past seven now. = いま しちじ ___ です。
-    answer: 半 | はん
+    answer: 半 | はん | 三十分 | 30分 | さんじゅっぷん | さんじっぷん
     wrong: まで | に
     why: The word *半* (han), "half", follows the hour.
   sleep-eleven:
@@ -86,11 +86,11 @@ exercises:
     why: Nothing happens at this time, so *三時* (sanji) goes straight before *です* (desu).
   up-at-seven:
     translate: I get up at seven.
-    answer: (/私 は/わたし は/僕 は) (七時/しちじ/7時) に (起きます/おきます)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (七時/しちじ/ななじ/7時) に (起きます/おきます)。
     wrong: で | 寝ます
     why: The time of an action is marked by *に* (ni).
   when-sleep:
     translate: What time do you go to bed?
-    answer: (何時/なんじ) に (寝ます/ねます) か。
+    answer: (/あなた は) (何時/なんじ) に (寝ます/ねます) か。
     wrong: を | まで
     why: The question word *何時* (nanji) takes *に* (ni) just as the answer will.

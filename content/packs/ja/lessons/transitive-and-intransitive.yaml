@@ -11,7 +11,7 @@ note: |
   | break | *壊す* (こわす) | *壊れる* (こわれる) |
   | begin | *始める* (はじめる) | *始まる* (はじまる) |
 
-  Within a pair, a verb ending in *す* is transitive, and one ending in the sound "aru" is intransitive.
+  Within a pair, a verb ending in *す* is transitive, and one ending in the sound "aru" is nearly always intransitive.
 
   To describe a state, use the intransitive verb with *いる*: *窓が開いています* (まどがあいています), "The window is open". The transitive verb with *ある* adds that someone left it so on purpose: *窓が開けてあります* (まどがあけてあります).
 
@@ -69,19 +69,19 @@ exercises:
     why: A state with no one acting uses the intransitive *壊れる*.
   lets-begin:
     gap: 会議を___。 = Let's begin the meeting. (polite) = かいぎ を ___。
-    answer: 始めましょう | はじめましょう
+    answer: 始めましょう | はじめましょう | 開始しましょう | かいししましょう
     wrong: 始まります | 始まりました
     why: The particle *を* calls for the transitive *始める*.
   light-on:
     gap: 部屋の電気が___います。 = The light in the room is on. = へや の でんき が ___ います。
-    answer: ついて
+    answer: ついて | 点いて
     wrong: つけて | 消えて
     why: The light is the subject of a state, so use *つく* with *いる*.
   shop-closed:
     order: That shop over there is closed.
     answer: あの 店 は 閉まって います。
-    wrong: 閉めて
-    why: The state after closing is *閉まっています*.
+    wrong: あります
+    why: The verb *閉まる* is intransitive, so the state after closing takes *いる*, not *ある*.
   brother-broke:
     order: My younger brother broke the camera.
     answer: 弟 が カメラ を 壊しました。 | カメラ を 弟 が 壊しました。

@@ -16,6 +16,7 @@ note: |
 vocabulary:
   - つもり = intention = つもり
   - 思って = think (te-form) = おもって
+  - 辞める = to quit = やめる
   - 飛行機 = aeroplane = ひこうき
   - 着く = to arrive = つく
   - 予定 = plan, schedule = よてい
@@ -83,16 +84,16 @@ exercises:
     why: The plain negative comes before *つもり*.
   eat-together:
     translate: Let's eat together. (to a friend)
-    answer: (一緒に/いっしょに) (食べよう/たべよう) (/よ)。
+    answer: (一緒に/いっしょに) (/ご飯 を/ごはん を/ご飯/ごはん) (食べよう/たべよう) (/よ)。
     wrong: 食べる | つもり
     why: With a friend, *食べましょう* becomes *食べよう*.
   intend-work:
     translate: I intend to work in Japan. (polite, using tsumori)
-    answer: (/私 は/わたし は/僕 は) (日本/にほん) で (働く/はたらく/仕事 を する/しごと を する) つもり です。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (日本/にほん) で (働く/はたらく/仕事 を する/しごと を する) つもり です。
     wrong: 働こう | に
     why: A firm intention is the dictionary form plus *つもりです*.
   thinking-bicycle:
     translate: I'm thinking of buying a bicycle. (polite)
-    answer: (/私 は/わたし は/僕 は) (自転車/じてんしゃ) を (買おう/かおう) (/か) と (思って います/おもって います/思います/おもいます/考えて います/かんがえて います)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (自転車/じてんしゃ) を (買おう/かおう) (/か) と (思って います/おもって います/思って ます/おもって ます/思います/おもいます/考えて います/かんがえて います)。
     wrong: 予定
     why: The final *う* of *買う* becomes *おう* before *と思っています*.

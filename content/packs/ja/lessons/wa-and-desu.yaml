@@ -1,6 +1,6 @@
 title: Saying who you are with は and です
 note: |
-  To say that A is B, use the pattern **A は B です** (A wa B desu). The small word *は* (wa) is a particle: it follows a word and shows its job. This one marks the topic, the thing you are talking about. The polite word *です* (desu) always comes last.
+  To say that A is B, use the pattern **A は B です** (A wa B desu). The small word *は* (wa) is a particle: it follows a word and shows its job. This one marks the topic, the thing you are talking about. The polite word *です* (desu) ends the statement.
 
   | Japanese | English |
   |---|---|

@@ -58,7 +58,7 @@ exercises:
     why: You can both see the person, and the question word comes after, so use *は* (wa).
   who-bought:
     order: Who bought this?
-    answer: だれ が これ を 買いました か。 | これ を だれ が 買いました か。
+    answer: だれ が これ を 買いました か。 | これ を だれ が 買いました か。 | これ は だれ が 買いました か。
     wrong: は
     why: The unknown buyer is the subject, so it is *だれが* (dare ga).
   shop-coffee:
@@ -68,7 +68,7 @@ exercises:
     why: The shop is the topic with *は* (wa), and its feature takes *が* (ga).
   who-ate:
     translate: Who ate it?
-    answer: (だれ/誰) が (食べました/たべました) か。
+    answer: (だれ/誰) が (食べました/たべました) か。 | (だれ/誰) が (それ/これ) を (食べました/たべました) か。 | (それ/これ) (を/は) (だれ/誰) が (食べました/たべました) か。
     wrong: は
     why: The subject is a question word, which rules out *は* (wa).
   ken-is-the-one:

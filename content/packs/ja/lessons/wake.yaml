@@ -49,7 +49,7 @@ exercises:
     why: The word *わけ* is a noun, so the na-adjective *暇* takes *な*.
   no-way:
     gap: こんな量を一人で食べられるわけ___ない。 = There's no way I can eat this much alone. = こんな りょう を ひとり で たべられる わけ ___ ない。
-    answer: が | は
+    answer: が | は | も
     wrong: で | に
     why: An outright rejection is *わけがない*.
   must-attend:
@@ -74,7 +74,7 @@ exercises:
     why: The phrase denies only the "every day", not the cooking.
   no-way-win:
     translate: There's no way we can win. (plain, using wake)
-    answer: (勝てる/かてる) (わけ/訳) (が/は/) ない。
+    answer: (/私たち が/わたしたち が/僕たち が/ぼくたち が/私たち は/わたしたち は/私たち に/わたしたち に) (勝てる/かてる) (わけ/訳) (が/は/) (ない/無い)。
     wrong: で | いかない
     why: The potential *勝てる* is flatly denied by *わけがない*.
   no-wonder-cheap:
@@ -84,6 +84,6 @@ exercises:
     why: An i-adjective goes directly before *わけだ*.
   cannot-refuse:
     translate: I can't very well refuse. (polite)
-    answer: (/私 は/わたし は/僕 は) (断る/ことわる) (わけ/訳) に (は/も) (いきません/いかない です)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (断る/ことわる) (わけ/訳) に (は/も) (いきません/行きません/いかない です)。
     wrong: ありません | が
     why: Social pressure is what stops you, so use *わけにはいきません*.

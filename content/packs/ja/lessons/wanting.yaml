@@ -16,6 +16,7 @@ note: |
 vocabulary:
   - 自転車 = bicycle = じてんしゃ
   - ほしい = wanted = ほしい
+  - 働きます = work = はたらきます
   - 飲みたい = want to drink = のみたい
   - 会いたかった = wanted to meet = あいたかった
   - 会いたい = want to meet = あいたい
@@ -74,16 +75,16 @@ exercises:
     why: The whole phrase *新しいかばん* is marked by *が*.
   eat-sushi:
     translate: I want to eat sushi. (polite)
-    answer: (/私 は/わたし は/僕 は) (すし/寿司/お寿司/おすし) (を/が) (食べたい/たべたい) です。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (すし/寿司/お寿司/おすし) (を/が) (食べたい/たべたい) です。
     wrong: ほしい
     why: The wish is to eat, so *たい* goes on the verb.
   want-dog:
     translate: I want a dog. (polite)
-    answer: (/私 は/わたし は/僕 は) (犬/いぬ) が (ほしい/欲しい/飼いたい/かいたい) です。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (犬/いぬ) が (ほしい/欲しい/飼いたい/かいたい) です。
     wrong: を | たい
     why: With a noun alone, use *がほしい*.
   not-go-home:
     translate: I don't want to go home. (polite)
-    answer: (/私 は/わたし は/僕 は) (/家 に/いえ に/うち に) (帰りたくない です/かえりたくない です/帰りたく ありません/かえりたく ありません)。
+    answer: (/私 は/わたし は/僕 は/ぼく は) (/家 に/いえ に/うち に/家 へ/いえ へ/うち へ) (帰りたくない です/かえりたくない です/帰りたく ありません/かえりたく ありません)。
     wrong: 帰りたい | でした
     why: The stem *帰り* takes the negative ending *たくない*.

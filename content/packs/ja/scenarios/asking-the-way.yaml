@@ -13,7 +13,7 @@ phrases:
   - <もう一度|once more|detail><お願いします|I request|verb>。 = Once more, please. = もう いちど おねがいします。
   - <ありがとうございました|thank you|expression>。 = Thank you for your help. = ありがとう ございました。
 dialogue:
-  - partner: <こんにちは|hello|expression>。<どう|how|question><しましたか|did it go?|verb>。 = Hello. How can I help? = こんにちは。 どう しました か。
+  - partner: <こんにちは|hello|expression>。<どう|what|question><しましたか|happened?|verb>。 = Hello. How can I help? = こんにちは。 どう しました か。
   - learner: <すみません|excuse me|expression>、<駅は|as for the station|topic><どこ|where|question><ですか|is it?|verb>。 = Excuse me, where is the station? = すみません、 えき は どこ です か。
     goal: ask-station
   - partner: <この道を|along this road|place><まっすぐ|straight|detail><行ってください|please go|verb>。 = Go straight along this road. = この みち を まっすぐ いって ください。

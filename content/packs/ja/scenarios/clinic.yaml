@@ -13,7 +13,7 @@ phrases:
   - <いつ|when|question><飲めば|if I take it|verb><いいですか|is it good?|expression>。 = When should I take it? = いつ のめば いい です か。
   - <仕事に|to work|place><行けますか|can I go?|verb>。 = Can I go to work? = しごと に いけます か。
 dialogue:
-  - partner: <どうぞ|please|expression><おかけください|take a seat|verb>。<今日は|as for today|time><どう|how|question><しましたか|did it go?|verb>。 = Please take a seat. What brings you in today? = どうぞ おかけ ください。 きょう は どう しました か。
+  - partner: <どうぞ|please|expression><おかけください|take a seat|verb>。<今日は|as for today|time><どう|what|question><しましたか|happened?|verb>。 = Please take a seat. What brings you in today? = どうぞ おかけ ください。 きょう は どう しました か。
   - learner: <のどが|throat|subject><痛くて|is painful and|complement>、<熱も|a fever too|subject><あるんです|it is that there is|verb>。 = I have a sore throat, and a fever too. = のど が いたくて、 ねつ も ある ん です。
     goal: describe-symptoms
   - partner: <その症状は|as for those symptoms|topic><いつから|since when|question><続いていますか|have they continued?|verb>。 = How long have you had these symptoms? = その しょうじょう は いつ から つづいて います か。

@@ -25,5 +25,5 @@ dialogue:
   - learner: <よかった|what a relief|expression>！<どうすれば|if I do what|question><受け取れますか|can I collect?|verb>。 = What a relief! How can I get it back? = よかった！ どう すれば うけとれます か。
     goal: ask-collection
   - partner: <身分証明書を|identification|object><持って|carrying|verb>、<八時までに|by eight|time><窓口へ|to the counter|place><行ってください|please go|verb>。 = Take some ID to the counter there by eight. = みぶん しょうめいしょ を もって、 はちじ まで に まどぐち へ いって ください。
-  - learner: <調べてくれて|for checking for me|verb>、<ありがとうございます|thank you|expression>。 = Thank you for checking. = しらべて くれて、 ありがとう ございます。
+  - learner: <調べていただいて|for checking for me|verb>、<ありがとうございます|thank you|expression>。 = Thank you for checking. = しらべて いただいて、 ありがとう ございます。
   - partner: <いいえ|not at all|expression>。<岐阜駅には|to Gifu Station|recipient><こちらから|from our side|detail><連絡しておきます|will call ahead|verb>。 = Not at all. I'll let Gifu Station know you are coming. = いいえ。 ぎふ えき に は こちら から れんらく して おきます。

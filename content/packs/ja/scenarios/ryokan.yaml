@@ -10,7 +10,7 @@ phrases:
   - <予約を|a reservation|object><しています|have made|verb>。 = I have a reservation. = よやく を して います。
   - <七時に|at seven|time><食べたいです|want to eat|verb>。 = I'd like to eat at seven. = しちじ に たべたい です。
   - <温泉は|as for the hot spring|topic><何時まで|until what time|question><ですか|is it?|verb>。 = How late is the hot spring open? = おんせん は なんじ まで です か。
-  - <浴衣を|a yukata|object><着ても|even if I wear|verb><いいですか|is it all right?|expression>。 = May I wear a yukata? = ゆかた を つて も いい です か。
+  - <浴衣を|a yukata|object><着ても|even if I wear|verb><いいですか|is it all right?|expression>。 = May I wear a yukata? = ゆかた を きて も いい です か。
   - <お世話になります|I will be in your care|expression>。 = Thank you for having me. = おせわ に なります。
 dialogue:
   - partner: <ようこそ|welcome|expression>。<ご予約は|as for a reservation|topic><ありますか|is there?|verb>。 = Welcome. Do you have a reservation? = ようこそ。 ごよやく は あります か。

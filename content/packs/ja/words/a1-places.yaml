@@ -83,7 +83,7 @@ words:
     lesson: aru-and-iru
   shita:
     noun: 下 = underneath, below = した
-    example: <ベッドの下に|under the bed|place><犬が|a dog|subject><います|there is|verb>。 = The dog is under the bed. = ベッド の した に いぬ が います。
+    example: <ベッドの下に|under the bed|place><犬が|a dog|subject><います|there is|verb>。 = There's a dog under the bed. = ベッド の した に いぬ が います。
     lesson: aru-and-iru
   naka:
     noun: 中 = inside = なか
