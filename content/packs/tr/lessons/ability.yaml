@@ -62,9 +62,9 @@ exercises:
     answer: Bir soru sorabilir miyim?
     wrong: misin
     why: The particle carries the ending for "I".
-  i-cant-hear-you:
-    order: I can't hear you.
-    answer: Seni duyamıyorum. | Duyamıyorum seni.
+  i-cant-hear-you-well:
+    order: I can't hear you well.
+    answer: Seni iyi duyamıyorum. | İyi duyamıyorum seni.
     wrong: duymuyorum | sana
     why: Inability at this moment combines *-ama* with the present.
   may-i-come-in:

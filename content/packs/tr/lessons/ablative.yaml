@@ -27,31 +27,31 @@ examples:
   - <Babam|my father|subject> <işten|from work|place> <geliyor|is coming|verb>. = My father is coming from work.
   - <Marketten|from the shop|place> <süt|milk|object> <alıyorum|I am buying|verb>. = I am buying milk at the shop.
 exercises:
-  i-coming-from-school:
+  i-am-coming-from-school:
     choice: ___ geliyorum. = I am coming from school.
     answer: Okuldan
     wrong: Okulda | Okulden
     why: The starting point takes the ablative, *-dan* after *u*.
-  we-getting-off-bus:
+  we-are-getting-off-bus:
     choice: ___ iniyoruz. = We are getting off the bus.
     answer: Otobüsten
     wrong: Otobüsden | Otobüse
     why: You get off "from" a vehicle, and *s* hardens the *d*.
-  where-you-coming-from:
+  where-are-you-coming-from:
     choice: ___ geliyorsun? = Where are you coming from?
     answer: Nereden
     wrong: Nereye | Nerede
     why: The question word takes the same *-den* as its answer.
-  children-coming-from-park:
+  children-are-coming-from-park:
     choice: Çocuklar ___ geliyor. = The children are coming from the park.
     answer: parktan
     wrong: parkdan | parka
     why: After voiceless *k*, the ending is *-tan*.
-  i-leaving-house:
+  i-am-leaving-house:
     gap: ___ çıkıyorum. = I am leaving the house.
     answer: Evden
     why: The verb *çıkmak* takes the ablative of the place that you leave.
-  hotel-far-from-here:
+  hotel-is-far-from-here:
     gap: Otel ___ uzak. = The hotel is far from here.
     answer: buradan | buraya
     why: The point from which you measure takes *-dan*.
@@ -64,20 +64,20 @@ exercises:
     answer: Otobüs Ankara'dan İzmir'e gidiyor. | Ankara'dan İzmir'e otobüs gidiyor. | Otobüs İzmir'e Ankara'dan gidiyor.
     wrong: İzmir'de
     why: The start takes the ablative and the destination the dative.
-  cat-coming-out-of-room:
+  cat-is-coming-out-of-room:
     order: The cat is coming out of the room.
     answer: Kedi odadan çıkıyor. | Odadan kedi çıkıyor.
     wrong: odaya
     why: The ending *-dan* also means "out of".
-  i-coming-from-work:
+  i-am-coming-from-work:
     translate: I am coming from work.
     answer: (/Ben) işten geliyorum.
     why: The voiceless *ş* gives *-ten*.
-  we-coming-from-istanbul:
+  we-are-coming-from-istanbul:
     translate: We are coming from Istanbul.
     answer: (/Biz) İstanbul'dan geliyoruz.
     why: The name takes an apostrophe, and its last vowel gives *-dan*.
-  ali-leaving-bank:
+  ali-is-leaving-bank:
     translate: Ali is leaving the bank.
     answer: Ali bankadan (çıkıyor/ayrılıyor).
     why: Turkish says that he goes out "from" the bank.

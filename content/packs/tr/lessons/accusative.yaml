@@ -25,17 +25,17 @@ examples:
   - <Bu kitabı|this book|object> <okuyorum|I am reading|verb>. = I am reading this book.
   - <Ali'yi|Ali|object> <bekliyoruz|we are waiting for|verb>. = We are waiting for Ali.
 exercises:
-  i-reading-this-book:
+  i-am-reading-this-book:
     choice: Bu ___ okuyorum. = I am reading this book.
     answer: kitabı
     wrong: kitap | kitapı
     why: The word *bu* makes the object specific, and *p* softens before the ending.
-  ali-opening-door:
+  ali-is-opening-door:
     choice: Ali ___ açıyor. = Ali is opening the door.
     answer: kapıyı
     wrong: kapıı | kapıya
     why: A specific object ending in a vowel takes *y* before *-ı*.
-  hotel-very-nice:
+  hotel-is-very-nice:
     choice: ___ çok güzel. = The hotel is very nice.
     answer: Otel
     wrong: Otelu | Otele
@@ -45,11 +45,11 @@ exercises:
     answer: Bunu
     wrong: Bu | Buyu
     why: As an object, *bu* becomes *bunu*.
-  i-looking-for-my-phone:
+  i-am-looking-for-my-phone:
     gap: ___ arıyorum. = I am looking for my phone.
     answer: Telefonumu
     why: A possessed object is specific, so *telefonum* adds *-u*.
-  we-waiting-for-this-bus:
+  we-are-waiting-for-this-bus:
     gap: Bu ___ bekliyoruz. = We are waiting for this bus.
     answer: otobüsü
     why: The verb *beklemek* takes a direct object, and *bu* makes it specific.
@@ -57,7 +57,7 @@ exercises:
     gap: ___ anlıyor musun? = Do you understand me?
     answer: Beni
     why: A pronoun object always takes the accusative.
-  my-mother-opening-window:
+  my-mother-is-opening-window:
     order: My mother is opening the window.
     answer: Annem pencereyi açıyor. | Pencereyi annem açıyor.
     wrong: pencereye
@@ -71,11 +71,11 @@ exercises:
     translate: I love you. (to someone close)
     answer: (/Ben) seni seviyorum.
     why: The object *sen* becomes *seni* and precedes the verb.
-  we-waiting-for-ayse:
+  we-are-waiting-for-ayse:
     translate: We are waiting for Ayşe.
     answer: (/Biz) Ayşe'yi bekliyoruz.
     why: A name is always specific, and "for" needs no word of its own.
-  i-looking-for-key:
+  i-am-looking-for-key:
     translate: I am looking for the key.
     answer: (/Ben) anahtarı arıyorum.
     why: English "the" on an object corresponds to the accusative *-ı*.

@@ -33,12 +33,12 @@ examples:
   - <Merhaba|hello|expression>, <günaydın|good morning|expression>! = Hello, good morning!
   - <Bir çay|one tea|object> <lütfen|please|expression>. = One tea, please.
 exercises:
-  which-letter-sounds-like-j-in:
+  which-letter-sounds-like-j-in-jam:
     choice: Which letter sounds like j in "jam"?
     answer: c
     wrong: ç | j | g
     why: Plain *c* is the English j sound, as in *gece*. Turkish *j* is the s in "measure".
-  which-letter-sounds-like-sh-in:
+  which-letter-sounds-like-sh-in-ship:
     choice: Which letter sounds like sh in "ship"?
     answer: ş
     wrong: s | ç
@@ -46,9 +46,9 @@ exercises:
   which-letter-lengthens-vowel-before-it:
     choice: Which letter lengthens the vowel before it?
     answer: ğ
-    wrong: g | h
+    wrong: g | c
     why: Soft *ğ* has no hard sound, so *dağ* sounds like "daa".
-  choose-turkish-spelling-of-istanbul:
+  turkish-spelling-of-istanbul:
     choice: Choose the Turkish spelling of Istanbul.
     answer: İstanbul
     wrong: Istanbul | İştanbul

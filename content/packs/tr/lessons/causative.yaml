@@ -53,11 +53,11 @@ exercises:
     gap: Ali bizi bir saat ___. = Ali kept us waiting for an hour. (from beklemek)
     answer: bekletti
     why: The causative *-t* is followed by the past *-ti*.
-  i-going-to-have-car-washed:
+  i-am-going-to-have-car-washed-tomorrow:
     gap: Yarın arabayı ___. = I am going to have the car washed tomorrow. (from yıkamak)
     answer: yıkatacağım | yıkatıyorum | yıkattıracağım
     why: The vowel stem takes *-t* before the future.
-  i-need-to-have-my-phone:
+  i-need-to-have-my-phone-repaired:
     order: I need to have my phone repaired.
     answer: Telefonumu tamir ettirmem lazım.
     wrong: etmem

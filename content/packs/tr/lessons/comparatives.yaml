@@ -26,53 +26,53 @@ examples:
   - <İstanbul|Istanbul|subject> <Ankara'dan|than Ankara|detail> <daha büyük|more big|complement>. = Istanbul is bigger than Ankara.
   - <En yakın eczane|the nearest pharmacy|subject> <nerede|where|question>? = Where is the nearest pharmacy?
 exercises:
-  plane-faster-than-train:
+  plane-is-faster-than-train:
     choice: Uçak ___ daha hızlı. = The plane is faster than the train.
     answer: trenden
     wrong: trene | trende
     why: The ablative marks the thing that you compare with.
-  this-cheapest-ticket:
+  this-is-cheapest-ticket:
     choice: Bu ___ ucuz bilet. = This is the cheapest ticket.
     answer: en
     wrong: daha | çok
     why: The superlative is made with *en*.
-  ali-as-young-as-can:
+  ali-is-as-young-as-can:
     choice: Ali, Can ___ genç. = Ali is as young as Can.
     answer: kadar
     wrong: daha | için
     why: Equality is shown by *kadar* after the second person.
-  choose-better:
+  better:
     choice: Choose "better".
     answer: daha iyi
     wrong: en iyi | iyi daha
     why: The adjective *iyi* is regular, and *daha* stands before it.
-  ayse-younger-than-me:
+  ayse-is-younger-than-me:
     gap: Ayşe ___ daha genç. = Ayşe is younger than me.
     answer: benden
     why: The pronoun takes *-den* for "than".
-  there-bigger-room:
+  is-there-bigger-room:
     gap: ___ büyük bir oda var mı? = Is there a bigger room?
     answer: Daha
     why: With no "than" phrase, *daha* is required.
-  film-better-than-book:
+  film-is-better-than-book:
     gap: Film ___ daha güzel. = The film is better than the book.
     answer: kitaptan | kitabından
     why: After voiceless *p*, "than" is *-tan*.
-  where-nearest-bank:
+  where-is-nearest-bank:
     order: Where is the nearest bank?
     answer: En yakın banka nerede? | Nerede en yakın banka?
     wrong: daha
     why: The word *en* comes before the adjective, and both precede the noun.
-  turkish-easier-than-english:
+  turkish-is-easier-than-english:
     order: Turkish is easier than English.
     answer: Türkçe İngilizceden daha kolay.
     wrong: en
     why: The order is subject, "than" phrase, *daha*, adjective.
-  tea-cheaper-than-coffee:
+  tea-is-cheaper-than-coffee:
     translate: Tea is cheaper than coffee.
     answer: Çay kahveden (daha) ucuz.
     why: Coffee is the standard of comparison and takes *-den*.
-  this-hotel-more-expensive:
+  this-hotel-is-more-expensive:
     translate: This hotel is more expensive.
     answer: Bu otel daha pahalı.
     why: The adjective stays unchanged after *daha*.

@@ -28,35 +28,35 @@ examples:
   - <Okula|to school|place> <gidiyorum|I am going|verb>. = I am going to school.
   - <Anneme|to my mother|recipient> <mesaj|a message|object> <yazıyorum|I am writing|verb>. = I am writing my mother a message.
 exercises:
-  i-going-home:
+  i-am-going-home:
     choice: ___ gidiyorum. = I am going home.
     answer: Eve
     wrong: Evde | Ev
     why: Movement towards a place needs the dative, even with "home".
-  we-going-to-cinema:
+  we-are-going-to-cinema:
     choice: ___ gidiyoruz. = We are going to the cinema.
     answer: Sinemaya
     wrong: Sinemada | Sinemaye
     why: A *y* separates the final *a* from the ending *-a*.
-  ali-giving-me-money:
+  ali-is-giving-me-money:
     choice: Ali ___ para veriyor. = Ali is giving me money.
     answer: bana
     wrong: bene | ben
     why: The dative of *ben* is the irregular *bana*.
-  where-you-going:
+  where-are-you-going:
     choice: ___ gidiyorsun? = Where are you going?
     answer: Nereye
     wrong: Nerede | Ne
     why: Going needs "where to", *nereye*.
-  children-going-to-school:
+  children-are-going-to-school:
     gap: Çocuklar ___ gidiyor. = The children are going to school.
     answer: okula
     why: The back vowel of *okul* calls for *-a*.
-  my-mother-going-to-kitchen:
+  my-mother-is-going-to-kitchen:
     gap: Annem ___ gidiyor. = My mother is going to the kitchen.
     answer: mutfağa
     why: The vowel ending softens *k* to *ğ*.
-  i-writing-you-message:
+  i-am-writing-you-message:
     gap: ___ mesaj yazıyorum. = I am writing you a message. (sen)
     answer: Sana
     why: The pronoun *sen* changes its vowel in the dative.
@@ -65,20 +65,20 @@ exercises:
     answer: Müzeye gitmek istiyoruz.
     wrong: müzede
     why: The destination takes *-ye* and stands before *gitmek*.
-  ayse-giving-cat-milk:
+  ayse-is-giving-cat-milk:
     order: Ayşe is giving the cat milk.
     answer: Ayşe kediye süt veriyor. | Kediye Ayşe süt veriyor.
     wrong: kedide
     why: The cat receives the milk, so it takes the dative.
-  i-going-to-work:
+  i-am-going-to-work:
     translate: I am going to work.
     answer: (/Ben) (işe/çalışmaya) gidiyorum.
     why: The destination *iş* has a front vowel and takes *-e*.
-  we-going-to-ankara:
+  we-are-going-to-ankara:
     translate: We are going to Ankara.
     answer: (/Biz) Ankara'ya gidiyoruz.
     why: The name takes an apostrophe, then *y* and *-a*.
-  ali-coming-to-hotel:
+  ali-is-coming-to-hotel:
     translate: Ali is coming to the hotel.
     answer: Ali otele geliyor. | Otele Ali geliyor.
     why: Coming to a place takes the dative just as going does.

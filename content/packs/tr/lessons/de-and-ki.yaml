@@ -30,17 +30,17 @@ examples:
   - <Ben|I|subject> <de|too|particle> <çay|tea|object> <istiyorum|I want|verb>. = I want tea too.
   - <Masadaki kitap|the on-the-table book|subject> <benim|mine|complement>. = The book on the table is mine.
 exercises:
-  murat-coming-too:
+  murat-is-coming-too:
     choice: Murat ___ geliyor. = Murat is coming too.
     answer: da
     wrong: ta | de
     why: The word for "too" follows vowel harmony but never hardens.
-  choose-me-too:
+  me-too:
     choice: Choose "Me too".
     answer: Ben de.
     wrong: Bende. | Ben da.
     why: Written as one word, *bende* would mean "on me".
-  key-on-table-yours:
+  is-key-on-table-yours:
     choice: ___ anahtar senin mi? = Is the key on the table yours?
     answer: Masadaki
     wrong: Masadakı | Masaki
@@ -54,11 +54,11 @@ exercises:
     gap: Biz ___ bilmiyoruz. = We don't know either.
     answer: de
     why: With a negative verb, *de* means "either".
-  pharmacy-on-corner-closed:
+  pharmacy-on-corner-is-closed:
     gap: ___ eczane kapalı. = The pharmacy on the corner is closed. (köşe)
     answer: Köşedeki
     why: To describe a noun, the locative *köşede* needs *-ki*.
-  my-bag-here-where-yours:
+  my-bag-is-here-where-is-yours:
     gap: Benim çantam burada, ___ nerede? = My bag is here; where is yours? (to a friend)
     answer: seninki
     why: The ending *-ki* on *senin* stands in for the bag.
@@ -67,12 +67,12 @@ exercises:
     answer: Yarınki toplantı dokuzda başlayacak.
     wrong: yarında
     why: The time word needs *-ki* to describe the meeting.
-  children-in-park-playing:
+  children-in-park-are-playing:
     order: The children in the park are playing.
     answer: Parktaki çocuklar oynuyor.
     wrong: parktan
     why: The form *parktaki* tells you which children are meant.
-  i-tired-too:
+  i-am-tired-too:
     translate: I am tired too. (like you)
     answer: Ben de (yorgunum/yoruldum).
     why: The pronoun must stay, because *de* needs a word to follow.
@@ -80,7 +80,7 @@ exercises:
     translate: the cat in the garden
     answer: bahçedeki kedi
     why: The place takes *-ki* and comes before the noun.
-  mine-new:
+  mine-is-new:
     translate: Mine is new.
     answer: Benimki yeni.
     why: As a subject, "mine" is *benim* with *-ki*.

@@ -28,57 +28,57 @@ examples:
   - <Ben|I|subject> <aç|hungry|complement> <değilim|I am not|negation>. = I am not hungry.
   - <Türkçe|Turkish|subject> <zor|difficult|complement> <değil|is not|negation>. = Turkish is not difficult.
 exercises:
-  i-not-doctor:
+  i-am-not-doctor:
     choice: Ben doktor ___. = I am not a doctor.
     answer: değilim
     wrong: değil | değilum
     why: The "I" ending attaches to *değil* and harmonises with its *i*.
-  tea-not-hot:
+  tea-is-not-hot:
     choice: Çay sıcak ___. = The tea is not hot.
     answer: değil
     wrong: değilim | değilsin
     why: Tea is "it", which has no personal ending.
-  we-not-ready:
+  we-are-not-ready:
     choice: Biz ___ değiliz. = We are not ready.
     answer: hazır
     wrong: hazırız | hazırlar
     why: The ending is already on *değiliz*, so the adjective stays bare.
-  choose-i-not-ill:
+  i-am-not-ill:
     choice: Choose "I am not ill".
     answer: Hasta değilim.
     wrong: Değil hastayım. | Hastayım değil.
     why: The adjective comes first, then *değil* with the ending.
-  you-not-child:
+  you-are-not-child:
     gap: Sen çocuk ___. = You are not a child.
     answer: değilsin
     why: With *sen*, add *-sin* to *değil*.
-  we-not-hungry:
+  we-are-not-hungry:
     gap: Biz aç ___. = We are not hungry.
     answer: değiliz
     why: The "we" ending *-iz* moves onto *değil*.
-  you-not-student:
+  you-are-not-student:
     gap: Siz öğrenci ___. = You are not a student.
     answer: değilsiniz
     why: Polite *siz* needs *-siniz*, even for one person.
-  this-not-coffee:
+  this-is-not-coffee:
     order: This is not coffee.
     answer: Bu kahve değil. | Kahve değil bu.
     wrong: değilim
     why: The word *değil* follows the noun that it denies.
-  i-not-teacher:
+  i-am-not-teacher:
     order: I am not a teacher.
     answer: Ben öğretmen değilim. | Öğretmen değilim ben.
     wrong: öğretmenim
     why: Only *değil* carries the personal ending.
-  i-not-tired:
+  i-am-not-tired:
     translate: I am not tired.
     answer: (Ben) yorgun değilim.
     why: The adjective *yorgun* loses its ending to *değil*.
-  book-not-expensive:
+  book-is-not-expensive:
     translate: The book is not expensive.
     answer: Kitap pahalı değil.
     why: A thing takes plain *değil*, after the adjective.
-  we-not-happy:
+  we-are-not-happy:
     translate: We are not happy.
     answer: (Biz) mutlu değiliz.
     why: The ending follows *değil*, so it is *-iz* in spite of the *u* in *mutlu*.

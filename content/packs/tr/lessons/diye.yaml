@@ -26,22 +26,22 @@ examples:
   - <Herkes anlasın diye|so that everyone would understand|detail> <yavaş|slowly|detail> <konuştum|I spoke|verb>. = I spoke slowly so that everyone would understand.
   - <Yağmur yağar diye|thinking it may rain|detail> <şemsiye|umbrella|object> <aldım|I took|verb>. = I took an umbrella in case it rained.
 exercises:
-  i-turned-off-light-so-that:
+  i-turned-off-light-so-that-baby-would-sleep:
     choice: Bebek ___ diye ışığı kapattım. = I turned off the light so that the baby would sleep.
     answer: uyusun
     wrong: uyumak | uyuması
     why: A purpose for a third person takes *-sun* before *diye*.
-  what-time-it-he-asked:
+  what-time-is-it-he-asked:
     choice: Saat kaç, ___ sordu. = "What time is it?" he asked.
     answer: diye
     wrong: dedi | için
     why: The verb *sormak* needs *diye* after a direct quotation.
-  i-made-note-so-that-i:
+  i-made-note-so-that-i-wouldnt-forget:
     choice: ___ diye not aldım. = I made a note so that I wouldn't forget.
     answer: Unutmayayım
     wrong: Unutayım | Unutmamak
     why: The motive is quoted as "let me not forget".
-  choose-ali-said-i-coming:
+  ali-said-i-am-coming:
     choice: Choose "Ali said, I am coming".
     answer: Ali geliyorum dedi.
     wrong: Ali geliyorum söyledi. | Ali geliyorum diye.
@@ -50,15 +50,15 @@ exercises:
     gap: Murat ___ biri seni aradı. = Someone called Murat phoned you.
     answer: diye | adında | isminde | adlı | isimli
     why: After a name, *diye* means "called".
-  we-spoke-softly-so-that-child:
+  we-spoke-softly-so-that-child-wouldnt-wake-up:
     gap: Çocuk ___ diye yavaş konuştuk. = We spoke softly so that the child wouldn't wake up. (uyanmak)
     answer: uyanmasın
     why: A negative purpose is *-ma* followed by *-sın*.
-  we-took-taxi-so-that-we:
+  we-took-taxi-so-that-we-wouldnt-be-late:
     gap: Geç ___ diye taksiye bindik. = We took a taxi so that we wouldn't be late. (kalmak)
     answer: kalmayalım
     why: The motive is quoted as "let's not be late".
-  i-made-tea-thinking-you-would:
+  i-made-tea-thinking-you-would-come:
     order: I made tea, thinking you would come.
     answer: Gelirsin diye çay yaptım. | Çay yaptım gelirsin diye.
     wrong: için
@@ -72,11 +72,11 @@ exercises:
     translate: someone called Ayşe (use diye)
     answer: Ayşe diye (biri/birisi/bir kişi)
     why: The name is treated as a quotation before *diye*.
-  i-opened-door-so-that-cat:
+  i-opened-door-so-that-cat-would-come-in:
     translate: I opened the door so that the cat would come in. (use diye)
     answer: (/Ben) kedi (/içeri/içeriye) (girsin/gelsin/girebilsin) diye kapıyı açtım. | (Ben) kapıyı kedi (/içeri/içeriye) (girsin/gelsin/girebilsin) diye açtım.
     why: The purpose is "let the cat come in", followed by *diye*.
-  i-didnt-call-thinking-you-were:
+  i-didnt-call-thinking-you-were-sleeping:
     translate: I didn't call, thinking you were sleeping. (to a friend, use diye)
     answer: (/Sen) (uyuyorsun/uyuyorsundur/uyursun) diye (/seni) aramadım. | Seni (uyuyorsun/uyuyorsundur) diye aramadım.
     why: The thought is quoted as you had it, in the present.

@@ -39,7 +39,7 @@ exercises:
     answer: bekleyecek
     wrong: beklecek | bekliyecek
     why: A vowel stem keeps its vowel in writing and adds *y*.
-  choose-will-you-come:
+  will-you-come:
     choice: Choose "Will you come?"
     answer: Gelecek misin?
     wrong: Geleceksin mi? | Gelecek mısın?
@@ -57,11 +57,11 @@ exercises:
     gap: Siz nerede ___? = Where will you stay? (kalmak, with -ecek)
     answer: kalacaksınız
     why: The *k* stays hard before the consonant of *-sınız*.
-  i-going-to-eat-fish:
+  i-am-going-to-eat-fish:
     gap: Ben balık ___. = I am going to eat fish. (yemek)
     answer: yiyeceğim
     why: The stem *ye-* becomes *yi-* before *-yecek*.
-  we-will-go-to-izmir-next:
+  we-will-go-to-izmir-next-week:
     order: We will go to Izmir next week.
     answer: Haftaya İzmir'e gideceğiz. | İzmir'e haftaya gideceğiz.
     wrong: gittik
@@ -71,15 +71,15 @@ exercises:
     answer: Bu akşam çalışacak mısın? | Çalışacak mısın bu akşam?
     wrong: misin
     why: The particle harmonises with *-acak* and carries the person.
-  i-going-to-buy-car:
+  i-am-going-to-buy-car:
     translate: I am going to buy a car.
     answer: (/Ben) (bir) araba (/satın) alacağım.
     why: The back vowel of *al-* gives *-acak*, softened before *-ım*.
-  we-going-to-stay-at-home:
+  we-are-going-to-stay-at-home:
     translate: We are going to stay at home.
     answer: (/Biz) evde kalacağız.
     why: The "we" ending *-ız* softens the final *k*.
-  ali-not-going-to-come:
+  ali-is-not-going-to-come:
     translate: Ali is not going to come.
     answer: Ali gelmeyecek.
     why: The negative comes first, then *y* and the future.

@@ -23,39 +23,39 @@ examples:
   - <Annemin adı|my mother's name|subject> <Zeynep|Zeynep|complement>. = My mother's name is Zeynep.
   - <Ali'nin arabası|Ali's car|subject> <yok|does not exist|verb>. = Ali doesn't have a car.
 exercises:
-  alis-house-big:
+  alis-house-is-big:
     choice: ___ evi büyük. = Ali's house is big.
     answer: Ali'nin
     wrong: Ali'in | Ali'yin
     why: After a vowel, the genitive begins with *n*.
-  doctors-car-new:
+  doctors-car-is-new:
     choice: Doktorun ___ yeni. = The doctor's car is new.
     answer: arabası
     wrong: arabanın | arabayı
     why: The thing owned takes *-sı* after a final *a*.
-  whose-bag-this:
+  whose-bag-is-this:
     choice: Bu ___ çantası? = Whose bag is this?
     answer: kimin
     wrong: kim | kimde
     why: The word for "whose" is *kim* with the genitive.
-  choose-door-of-house:
+  door-of-house:
     choice: Choose "the door of the house".
     answer: evin kapısı
     wrong: kapının evi | evi kapının
     why: The house is the owner, so it comes first with *-in*.
-  what-address-of-hotel:
+  what-is-address-of-hotel:
     gap: ___ adresi ne? = What is the address of the hotel?
     answer: Otelin
     why: The owner *otel* ends in a consonant and takes *-in*.
-  where-key-of-room:
+  where-is-key-of-room:
     gap: Odanın ___ nerede? = Where is the key of the room?
     answer: anahtarı
     why: The thing owned needs its own ending, here *-ı*.
-  my-fathers-name-murat:
+  my-fathers-name-is-murat:
     gap: ___ adı Murat. = My father's name is Murat.
     answer: (/Benim) babamın
     why: First make *babam*, "my father", then add the genitive.
-  teachers-book-on-table:
+  teachers-book-is-on-table:
     order: The teacher's book is on the table.
     answer: Öğretmenin kitabı masada.
     wrong: kitabım
@@ -65,15 +65,15 @@ exercises:
     answer: Ayşe'nin iki kedisi var. | İki kedisi var Ayşe'nin.
     wrong: Ayşe
     why: A named owner takes the genitive in a sentence with *var*.
-  alis-mother-doctor:
+  alis-mother-is-doctor:
     translate: Ali's mother is a doctor.
     answer: Ali'nin annesi (/bir) doktor.
     why: Both nouns end in vowels, so the endings are *-nin* and *-si*.
-  what-cats-name:
+  what-is-cats-name:
     translate: What is the cat's name?
     answer: Kedinin (adı/ismi) (ne/nedir)?
     why: The cat takes *-nin* and its name takes the possessive.
-  where-ayses-phone:
+  where-is-ayses-phone:
     translate: Where is Ayşe's phone?
     answer: Ayşe'nin telefonu nerede? | Nerede Ayşe'nin telefonu?
     why: An apostrophe separates the name from *-nin*, and *telefon* takes *-u*.

@@ -38,7 +38,7 @@ exercises:
     answer: Arabayla
     wrong: Arabala | Arabayle
     why: After a vowel, the ending starts with *y*.
-  this-tea-for-you:
+  this-tea-is-for-you:
     choice: Bu çay ___ için. = This tea is for you.
     answer: senin
     wrong: sen | sana
@@ -48,11 +48,11 @@ exercises:
     answer: Şekersiz
     wrong: Şekerli | Şekerle
     why: The ending *-siz* means "without".
-  i-paying-by-card:
+  i-am-paying-by-card:
     gap: ___ ödüyorum. = I am paying by card.
     answer: Kartla | Kart ile
     why: The means of payment takes *-la* after a back vowel.
-  you-coming-with-us:
+  are-you-coming-with-us:
     gap: ___ geliyor musun? = Are you coming with us?
     answer: Bizimle | Bizim ile | Bizle
     why: The ending attaches to the genitive form *bizim*.
@@ -65,7 +65,7 @@ exercises:
     answer: Annem için hediye aldım. | Hediye aldım annem için.
     wrong: ile
     why: The word *için* follows the person who benefits.
-  i-came-in-order-to-learn:
+  i-came-in-order-to-learn-turkish:
     order: I came in order to learn Turkish.
     answer: Türkçe öğrenmek için geldim.
     wrong: öğrendim
@@ -74,7 +74,7 @@ exercises:
     translate: We went by taxi.
     answer: (/Biz) (taksiyle/taksi ile) gittik.
     why: The word *taksi* ends in a vowel, so it takes *-yle*.
-  this-for-me:
+  is-this-for-me:
     translate: Is this for me?
     answer: Bu benim için mi? | Benim için mi bu? | Bu bana mı?
     why: The pronoun becomes *benim*, and the question particle follows *için*.

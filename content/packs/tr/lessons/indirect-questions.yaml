@@ -26,12 +26,12 @@ examples:
   - <Durağın nerede olduğunu|where the stop is|object> <biliyor|know|verb> <musunuz|do you|question>? = Do you know where the stop is?
   - <Ali'nin gelip gelmeyeceğini|whether Ali will come|object> <merak ediyorum|I wonder|verb>. = I wonder whether Ali will come.
 exercises:
-  do-you-know-where-pharmacy:
+  do-you-know-where-pharmacy-is:
     choice: Eczanenin nerede ___ biliyor musunuz? = Do you know where the pharmacy is?
     answer: olduğunu
     wrong: olduğu | olmasını
     why: A question with no verb takes *olduğu*, here as an accusative object.
-  i-dont-know-if-ali-has:
+  i-dont-know-if-ali-has-come:
     choice: Ali'nin ___ bilmiyorum. = I don't know if Ali has come.
     answer: gelip gelmediğini
     wrong: gelirse | geldi mi
@@ -50,7 +50,7 @@ exercises:
     gap: Müzenin açık ___ olmadığını sordum. = I asked whether the museum was open.
     answer: olup
     why: With an adjective, "whether" is *olup olmadığını*.
-  i-dont-remember-where-i-put:
+  i-dont-remember-where-i-put-key:
     gap: Anahtarı nereye ___ hatırlamıyorum. = I don't remember where I put the key. (koymak)
     answer: koyduğumu
     why: The past action takes *-duk*, "my" and the accusative.
@@ -58,7 +58,7 @@ exercises:
     gap: Trenin ne zaman ___ sordu. = She asked when the train would leave. (kalkmak)
     answer: kalkacağını
     why: The departure was still ahead, so the participle is *-acak*.
-  i-asked-whether-there-was-vacant:
+  i-asked-whether-there-was-vacant-room:
     order: I asked whether there was a vacant room.
     answer: Boş oda olup olmadığını sordum.
     wrong: varsa
@@ -72,7 +72,7 @@ exercises:
     translate: I don't know what you want. (to a friend)
     answer: (/Ben) (/senin) ne istediğini bilmiyorum.
     why: The word *ne* stays bare, and the participle takes the accusative.
-  i-dont-know-where-ali:
+  i-dont-know-where-ali-is:
     translate: I don't know where Ali is.
     answer: (/Ben) Ali'nin nerede olduğunu bilmiyorum. | Ali nerede, bilmiyorum.
     why: Ali takes the genitive, and *olduğunu* supplies "is".

@@ -29,57 +29,57 @@ examples:
   - <Ali|Ali|subject> <okulda|at school|place>. = Ali is at school.
   - <Şimdi|now|time> <İstanbul'dayız|in Istanbul-we are|place>. = We are in Istanbul now.
 exercises:
-  cat-at-home:
+  cat-is-at-home:
     choice: Kedi ___. = The cat is at home.
     answer: evde
     wrong: evda | evte
     why: The word *ev* has a front vowel and ends in a voiced consonant.
-  children-in-park:
+  children-are-in-park:
     choice: Çocuklar ___. = The children are in the park.
     answer: parkta
     wrong: parkda | parkte
     why: Voiceless *k* hardens *d* to *t*, and the vowel stays back.
-  choose-in-book:
+  in-book:
     choice: Choose "in the book".
     answer: kitapta
     wrong: kitapda | kitapte
     why: After voiceless *p* and the vowel *a*, the ending is *-ta*.
-  ayse-in-izmir:
+  ayse-is-in-izmir:
     choice: Ayşe ___. = Ayşe is in Izmir.
     answer: İzmir'de
     wrong: İzmir'da | İzmir'te
     why: The last vowel is *i* and *r* is voiced, so the ending is *-de*.
-  tea-on-table:
+  tea-is-on-table:
     gap: Çay ___. = The tea is on the table. (masa)
     answer: masada
     why: The locative also means "on", and after *a* it is *-da*.
-  ali-on-bus:
+  ali-is-on-bus:
     gap: Ali ___. = Ali is on the bus. (otobüs)
     answer: otobüste
     why: Voiceless *s* gives *t*, and front *ü* gives *e*.
-  we-at-hotel:
+  we-are-at-hotel:
     gap: Biz ___. = We are at the hotel. (otel)
     answer: oteldeyiz
     why: First comes the place ending *-de*, then *-yiz* for "we are".
-  ayse-in-kitchen:
+  is-ayse-in-kitchen:
     order: Is Ayşe in the kitchen?
     answer: Ayşe mutfakta mı? | Mutfakta mı Ayşe?
     wrong: mutfakda
     why: After *k* the ending is *-ta*, and the question particle follows it.
-  book-not-in-car:
+  book-is-not-in-car:
     order: The book is not in the car.
     answer: Kitap arabada değil.
     wrong: arabade
     why: The place comes first and *değil* denies it.
-  i-at-home:
+  i-am-at-home:
     translate: I am at home.
     answer: (Ben) evdeyim.
     why: The locative *evde* takes *-yim* for "I am".
-  where-hotel:
+  where-is-hotel:
     translate: Where is the hotel?
     answer: Otel nerede? | Nerede otel?
     why: The question word *nerede* stands where the answer would.
-  ali-at-work:
+  ali-is-at-work:
     translate: Ali is at work.
     answer: Ali işte.
     why: The voiceless *ş* of *iş* turns *-de* into *-te*.

@@ -31,7 +31,7 @@ exercises:
     answer: gitmem
     wrong: gitmen | gidiyorum
     why: Before *lazım*, the verb takes *-me* and the possessive for "my".
-  choose-you-dont-have-to-come:
+  you-dont-have-to-come:
     choice: Choose "You don't have to come".
     answer: Gelmek zorunda değilsin.
     wrong: Gelmemelisin. | Gelmek zorundasın.
@@ -58,7 +58,7 @@ exercises:
     answer: Bilet almamız lazım.
     wrong: alıyoruz
     why: The possessive *-mız* shows who needs to act.
-  you-must-not-be-late-for:
+  you-must-not-be-late-for-lesson:
     order: You must not be late for the lesson.
     answer: Derse geç kalmamalısın.
     wrong: kalmalısın

@@ -32,22 +32,22 @@ exercises:
     answer: kahvesi
     wrong: kahve | kahveyi
     why: The word *Türk* is a noun, so it forms a compound with *-si*.
-  where-bus-stop:
+  where-is-bus-stop:
     choice: Otobüs ___ nerede? = Where is the bus stop?
     answer: durağı
     wrong: durak | durakı
     why: The second noun takes *-ı*, which softens its *k*.
-  there-any-orange-juice:
+  is-there-any-orange-juice:
     choice: Portakal ___ var mı? = Is there any orange juice?
     answer: suyu
     wrong: susu | su
     why: The word *su* is irregular and takes *y* instead of *s*.
-  ali-in-hotel-room:
+  ali-is-in-hotel-room:
     choice: Ali otel ___. = Ali is in the hotel room.
     answer: odasında
     wrong: odasıda | odadası
     why: An *n* joins the compound ending to the locative.
-  tomato-soup-very-good:
+  tomato-soup-is-very-good:
     gap: Domates ___ çok güzel. = The tomato soup is very good.
     answer: çorbası
     why: The second noun ends in a vowel, so it takes *-sı*.
@@ -55,11 +55,11 @@ exercises:
     gap: Benim kredi ___ yok. = I don't have a credit card.
     answer: kartım
     why: The ending for "my" replaces the *-ı* of *kredi kartı*.
-  i-going-to-bus-stop:
+  i-am-going-to-bus-stop:
     gap: Otobüs ___ gidiyorum. = I am going to the bus stop.
     answer: durağına
     why: After the compound ending, the dative needs *n*, not *y*.
-  my-mother-english-teacher:
+  my-mother-is-english-teacher:
     order: My mother is an English teacher.
     answer: Annem İngilizce öğretmeni.
     wrong: öğretmen
@@ -73,11 +73,11 @@ exercises:
     translate: I want apple tea.
     answer: (/Ben) elma çayı (istiyorum/isterim).
     why: The apple names the kind of tea, so *çay* takes *-ı*.
-  what-your-phone-number:
+  what-is-your-phone-number:
     translate: What is your phone number? (to a friend)
     answer: (/Senin) telefon numaran (ne/kaç/nedir)?
     why: The *-n* for "your" replaces the compound ending *-sı*.
-  hotel-room-small:
+  hotel-room-is-small:
     translate: The hotel room is small.
     answer: (Otel/Otelin) odası küçük.
     why: In a compound, only the second noun needs an ending.

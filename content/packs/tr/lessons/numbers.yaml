@@ -31,22 +31,22 @@ examples:
   - <İki çay|two tea|object> <lütfen|please|expression>. = Two teas, please.
   - <Otelde|in the hotel|place> <yirmi oda|twenty room|subject> <var|there are|verb>. = There are twenty rooms in the hotel.
 exercises:
-  there-two-books-on-table:
+  there-are-two-books-on-table:
     choice: Masada iki ___ var. = There are two books on the table.
     answer: kitap
     wrong: kitaplar | kitapler
     why: After a number, the noun takes no plural ending.
-  choose-number-15:
+  number-15:
     choice: Choose the number 15.
     answer: on beş
     wrong: beş on | elli bir
     why: The ten comes first and the unit second.
-  how-many-students-there:
+  how-many-students-are-there:
     choice: ___ öğrenci var? = How many students are there?
     answer: Kaç
     wrong: Kim | Çok
     why: The word *kaç* asks for a number and takes a singular noun.
-  choose-one-hundred-lira:
+  one-hundred-lira:
     choice: Choose "one hundred lira".
     answer: yüz lira
     wrong: bir yüz lira | yüz liralar
@@ -55,20 +55,20 @@ exercises:
     gap: ___ kahve lütfen. = Three coffees, please. (in words)
     answer: Üç (/tane)
     why: The number *üç* stands directly before the singular noun.
-  there-four-cats-in-garden:
+  there-are-four-cats-in-garden:
     gap: Bahçede dört ___ var. = There are four cats in the garden.
     answer: kedi | tane kedi
     why: The number *dört* already shows the plural.
-  bread-twenty-five-lira:
+  bread-is-twenty-five-lira:
     gap: Ekmek ___ lira. = The bread is twenty-five lira. (in words)
     answer: yirmi beş
     why: Say twenty, then five, as two separate words.
-  there-three-rooms-in-house:
+  there-are-three-rooms-in-house:
     order: There are three rooms in the house.
     answer: Evde üç oda var. | Üç oda var evde.
     wrong: odalar
     why: After *üç*, the noun *oda* is singular.
-  how-many-children-there-in-park:
+  how-many-children-are-there-in-park:
     order: How many children are there in the park?
     answer: Parkta kaç çocuk var? | Kaç çocuk var parkta?
     wrong: çocuklar
@@ -77,11 +77,11 @@ exercises:
     translate: Two teas, please.
     answer: İki (/tane/bardak) çay, lütfen. | Lütfen iki (/tane) çay.
     why: The noun *çay* stays singular after *iki*.
-  there-five-apples:
+  there-are-five-apples:
     translate: There are five apples.
     answer: Beş (/tane) elma var.
     why: The number and the singular noun come before *var*.
-  book-fifty-lira:
+  book-is-fifty-lira:
     translate: The book is fifty lira.
     answer: Kitap elli lira.
     why: A price needs no verb, and *lira* takes no plural.

@@ -27,7 +27,7 @@ examples:
   - <Kaldığımız otel|the hotel we stayed at|subject> <çok güzeldi|was very nice|complement>. = The hotel where we stayed was very nice.
   - <Annemin yaptığı çorbayı|the soup my mother makes|object> <seviyorum|I love|verb>. = I love the soup that my mother makes.
 exercises:
-  book-that-i-bought-yesterday-very:
+  book-that-i-bought-yesterday-is-very-interesting:
     choice: Dün ___ kitap çok ilginç. = The book that I bought yesterday is very interesting.
     answer: aldığım
     wrong: alan | aldım
@@ -37,12 +37,12 @@ exercises:
     answer: Ali'nin
     wrong: Ali'yi | Ali'ye
     why: The doer in this kind of clause takes the genitive.
-  choose-man-who-saw-me:
+  man-who-saw-me:
     choice: Choose "the man who saw me".
     answer: beni gören adam
     wrong: gördüğüm adam | beni gördüğü adam
     why: The man is the doer, so the participle is *-en*.
-  hotel-where-we-will-stay-tomorrow:
+  hotel-where-we-will-stay-tomorrow-is-near-sea:
     choice: Yarın ___ otel denize yakın. = The hotel where we will stay tomorrow is near the sea.
     answer: kalacağımız
     wrong: kaldığımız | kalacağız
@@ -51,7 +51,7 @@ exercises:
     gap: Senin ___ mesajı okudum. = I read the message that you sent. (göndermek)
     answer: gönderdiğin
     why: The possessive *-in* matches *senin*.
-  city-where-i-was-born-very:
+  city-where-i-was-born-is-very-small:
     gap: Benim ___ şehir çok küçük. = The city where I was born is very small. (doğmak)
     answer: doğduğum
     why: The participle covers "where", with *-um* for "I".
@@ -59,12 +59,12 @@ exercises:
     gap: Bizim ___ film uzundu. = The film that we watched was long. (izlemek)
     answer: izlediğimiz
     why: The doer is "we", so *-dik* takes *-imiz*.
-  photos-that-ayse-took-very-beautiful:
+  photos-that-ayse-took-are-very-beautiful:
     order: The photos that Ayşe took are very beautiful.
     answer: Ayşe'nin çektiği fotoğraflar çok güzel.
     wrong: çeken
     why: The order is doer, participle, noun.
-  this-song-that-i-love-most:
+  this-is-song-that-i-love-most:
     order: This is the song that I love most.
     answer: Bu en sevdiğim şarkı. | En sevdiğim şarkı bu.
     wrong: seven

@@ -36,7 +36,7 @@ exercises:
     answer: çalındı
     wrong: çalıldı | çaldı
     why: After *l*, the passive is *-ın*.
-  rooms-cleaned-every-day:
+  rooms-are-cleaned-every-day:
     choice: Odalar her gün ___. = The rooms are cleaned every day.
     answer: temizleniyor
     wrong: temizliyor | temizleyiliyor
@@ -58,12 +58,12 @@ exercises:
     gap: Bu kitap bir doktor ___ yazıldı. = This book was written by a doctor.
     answer: tarafından
     why: The word *tarafından* follows the doer.
-  how-turkish-coffee-made:
+  how-is-turkish-coffee-made:
     order: How is Turkish coffee made?
     answer: Türk kahvesi nasıl yapılır? | Nasıl yapılır Türk kahvesi?
     wrong: yapar
     why: A general method takes the passive aorist.
-  this-room-not-being-used:
+  this-room-is-not-being-used:
     order: This room is not being used.
     answer: Bu oda kullanılmıyor. | Kullanılmıyor bu oda.
     wrong: odayı
@@ -72,7 +72,7 @@ exercises:
     translate: The meeting was cancelled.
     answer: Toplantı iptal (edildi/oldu/edilmiş).
     why: The verb *etmek* takes *-il* and softens its *t*.
-  where-tickets-sold:
+  where-are-tickets-sold:
     translate: Where are tickets sold?
     answer: (Biletler/Bilet) nerede (satılıyor/satılır)?
     why: The stem *sat-* takes *-ıl* before the tense.

@@ -35,7 +35,7 @@ exercises:
     answer: başlamıştı
     wrong: başlayacaktı | başlamışdı
     why: The earlier event takes *-mış* and the past, hardened after *ş*.
-  i-was-going-to-come-yesterday:
+  i-was-going-to-come-yesterday-but-i-fell-ill:
     choice: Dün ___ ama hastalandım. = I was going to come yesterday, but I fell ill.
     answer: gelecektim
     wrong: gelmiştim | geleceğimdi
@@ -54,7 +54,7 @@ exercises:
     gap: Ali henüz ___. = Ali had not woken up yet. (uyanmak)
     answer: uyanmamıştı
     why: The negative comes before *-mıştı*.
-  we-were-going-to-go-to:
+  we-were-going-to-go-to-seaside-but-it-rained:
     gap: Biz denize ___ ama yağmur yağdı. = We were going to go to the seaside, but it rained. (gitmek)
     answer: gidecektik
     why: The failed plan takes *-ecekti* and *-k* for "we".

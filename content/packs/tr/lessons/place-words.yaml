@@ -33,12 +33,12 @@ examples:
   - <Kedi|the cat|subject> <masanın altında|at the table's underside|place>. = The cat is under the table.
   - <Otelin önünde|at the hotel's front|place> <bekliyorum|I am waiting|verb>. = I am waiting in front of the hotel.
 exercises:
-  car-in-front-of-house:
+  car-is-in-front-of-house:
     choice: Araba evin ___. = The car is in front of the house.
     answer: önünde
     wrong: önde | önüde
     why: The place word needs the possessive, then *n*, then the locative.
-  pharmacy-next-to-bank:
+  pharmacy-is-next-to-bank:
     choice: Eczane ___ yanında. = The pharmacy is next to the bank.
     answer: bankanın
     wrong: bankaya | bankada
@@ -48,20 +48,20 @@ exercises:
     answer: altına
     wrong: altında | altından
     why: Putting is movement towards a place, so the dative is needed.
-  ali-sitting-next-to-me:
+  ali-is-sitting-next-to-me:
     choice: Ali benim ___ oturuyor. = Ali is sitting next to me.
     answer: yanımda
     wrong: yanında | yanımızda
     why: The side is mine, so *yan* takes *-ım*.
-  garden-behind-school:
+  garden-is-behind-school:
     gap: Bahçe okulun ___. = The garden is behind the school.
     answer: arkasında
     why: The noun *arka* ends in a vowel and takes *-sı* before *-nda*.
-  key-inside-box:
+  key-is-inside-box:
     gap: Anahtar kutunun ___. = The key is inside the box.
     answer: içinde | içerisinde
     why: Literally, the key is "at the box's inside".
-  stop-opposite-mosque:
+  stop-is-opposite-mosque:
     gap: Durak caminin ___. = The stop is opposite the mosque.
     answer: karşısında
     why: The noun *karşı* takes *-sı* and then *-nda*.
@@ -70,20 +70,20 @@ exercises:
     answer: Kedi arabanın altından çıktı. | Arabanın altından kedi çıktı.
     wrong: altında
     why: Movement away puts the place word in the ablative.
-  there-park-behind-our-house:
+  there-is-park-behind-our-house:
     order: There is a park behind our house.
     answer: Evimizin arkasında bir park var. | Bir park var evimizin arkasında.
     wrong: evimiz
     why: The genitive follows the possessive on *evimiz*.
-  dog-under-table:
+  dog-is-under-table:
     translate: The dog is under the table.
     answer: Köpek masanın altında.
     why: The table takes *-nın*, and the place word follows it.
-  hotel-next-to-museum:
+  hotel-is-next-to-museum:
     translate: The hotel is next to the museum.
     answer: Otel müzenin (yanında/bitişiğinde).
     why: Literally, the hotel is "at the museum's side".
-  i-in-front-of-cinema:
+  i-am-in-front-of-cinema:
     translate: I am in front of the cinema.
     answer: (/Ben) sinemanın önündeyim.
     why: The ending for "I am" comes after the locative.

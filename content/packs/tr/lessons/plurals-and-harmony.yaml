@@ -32,27 +32,27 @@ examples:
   - <Evler|the houses|subject> <büyük|big|complement>. = The houses are big.
   - <Kitaplar|the books|subject> <yeni|new|complement>. = The books are new.
 exercises:
-  choose-word-for-houses:
+  word-for-houses:
     choice: Choose the word for "houses".
     answer: evler
     wrong: evlar | evlir
     why: The vowel of *ev* is a front vowel, so the plural is *-ler*.
-  books-new:
+  books-are-new:
     choice: ___ yeni. = The books are new.
     answer: Kitaplar
     wrong: Kitapler | Kitap
     why: Only the last vowel counts, and *a* is a back vowel.
-  buses-big:
+  buses-are-big:
     choice: ___ büyük. = The buses are big.
     answer: Otobüsler
     wrong: Otobüslar | Otobüslür
     why: The last vowel, *ü*, is a front vowel and calls for *-ler*.
-  choose-phrase-for-small-cats:
+  phrase-for-small-cats:
     choice: Choose the phrase for "small cats".
     answer: küçük kediler
     wrong: küçükler kediler | küçük kedilar
     why: The adjective stays unchanged, and *kedi* ends in a front vowel.
-  children-small:
+  children-are-small:
     gap: ___ küçük. = The children are small. (çocuk)
     answer: Çocuklar
     why: The back vowel *u* calls for *-lar*.
@@ -60,25 +60,25 @@ exercises:
     gap: güzel ___ = beautiful eyes (göz)
     answer: gözler
     why: The front vowel *ö* calls for *-ler*.
-  apples-big:
+  apples-are-big:
     gap: ___ büyük. = The apples are big. (elma)
     answer: Elmalar
     why: Although *elma* starts with *e*, its last vowel is *a*.
-  rooms-very-small:
+  rooms-are-very-small:
     order: The rooms are very small.
     answer: Odalar çok küçük.
     wrong: odaler
     why: The subject comes first and the description last, with no word for "are".
-  cats-very-beautiful:
+  cats-are-very-beautiful:
     order: The cats are very beautiful.
     answer: Kediler çok güzel.
     wrong: kedilar
     why: After *i* the plural is *-ler*, and *çok* stands before the adjective.
-  cars-new:
+  cars-are-new:
     translate: The cars are new.
     answer: Arabalar yeni.
     why: The last vowel of *araba* gives *-lar*; no word for "the" is needed.
-  schools-big:
+  schools-are-big:
     translate: The schools are big.
     answer: Okullar büyük.
     why: The *u* of *okul* gives *-lar*. An adjective after the noun makes a sentence.

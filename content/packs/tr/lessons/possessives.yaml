@@ -15,7 +15,7 @@ note: |
 
   The possessive comes after the plural and before the locative: *kitaplarım* is "my books" and *odamda* is "in my room".
 
-  **Watch out:** English needs only "my", but in standard Turkish the ending does the work, so keep it even after *benim*. After a vowel, "his" or "her" needs an *s*: *annesi*, "his mother".
+  **Watch out:** English needs only "my", but in standard Turkish the ending does the work, so keep it even after *benim*. Casual speech sometimes drops it, as in *bizim ev*. After a vowel, "his" or "her" needs an *s*: *annesi*, "his mother".
 vocabulary:
   - ad = name
   - anne = mother
@@ -32,57 +32,57 @@ examples:
   - <Adım|my name|subject> <Elif|Elif|complement>. = My name is Elif.
   - <Telefonun|your phone|subject> <çantamda|in my bag|place>. = Your phone is in my bag.
 exercises:
-  my-phone-new:
+  my-phone-is-new:
     choice: Benim ___ yeni. = My phone is new.
     answer: telefonum
     wrong: telefonim | telefonun
     why: After the vowel *o*, "my" is *-um*.
-  her-mother-doctor:
+  her-mother-is-doctor:
     choice: Onun ___ doktor. = Her mother is a doctor.
     answer: annesi
     wrong: anneyi | annem
     why: After a vowel, "her" is *-si*.
-  our-house-small:
+  our-house-is-small:
     choice: Bizim ___ küçük. = Our house is small.
     answer: evimiz
     wrong: eviniz | evim
     why: The pronoun *bizim* pairs with *-imiz*.
-  where-your-bag:
+  where-is-your-bag:
     choice: Senin ___ nerede? = Where is your bag?
     answer: çantan
     wrong: çantam | çantası
     why: After a vowel, friendly "your" is just *-n*.
-  what-your-name:
+  what-is-your-name:
     gap: Sizin ___ ne? = What is your name? (ad)
     answer: adınız
     why: Polite "your" is *-ınız* after the vowel *a*.
-  my-father-teacher:
+  my-father-is-teacher:
     gap: Benim ___ öğretmen. = My father is a teacher.
     answer: babam
     why: The word *baba* ends in a vowel, so "my" is just *-m*.
-  his-room-big:
+  his-room-is-big:
     gap: Onun ___ büyük. = His room is big.
     answer: odası
     why: An *s* separates *oda* from the ending *-ı*.
-  my-friend-in-ankara:
+  my-friend-is-in-ankara:
     order: My friend is in Ankara.
     answer: Benim arkadaşım Ankara'da.
     wrong: arkadaşın
     why: The pronoun *benim* must be matched by *-ım* on the noun.
-  our-school-very-big:
+  our-school-is-very-big:
     order: Our school is very big.
     answer: Bizim okulumuz çok büyük.
     wrong: okulunuz
     why: After *u*, "our" is *-umuz*.
-  my-mother-at-home:
+  my-mother-is-at-home:
     translate: My mother is at home.
     answer: (/Benim) annem evde.
     why: The *-m* on *anne* is enough to say "my".
-  where-our-car:
+  where-is-our-car:
     translate: Where is our car?
     answer: (/Bizim) arabamız nerede? | Nerede (bizim) arabamız? | Bizim araba nerede?
     why: After a final *a*, "our" is *-mız*.
-  my-books-here:
+  my-books-are-here:
     translate: My books are here.
     answer: (/Benim) kitaplarım burada.
     why: The plural *-lar* comes before the possessive *-ım*.

@@ -32,44 +32,44 @@ examples:
   - <Ben|I|subject> <çay|tea|object> <içiyorum|I am drinking|verb>. = I am drinking tea.
   - <Annem|my mother|subject> <bankada|at a bank|place> <çalışıyor|works|verb>. = My mother works at a bank.
 exercises:
-  i-coming:
+  i-am-coming:
     choice: Ben ___. = I am coming.
     answer: geliyorum
     wrong: geliyorim | geliyor
     why: After *-yor*, the "I" ending is always *-um*.
-  ali-working:
+  ali-is-working:
     choice: Ali ___. = Ali is working.
     answer: çalışıyor
     wrong: çalışiyor | çalışıyorsun
     why: The stem's last vowel is *ı*, and "he" has no ending.
-  we-waiting:
+  we-are-waiting:
     choice: Biz ___. = We are waiting.
     answer: bekliyoruz
     wrong: bekleyoruz | bekleiyoruz
     why: The final *e* of *bekle-* drops before *-iyor*.
-  bus-going:
+  bus-is-going:
     choice: Otobüs ___. = The bus is going.
     answer: gidiyor
     wrong: gitiyor | gidıyor
     why: The *t* of *gitmek* softens before a vowel.
-  what-you-doing:
+  what-are-you-doing:
     gap: Sen ne ___? = What are you doing? (yapmak)
     answer: yapıyorsun
     why: After *a* the tense ending is *-ıyor*, and *sen* adds *-sun*.
-  i-reading-book:
+  i-am-reading-book:
     gap: Ben kitap ___. = I am reading a book. (okumak)
     answer: okuyorum
     why: The stem *oku-* and the ending share a single *u*.
-  child-playing-in-park:
+  child-is-playing-in-park:
     gap: Çocuk parkta ___. = The child is playing in the park. (oynamak)
     answer: oynuyor
     why: The final *a* drops, and the *o* before it calls for *-uyor*.
-  my-father-drinking-coffee:
+  my-father-is-drinking-coffee:
     order: My father is drinking coffee.
     answer: Babam kahve içiyor.
     wrong: içiyorum
     why: The subject is "he", so the verb has no personal ending.
-  we-speaking-turkish:
+  we-are-speaking-turkish:
     order: We are speaking Turkish.
     answer: Biz Türkçe konuşuyoruz.
     wrong: konuşuyorsunuz
@@ -78,11 +78,11 @@ exercises:
     translate: I know.
     answer: (/Ben) biliyorum.
     why: Turkish uses *-iyor* for states such as knowing.
-  she-eating-apple:
+  she-is-eating-apple:
     translate: She is eating an apple.
     answer: (O) (/bir) elma yiyor.
     why: The stem *ye-* becomes *yi-* before *-yor*.
-  you-working:
+  you-are-working:
     translate: You are working. (polite)
     answer: (Siz) çalışıyorsunuz.
     why: Polite "you" is *-sunuz* after *-yor*.

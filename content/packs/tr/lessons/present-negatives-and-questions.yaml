@@ -26,7 +26,7 @@ examples:
   - <Bugün|today|time> <çalışmıyorum|I am not working|verb>. = I am not working today.
   - <İngilizce|English|object> <biliyor|know|verb> <musunuz|do you|question>? = Do you speak English?
 exercises:
-  choose-you-coming:
+  are-you-coming:
     choice: Choose "Are you coming?"
     answer: Geliyor musun?
     wrong: Geliyorsun mu? | Geliyor misin?
@@ -36,12 +36,12 @@ exercises:
     answer: içmiyorum
     wrong: içmeyorum | içiyorum yok
     why: The negative *-mi* sits between the stem and *-yor*.
-  child-not-sleeping:
+  child-is-not-sleeping:
     choice: Çocuk ___. = The child is not sleeping.
     answer: uyumuyor
     wrong: uyumiyor | uyumayor
     why: After *u*, the negative is *-mu*.
-  they-waiting:
+  are-they-waiting:
     choice: Onlar ___? = Are they waiting?
     answer: bekliyorlar mı
     wrong: bekliyor mular | bekliyorlar mu
@@ -54,7 +54,7 @@ exercises:
     gap: Siz Türkçe konuşuyor ___? = Do you speak Turkish?
     answer: musunuz
     why: The particle *mu* carries the ending for *siz*.
-  we-not-going:
+  we-are-not-going:
     gap: Biz ___. = We are not going. (gitmek)
     answer: gitmiyoruz
     why: The *t* stays hard because the negative begins with a consonant.
@@ -63,7 +63,7 @@ exercises:
     answer: Annem et yemiyor.
     wrong: değil
     why: The verb holds its own negative, so *değil* is not needed.
-  ali-sleeping:
+  is-ali-sleeping:
     order: Is Ali sleeping?
     answer: Ali uyuyor mu? | Uyuyor mu Ali?
     wrong: musun
@@ -72,11 +72,11 @@ exercises:
     translate: I don't understand.
     answer: (/Ben) (anlamıyorum/anlamadım).
     why: The stem *anla-* stays whole before *-mıyor*.
-  you-working:
+  are-you-working:
     translate: Are you working? (to a friend)
     answer: (/Sen) çalışıyor musun?
     why: The friendly ending *-sun* follows the particle.
-  we-not-coming:
+  we-are-not-coming:
     translate: We are not coming.
     answer: (/Biz) gelmiyoruz.
     why: The negative *-mi* follows the stem, and *-uz* ends the word.

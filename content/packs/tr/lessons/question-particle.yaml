@@ -26,57 +26,57 @@ examples:
   - <Çay|the tea|subject> <taze|fresh|complement> <mi|yes or no|question>? = Is the tea fresh?
   - <Hazır|ready|complement> <mısınız|are you|question>? = Are you ready?
 exercises:
-  coffee-hot:
+  is-coffee-hot:
     choice: Kahve sıcak ___? = Is the coffee hot?
     answer: mı
     wrong: mi | mu
     why: After *a*, the particle has a dotless *ı*.
-  this-milk:
+  is-this-milk:
     choice: Bu süt ___? = Is this milk?
     answer: mü
     wrong: mu | mi
     why: The particle copies the *ü* of *süt*.
-  choose-you-tired:
+  are-you-tired:
     choice: Choose "Are you tired?"
     answer: Yorgun musun?
     wrong: Yorgunsun mu? | Yorgun misin?
     why: The personal ending follows the particle, and both harmonise with *u*.
-  choose-what-this:
+  what-is-this:
     choice: Choose "What is this?"
     answer: Bu ne?
     wrong: Bu ne mü? | Bu kim?
     why: The question word *ne* needs no particle.
-  turkish-difficult:
+  is-turkish-difficult:
     gap: Türkçe zor ___? = Is Turkish difficult?
     answer: mu
     why: After *o*, four-way harmony gives *u*.
-  you-hungry:
+  are-you-hungry:
     gap: Sen aç ___? = Are you hungry?
     answer: mısın
     why: The particle *mı* carries the ending for *sen*.
-  you-teacher:
+  are-you-teacher:
     gap: Siz öğretmen ___? = Are you a teacher?
     answer: misiniz
     why: After *e* the particle is *mi*, followed by *-siniz*.
-  room-big:
+  is-room-big:
     order: Is the room big?
     answer: Oda büyük mü? | Büyük mü oda?
     wrong: mı
     why: The particle follows the adjective in question and copies its *ü*.
-  you-doctor:
+  are-you-doctor:
     order: Are you a doctor? (polite)
     answer: Siz doktor musunuz? | Doktor musunuz siz?
     wrong: doktorsunuz
     why: In a question the *siz* ending leaves the noun and joins *mu*.
-  we-ready:
+  are-we-ready:
     translate: Are we ready?
     answer: (Biz) hazır mıyız?
     why: A *y* joins the particle *mı* to the ending *-ız*.
-  water-cold:
+  is-water-cold:
     translate: Is the water cold?
     answer: Su soğuk mu?
     why: Keep the order of the statement and add *mu* after *soğuk*.
-  you-student:
+  are-you-student:
     translate: Are you a student? (to a friend)
     answer: (Sen) (/bir) öğrenci misin?
     why: The friendly ending *-sin* goes on the particle *mi*.

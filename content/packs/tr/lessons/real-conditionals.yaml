@@ -34,34 +34,34 @@ exercises:
     answer: edersek
     wrong: ederseyiz | edersem
     why: The conditional uses *-k* for "we".
-  if-you-ill-stay-at-home:
+  if-you-are-ill-stay-at-home:
     choice: ___ evde kal. = If you are ill, stay at home.
     answer: Hastaysan
     wrong: Hastasan | Hastasın
     why: An adjective ending in a vowel takes *y* before *-sa*.
-  if-you-dont-leave-now-youll:
+  if-you-dont-leave-now-youll-miss-train:
     choice: Şimdi ___ treni kaçıracaksın. = If you don't leave now, you'll miss the train.
     answer: çıkmazsan
     wrong: çıkarsan | çıkmazsın
     why: The negative aorist *-maz* is followed by *-san*.
-  if-you-have-question-write-to:
+  if-you-have-question-write-to-me:
     gap: Sorunuz ___ bana yazın. = If you have a question, write to me.
     answer: varsa | olursa
     why: The ending attaches directly to *var*.
-  if-child-sleeping-dont-turn-on:
+  if-child-is-sleeping-dont-turn-on-television:
     gap: Çocuk ___ televizyonu açma. = If the child is sleeping, don't turn on the television. (uyumak)
     answer: uyuyorsa
     why: A condition about this moment builds on *-yor*.
-  if-i-see-ali-ill-tell:
+  if-i-see-ali-ill-tell-him:
     gap: Ali'yi ___ söylerim. = If I see Ali, I'll tell him. (görmek)
     answer: görürsem
     why: The aorist *görür* takes *-se* and *-m*.
-  if-weather-nice-well-go-to:
+  if-weather-is-nice-well-go-to-park:
     order: If the weather is nice, we'll go to the park.
     answer: Hava güzel olursa parka gideriz. | Parka gideriz hava güzel olursa.
     wrong: olur
     why: A future state uses *olursa*, and the result is in the aorist.
-  if-you-free-lets-meet-tomorrow:
+  if-you-are-free-lets-meet-tomorrow:
     order: If you are free, let's meet tomorrow.
     answer: Müsaitsen yarın buluşalım. | Yarın müsaitsen buluşalım. | Yarın buluşalım müsaitsen.
     wrong: müsaitsin
@@ -70,11 +70,11 @@ exercises:
     translate: If you want, come. (to a friend)
     answer: (/Eğer) (istersen/istiyorsan) gel. | Gel istersen.
     why: The aorist *ister* takes *-sen*, and a command follows.
-  if-it-expensive-dont-buy-it:
+  if-it-is-expensive-dont-buy-it:
     translate: If it is expensive, don't buy it. (to a friend)
     answer: (/Eğer) (pahalıysa/pahalı ise), (/onu) (/satın) alma.
     why: The adjective *pahalı* takes *-ysa*.
-  if-there-no-tea-ill-drink:
+  if-there-is-no-tea-ill-drink-water:
     translate: If there is no tea, I'll drink water.
     answer: (/Eğer) çay yoksa, (/ben) su (içerim/içeceğim).
     why: The condition attaches to *yok*.

@@ -11,7 +11,7 @@ note: |
   | *-mek yerine* | instead of | *beklemek yerine* |
   | *-dikçe* | the more, as long as | *okudukça* |
 
-  In the first four patterns, the possessive changes with the person. *Rağmen* also follows a noun in the dative: *yağmura rağmen*, "despite the rain".
+  In the first four patterns, the possessive changes with the person. Dictionaries spell *halde* as *hâlde*. *Rağmen* also follows a noun in the dative: *yağmura rağmen*, "despite the rain".
 
   **Watch out:** the subject stays bare with *-diği için* and *-diği halde* (*Ali geldiği için*), but *rağmen* normally takes a genitive subject (*Ali'nin gelmesine rağmen*). Do not confuse reason with purpose: *öğrendiğim için* is "because I learned", while *öğrenmek için* is "in order to learn".
 vocabulary:
@@ -27,7 +27,7 @@ examples:
   - <Otobüsü kaçırdığım için|because I missed the bus|detail> <geç kaldım|I was late|verb>. = I was late because I missed the bus.
   - <Çok çalışmasına rağmen|despite his working hard|detail> <sınavı|the exam|object> <geçemedi|he could not pass|verb>. = Although he studied hard, he couldn't pass the exam.
 exercises:
-  i-couldnt-come-because-i-was:
+  i-couldnt-come-because-i-was-ill:
     choice: Hasta ___ için gelemedim. = I couldn't come because I was ill.
     answer: olduğum
     wrong: olmak | oldum
@@ -37,7 +37,7 @@ exercises:
     answer: Yağmura
     wrong: Yağmur | Yağmurdan
     why: The word *rağmen* takes the dative.
-  although-she-knew-answer-she-didnt:
+  although-she-knew-answer-she-didnt-say-it:
     choice: Cevabı ___ halde söylemedi. = Although she knew the answer, she didn't say it.
     answer: bildiği
     wrong: bilmesine | bildiğini
@@ -47,11 +47,11 @@ exercises:
     answer: yaptıkça
     wrong: yaptığım halde | yapmak yerine
     why: Two things that grow together are linked by *-dikçe*.
-  although-we-left-early-we-were:
+  although-we-left-early-we-were-late:
     gap: Erken ___ rağmen geç kaldık. = Although we left early, we were late. (çıkmak)
     answer: çıkmamıza | çıkmış olmamıza
     why: The verbal noun takes "our" and then the dative.
-  im-going-to-bed-now-because:
+  im-going-to-bed-now-because-i-will-get-up-early-tomorrow:
     gap: Yarın erken ___ için şimdi yatıyorum. = I'm going to bed now because I will get up early tomorrow. (kalkmak)
     answer: kalkacağım
     why: A reason that lies in the future takes *-acak* with a possessive.
@@ -59,12 +59,12 @@ exercises:
     gap: Beklemek ___ yürüyelim. = Let's walk instead of waiting.
     answer: yerine
     why: The rejected option keeps *-mek* before *yerine*.
-  we-were-late-because-there-was:
+  we-were-late-because-there-was-traffic:
     order: We were late because there was traffic.
     answer: Trafik olduğu için geç kaldık.
     wrong: var
     why: Before *için*, *var* becomes *olduğu*, and its subject stays bare.
-  although-i-was-tired-i-couldnt:
+  although-i-was-tired-i-couldnt-sleep:
     order: Although I was tired, I couldn't sleep.
     answer: Yorgun olduğum halde uyuyamadım.
     wrong: rağmen
@@ -73,7 +73,7 @@ exercises:
     translate: Thank you for coming. (polite)
     answer: Geldiğiniz için (/size) (/çok) (teşekkür ederim/teşekkürler/teşekkür ederiz/sağ olun).
     why: Turkish thanks someone "because you came".
-  i-didnt-buy-it-because-it:
+  i-didnt-buy-it-because-it-was-expensive:
     translate: I didn't buy it because it was expensive. (use için)
     answer: (/Ben) pahalı olduğu için (/onu) (/satın) almadım. | (Ben) onu pahalı olduğu için (satın) almadım.
     why: The adjective needs *olduğu* before *için*.

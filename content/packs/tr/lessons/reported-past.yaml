@@ -26,7 +26,7 @@ examples:
   - <Gece|at night|time> <kar|snow|subject> <yağmış|evidently fell|verb>. = It has snowed in the night.
   - <Cüzdanımı|my wallet|object> <evde|at home|place> <unutmuşum|I evidently forgot|verb>. = I must have left my wallet at home.
 exercises:
-  you-wake-up-and-see-wet:
+  you-wake-up-and-see-wet-streets:
     choice: You wake up and see wet streets. Choose the sentence that marks the rain as your inference.
     answer: Yağmur yağmış.
     wrong: Yağmur yağdı. | Yağmur yağacak.
@@ -36,17 +36,17 @@ exercises:
     answer: evlenmiş
     wrong: evlenmış | evlenmişim
     why: Hearsay takes *-miş*, and the subject is Ayşe, not the hearer.
-  apparently-teacher-ill:
+  apparently-teacher-is-ill:
     choice: Öğretmen ___. = Apparently the teacher is ill.
     answer: hastaymış
     wrong: hastamış | hastaydı
     why: An adjective ending in a vowel takes *y* before *-mış*.
-  you-watched-ali-leave-choose-what:
+  you-watched-ali-leave:
     choice: You watched Ali leave. Choose what you say.
     answer: Ali gitti.
     wrong: Ali gitmiş. | Ali gitmemiş.
     why: An event that you witnessed takes *-di*.
-  i-must-have-fallen-asleep-on:
+  i-must-have-fallen-asleep-on-bus:
     gap: Otobüste ___. = I must have fallen asleep on the bus. (uyumak)
     answer: uyumuşum | uyuyakalmışım
     why: You noticed only afterwards, so even your own action takes *-muş*.
@@ -58,12 +58,12 @@ exercises:
     gap: Sen çok ___! = How you have grown! (büyümek)
     answer: büyümüşsün
     why: Surprise at a result takes *-müş*, followed by *-sün*.
-  i-hear-our-neighbour-has-moved:
+  i-hear-our-neighbour-has-moved-to-izmir:
     order: I hear our neighbour has moved to Izmir.
     answer: Komşumuz İzmir'e taşınmış.
     wrong: taşındı
     why: The ending *-mış* does the work of "I hear".
-  it-turns-out-i-left-key:
+  it-turns-out-i-left-key-at-home:
     order: It turns out I left the key at home.
     answer: Anahtarı evde unutmuşum. | Evde unutmuşum anahtarı.
     wrong: unutmuşsun
@@ -72,11 +72,11 @@ exercises:
     translate: Apparently Ali has come. (two words)
     answer: Ali gelmiş.
     why: The ending alone says "apparently".
-  i-hear-museum-closed:
+  i-hear-museum-is-closed:
     translate: I hear the museum is closed. (two words)
     answer: Müze kapalıymış.
     why: On an adjective, *-ymış* reports a present state.
-  it-turns-out-milk-has-run:
+  it-turns-out-milk-has-run-out:
     translate: It turns out the milk has run out. (two words, use bitmek)
     answer: Süt bitmiş.
     why: You found the empty bottle, so the verb takes *-miş*.

@@ -28,12 +28,12 @@ exercises:
     answer: geldiğini
     wrong: geldiği | gelmesini
     why: A fact takes *-dik*, and the whole clause takes the accusative.
-  i-said-that-i-would-come:
+  i-said-that-i-would-come-tomorrow:
     choice: Yarın ___ söyledim. = I said that I would come tomorrow.
     answer: geleceğimi
     wrong: geleceğim | gelmemi
     why: The future participle takes "my" and then the accusative.
-  i-think-that-you-right:
+  i-think-that-you-are-right:
     choice: ___ haklı olduğunu düşünüyorum. = I think that you are right.
     answer: Senin
     wrong: Seni | Sana
@@ -47,20 +47,20 @@ exercises:
     gap: Ayşe meşgul ___ söyledi. = Ayşe said that she was busy.
     answer: olduğunu
     why: An adjective needs *olmak* to carry the endings.
-  i-noticed-that-there-was-no:
+  i-noticed-that-there-was-no-milk-at-home:
     gap: Evde süt ___ fark ettim. = I noticed that there was no milk at home.
     answer: olmadığını | kalmadığını
     why: In a reported clause, *yok* becomes *olmadığını*.
-  i-dont-think-it-will-rain:
+  i-dont-think-it-will-rain-tomorrow:
     gap: Yarın yağmur ___ sanmıyorum. = I don't think it will rain tomorrow. (yağmak)
     answer: yağacağını
     why: The rain is still to come, so the participle is *-acak*.
-  i-didnt-know-that-ali-was:
+  i-didnt-know-that-ali-was-doctor:
     order: I didn't know that Ali was a doctor.
     answer: Ali'nin doktor olduğunu bilmiyordum. | Bilmiyordum Ali'nin doktor olduğunu.
     wrong: olmasını
     why: A fact takes *olduğunu*; *olmasını* would express a wish.
-  they-said-that-they-had-not:
+  they-said-that-they-had-not-seen-message:
     order: They said that they had not seen the message.
     answer: Mesajı görmediklerini söylediler.
     wrong: dediler

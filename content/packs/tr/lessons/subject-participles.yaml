@@ -25,17 +25,17 @@ examples:
   - <Taksim'e giden otobüs|the to-Taksim-going bus|subject> <nerede|where|question>? = Where is the bus that goes to Taksim?
   - <İngilizce bilen birini|someone who knows English|object> <arıyorum|I am looking for|verb>. = I am looking for someone who speaks English.
 exercises:
-  woman-who-sitting-there-my-mother:
+  woman-who-is-sitting-there-is-my-mother:
     choice: Orada ___ kadın annem. = The woman who is sitting there is my mother.
     answer: oturan
     wrong: oturen | kim oturuyor
     why: The verb becomes an adjective with *-an*; *kim* only asks questions.
-  passengers-waiting-at-stop-tired:
+  passengers-waiting-at-stop-are-tired:
     choice: Durakta ___ yolcular yorgun. = The passengers waiting at the stop are tired.
     answer: bekleyen
     wrong: beklen | bekleyenler
     why: A vowel stem takes *-yen*, and only the noun is plural.
-  i-have-friend-who-doesnt-eat:
+  i-have-friend-who-doesnt-eat-meat:
     choice: Et ___ bir arkadaşım var. = I have a friend who doesn't eat meat.
     answer: yemeyen
     wrong: yiyen | yemiyor
@@ -45,11 +45,11 @@ exercises:
     answer: olan
     wrong: var | varan
     why: In a relative clause, *var* is replaced by *olan*.
-  train-that-goes-to-ankara-has:
+  train-that-goes-to-ankara-has-left:
     gap: Ankara'ya ___ tren kalktı. = The train that goes to Ankara has left. (gitmek)
     answer: giden
     why: The train does the going, and *t* softens before *-en*.
-  who-man-who-phoned-you-yesterday:
+  who-is-man-who-phoned-you-yesterday:
     gap: Dün seni ___ adam kim? = Who is the man who phoned you yesterday? (aramak)
     answer: arayan
     why: The same participle covers a past action.
@@ -57,12 +57,12 @@ exercises:
     gap: ___ gelebilir. = Those who want to may come. (istemek, one word)
     answer: İsteyenler | İsteyen
     why: With no noun after it, the participle takes the plural itself.
-  i-have-friend-who-lives-in:
+  i-have-friend-who-lives-in-izmir:
     order: I have a friend who lives in Izmir.
     answer: İzmir'de yaşayan bir arkadaşım var.
     wrong: yaşıyor
     why: The clause comes first, then *bir* and the noun.
-  bus-that-came-from-bursa-was:
+  bus-that-came-from-bursa-was-crowded:
     order: The bus that came from Bursa was crowded.
     answer: Bursa'dan gelen otobüs kalabalıktı.
     wrong: geldi
@@ -71,7 +71,7 @@ exercises:
     translate: the woman who works here
     answer: burada çalışan kadın
     why: The order is the reverse of English, "here working woman".
-  children-who-playing-in-park:
+  children-who-are-playing-in-park:
     translate: the children who are playing in the park
     answer: parkta oynayan çocuklar
     why: The stem *oyna-* takes *-yan* and stays singular.

@@ -27,17 +27,17 @@ examples:
   - <Ders|the lesson|subject> <dokuz buçukta|at nine and a half|time> <başlıyor|starts|verb>. = The lesson starts at half past nine.
   - <Beşe çeyrek kala|at a quarter to five|time> <geldim|I came|verb>. = I came at a quarter to five.
 exercises:
-  choose-it-two-oclock:
+  it-is-two-oclock:
     choice: Choose "It is two o'clock".
     answer: Saat iki.
     wrong: İki saat. | Saat ikide.
     why: For clock time, *saat* comes before the number.
-  it-ten-past-five:
+  it-is-ten-past-five:
     choice: Saat ___ on geçiyor. = It is ten past five.
     answer: beşi
     wrong: beşe | beşte
     why: With *geçiyor*, the hour takes the accusative.
-  it-quarter-to-six:
+  it-is-quarter-to-six:
     choice: Saat ___ çeyrek var. = It is a quarter to six.
     answer: altıya
     wrong: altıyı | altıda
@@ -51,7 +51,7 @@ exercises:
     gap: Film saat ___ başlıyor? = What time does the film start?
     answer: kaçta
     why: Asking when something happens needs the locative on *kaç*.
-  i-got-up-at-half-past:
+  i-got-up-at-half-past-seven:
     gap: Yedi ___ kalktım. = I got up at half past seven.
     answer: buçukta
     why: The locative goes on the last word of the time.
@@ -59,17 +59,17 @@ exercises:
     gap: Dokuzu çeyrek ___ geldik. = We came at a quarter past nine.
     answer: geçe
     why: An event after the hour uses *geçe*.
-  it-quarter-past-four:
+  it-is-quarter-past-four:
     order: It is a quarter past four.
     answer: Saat dördü çeyrek geçiyor.
     wrong: dörde
     why: The hour comes first, in the accusative, with its *t* softened.
-  bus-will-come-at-half-past:
+  bus-will-come-at-half-past-ten:
     order: The bus will come at half past ten.
     answer: Otobüs on buçukta gelecek. | On buçukta otobüs gelecek.
     wrong: buçuk
     why: The time of an event takes the locative.
-  what-time-it:
+  what-time-is-it:
     translate: What time is it?
     answer: Saat kaç?
     why: Literally, you ask "the hour is how many?"

@@ -31,57 +31,57 @@ examples:
   - <Ben|I|subject> <öğretmenim|teacher-I am|complement>. = I am a teacher.
   - <Biz|we|subject> <hazırız|ready-we are|complement>. = We are ready.
 exercises:
-  i-doctor:
+  i-am-doctor:
     choice: Ben ___. = I am a doctor.
     answer: doktorum
     wrong: doktorim | doktorsun
     why: After *o*, the vowel of the "I" ending is *u*.
-  you-ready:
+  you-are-ready:
     choice: Sen ___. = You are ready.
     answer: hazırsın
     wrong: hazırsin | hazırım
     why: The ending for *sen* copies the dotless *ı* of *hazır*.
-  i-student:
+  i-am-student:
     choice: Ben ___. = I am a student.
     answer: öğrenciyim
     wrong: öğrencim | öğrenciyum
     why: The word ends in a vowel, so *y* comes before *-im*.
-  she-teacher:
+  she-is-teacher:
     choice: O ___. = She is a teacher.
     answer: öğretmen
     wrong: öğretmenim | öğretmensin
     why: With *o*, no personal ending is needed.
-  we-tired:
+  we-are-tired:
     gap: Biz ___. = We are tired. (yorgun)
     answer: yorgunuz
     why: The "we" ending is *-uz* after *u*.
-  i-turkish:
+  i-am-turkish:
     gap: Ben ___. = I am Turkish. (Türk)
     answer: Türk'üm | Türküm
     why: After *ü* the ending is *-üm*. An apostrophe separates it from a proper noun.
-  you-ill:
+  you-are-ill:
     gap: Siz ___. = You are ill. (hasta)
     answer: hastasınız
     why: After *a*, both vowels of the *siz* ending become *ı*.
-  we-very-happy:
+  we-are-very-happy:
     order: We are very happy.
     answer: Biz çok mutluyuz. | Çok mutluyuz biz.
     wrong: mutluyum
     why: The pronoun *biz* goes with *-uz*, joined to *mutlu* by *y*.
-  you-very-tired:
+  you-are-very-tired:
     order: You are very tired. (to a friend)
     answer: Sen çok yorgunsun. | Çok yorgunsun sen.
     wrong: yorgunum
     why: A friend is *sen*, whose ending is *-sun* after *u*.
-  i-well:
+  i-am-well:
     translate: I am well.
     answer: (Ben) iyiyim.
     why: A *y* separates the last vowel of *iyi* from *-im*.
-  we-ready:
+  we-are-ready:
     translate: We are ready.
     answer: (Biz) hazırız.
     why: The ending *-ız* already means "we are", so *biz* is optional.
-  you-teacher:
+  you-are-teacher:
     translate: You are a teacher. (polite)
     answer: (Siz) (/bir) öğretmensiniz.
     why: Polite "you" takes *-siniz*, with *i* after *e*.

@@ -25,17 +25,17 @@ examples:
   - <Bilseydim|if I had known|detail> <sana|to you|recipient> <söylerdim|I would have told|verb>. = If I had known, I would have told you.
   - <Keşke|if only|particle> <daha çok zamanım|more time of mine|subject> <olsa|there were|verb>. = I wish I had more time.
 exercises:
-  if-i-had-money-i-would:
+  if-i-had-money-i-would-buy-this-house:
     choice: Param ___ bu evi alırdım. = If I had money, I would buy this house.
     answer: olsa
     wrong: varsa | olsam
     why: The money is imagined and is itself the subject, so the form is *olsa*.
-  if-we-had-left-early-we:
+  if-we-had-left-early-we-wouldnt-have-missed-train:
     choice: Erken ___ treni kaçırmazdık. = If we had left early, we wouldn't have missed the train.
     answer: çıksaydık
     wrong: çıkarsak | çıktıysak
     why: A past that did not happen takes *-saydı*.
-  if-you-had-called-me-i:
+  if-you-had-called-me-i-would-have-come:
     choice: Beni arasaydın ___. = If you had called me, I would have come.
     answer: gelirdim
     wrong: geldim | gelirim
@@ -45,29 +45,29 @@ exercises:
     answer: söylemeseydim
     wrong: söylemezsem | söylemedim
     why: A regret is *keşke* with *-seydi*.
-  if-i-were-you-i-would:
+  if-i-were-you-i-would-accept:
     gap: Senin yerinde ___ kabul ederdim. = If I were you, I would accept.
     answer: olsam | olsaydım
     why: The imagined "I were" is *olmak* with *-sa* and *-m*.
-  i-wish-you-had-come-yesterday:
+  i-wish-you-had-come-yesterday-too:
     gap: Keşke dün sen de ___. = I wish you had come yesterday too. (gelmek)
     answer: gelseydin | gelebilseydin | gelmiş olsaydın
     why: The chance is gone, so the wish takes *-seydi*.
-  if-i-were-rich-i-wouldnt:
+  if-i-were-rich-i-wouldnt-work:
     gap: Zengin olsam ___. = If I were rich, I wouldn't work. (çalışmak)
     answer: çalışmazdım
     why: The negative result is *-maz* plus the past.
-  if-it-hadnt-rained-we-would:
+  if-it-hadnt-rained-we-would-have-gone-to-park:
     order: If it hadn't rained, we would have gone to the park.
     answer: Yağmur yağmasaydı parka giderdik. | Parka giderdik yağmur yağmasaydı.
     wrong: yağmazsa
     why: It did rain, so the condition takes *-saydı*.
-  if-i-had-time-i-would:
+  if-i-had-time-i-would-travel-world:
     order: If I had time, I would travel the world.
     answer: Zamanım olsa dünyayı gezerdim. | Dünyayı gezerdim zamanım olsa.
     wrong: varsa
     why: Imagined possession uses *olsa* in place of *var*.
-  if-i-had-known-i-would:
+  if-i-had-known-i-would-have-come:
     translate: If I had known, I would have come.
     answer: (/Eğer) (/ben) (bilseydim/bilsem/haberim olsaydı), (gelirdim/gelecektim).
     why: The condition takes *-seydi* and the result takes the past aorist.

@@ -41,7 +41,7 @@ exercises:
     answer: içmezdim
     wrong: içmemdi | içmerdim
     why: Before the past ending, the negative is *-mez* in every person.
-  choose-were-you-working:
+  were-you-working:
     choice: Choose "Were you working?"
     answer: Çalışıyor muydun?
     wrong: Çalışıyor musun? | Çalışıyor mudun?
@@ -50,7 +50,7 @@ exercises:
     gap: Dün sabah yağmur ___. = It was raining yesterday morning. (yağmak)
     answer: yağıyordu
     why: Weather in progress takes *-ıyordu*.
-  my-father-used-to-read-newspaper:
+  my-father-used-to-read-newspaper-every-day:
     gap: Babam her gün gazete ___. = My father used to read a newspaper every day. (okumak)
     answer: okurdu | okuyordu
     why: The aorist *okur* plus *-du* gives an old habit.
@@ -58,12 +58,12 @@ exercises:
     gap: Biz seni ___. = We were waiting for you. (beklemek)
     answer: bekliyorduk
     why: The ongoing past ends in *-duk* for "we".
-  my-grandfather-used-to-tell-us:
+  my-grandfather-used-to-tell-us-tales:
     order: My grandfather used to tell us tales.
     answer: Dedem bize masal anlatırdı. | Bize dedem masal anlatırdı.
     wrong: anlatır
     why: The past ending turns a present habit into an old one.
-  what-were-you-doing-at-eight:
+  what-were-you-doing-at-eight-oclock:
     order: What were you doing at eight o'clock?
     answer: Saat sekizde ne yapıyordun? | Ne yapıyordun saat sekizde?
     wrong: yapardın

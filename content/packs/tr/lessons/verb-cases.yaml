@@ -26,12 +26,12 @@ examples:
   - <Otobüse|to the bus|place> <biniyoruz|we are getting on|verb>. = We are getting on the bus.
   - <Kardeşim|my sibling|subject> <köpeklerden|from dogs|object> <korkuyor|is afraid|verb>. = My little brother is afraid of dogs.
 exercises:
-  i-looking-at-you:
+  i-am-looking-at-you:
     choice: ___ bakıyorum. = I am looking at you.
     answer: Sana
     wrong: Seni | Sende
     why: The verb *bakmak* takes the dative.
-  i-afraid-of-dogs:
+  i-am-afraid-of-dogs:
     choice: ___ korkuyorum. = I am afraid of dogs.
     answer: Köpeklerden
     wrong: Köpekleri | Köpeklere
@@ -41,7 +41,7 @@ exercises:
     answer: bana
     wrong: beni | benden
     why: In Turkish you give help "to" someone.
-  we-listening-to-teacher:
+  we-are-listening-to-teacher:
     choice: ___ dinliyoruz. = We are listening to the teacher.
     answer: Öğretmeni
     wrong: Öğretmene | Öğretmenden
@@ -54,7 +54,7 @@ exercises:
     gap: Ayşe ___ hoşlanıyor. = Ayşe likes you. (sen)
     answer: senden
     why: The verb *hoşlanmak* takes the ablative.
-  we-starting-lesson:
+  we-are-starting-lesson:
     gap: ___ başlıyoruz. = We are starting the lesson.
     answer: Derse
     why: The thing that you start is in the dative.
@@ -68,11 +68,11 @@ exercises:
     answer: Doktora bir soru sordum. | Bir soru sordum doktora.
     wrong: doktoru
     why: The person asked takes the dative.
-  i-helping-my-mother:
+  i-am-helping-my-mother:
     translate: I am helping my mother.
     answer: (/Ben) anneme yardım ediyorum.
     why: The dative follows the possessive on *annem*.
-  we-looking-at-sea:
+  we-are-looking-at-sea:
     translate: We are looking at the sea.
     answer: (/Biz) denize bakıyoruz.
     why: English "at" is the dative here, because the look travels to the sea.

@@ -32,12 +32,12 @@ exercises:
     answer: yağmaya
     wrong: yağmayı | yağmak
     why: The verb *başlamak* takes the dative.
-  choose-i-want-you-to-come:
+  i-want-you-to-come:
     choice: Choose "I want you to come".
     answer: Gelmeni istiyorum.
     wrong: Seni gelmek istiyorum. | Gelmemi istiyorsun.
     why: The doer appears as the possessive *-n*, followed by the accusative.
-  my-mother-afraid-of-flying:
+  my-mother-is-afraid-of-flying:
     choice: Annem ___ korkuyor. = My mother is afraid of flying.
     answer: uçmaktan
     wrong: uçmayı | uçmakta
@@ -59,7 +59,7 @@ exercises:
     answer: Doktor dinlenmemi söyledi. | Dinlenmemi doktor söyledi.
     wrong: dinlenmek
     why: A reported request is "my resting" in the accusative.
-  i-trying-to-learn-turkish:
+  i-am-trying-to-learn-turkish:
     order: I am trying to learn Turkish.
     answer: Türkçe öğrenmeye çalışıyorum.
     wrong: öğrenmeyi

@@ -36,7 +36,7 @@ exercises:
     answer: soğuktu
     wrong: soğukdu | soğuktı
     why: Voiceless *k* gives *t*, and the vowel copies *u*.
-  choose-were-you-at-home:
+  were-you-at-home:
     choice: Choose "Were you at home?"
     answer: Evde miydin?
     wrong: Evdeydin mi? | Evde misin?

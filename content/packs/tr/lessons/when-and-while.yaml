@@ -25,7 +25,7 @@ examples:
   - <Eve varınca|on arriving home|time> <beni|me|object> <ara|phone|verb>. = Call me when you get home.
   - <Çocukken|while a child|time> <Bursa'da|in Bursa|place> <yaşıyordum|I was living|verb>. = I lived in Bursa when I was a child.
 exercises:
-  i-was-very-glad-when-i:
+  i-was-very-glad-when-i-heard-news:
     choice: Haberi ___ çok sevindim. = I was very glad when I heard the news.
     answer: duyunca
     wrong: duyınca | duyünce
@@ -35,12 +35,12 @@ exercises:
     answer: okurken
     wrong: okurkan | okuken
     why: The ending *-ken* follows the aorist and never harmonises.
-  when-i-was-student-i-didnt:
+  when-i-was-student-i-didnt-have-much-money:
     choice: ___ çok param yoktu. = When I was a student, I didn't have much money.
     answer: Öğrenciyken
     wrong: Öğrenciken | Öğrenince
     why: A state takes *-ken*, with *y* after a vowel.
-  i-went-to-bed-as-soon:
+  i-went-to-bed-as-soon-as-i-came-home:
     choice: Eve gelir ___ yattım. = I went to bed as soon as I came home.
     answer: gelmez
     wrong: gelmem | gelince
@@ -49,11 +49,11 @@ exercises:
     gap: Ders ___ seni ararım. = I'll call you when the lesson ends. (bitmek, one word)
     answer: bitince | bittiğinde
     why: The end of the lesson triggers the call, so use *-ince*.
-  i-saw-ali-while-going-to:
+  i-saw-ali-while-going-to-work:
     gap: İşe ___ Ali'yi gördüm. = I saw Ali while going to work. (gitmek)
     answer: giderken | gidiyorken
     why: The meeting happened in the middle of the journey, so *gider* takes *-ken*.
-  it-snowed-while-i-was-in:
+  it-snowed-while-i-was-in-ankara:
     gap: Ben ___ kar yağdı. = It snowed while I was in Ankara.
     answer: Ankara'dayken | Ankara'da iken
     why: The locative takes *-yken* to mean "while being in".
@@ -62,7 +62,7 @@ exercises:
     answer: Araba kullanırken mesaj yazma. | Mesaj yazma araba kullanırken.
     wrong: kullanınca
     why: Two actions at the same time call for *-ken*.
-  i-drink-coffee-as-soon-as:
+  i-drink-coffee-as-soon-as-i-wake-up:
     order: I drink coffee as soon as I wake up.
     answer: Uyanır uyanmaz kahve içerim.
     wrong: uyanmam

@@ -27,12 +27,12 @@ examples:
   - <Ali|Ali|subject> <bugün|today|time> <evde|at home|place> <kitap|book|object> <okuyor|is reading|verb>. = Ali is reading at home today.
   - <Türkçe öğrenmek|to learn Turkish|object> <istiyorum|I want|verb>. = I want to learn Turkish.
 exercises:
-  choose-neutral-order-for-i-want:
+  neutral-order-for-i-want-tea:
     choice: Choose the neutral order for "I want tea".
     answer: Çay istiyorum.
     wrong: İstiyorum çay. | İstiyorum ben çay.
     why: The object comes before the verb.
-  choose-neutral-order-for-ali-buying:
+  neutral-order-for-ali-is-buying-bread:
     choice: Choose the neutral order for "Ali is buying bread".
     answer: Ali ekmek alıyor.
     wrong: Ali alıyor ekmek. | Alıyor Ali ekmek.
@@ -59,7 +59,7 @@ exercises:
     gap: Ben şeker ___. = I don't want sugar.
     answer: istemiyorum
     why: The negative verb also goes at the end.
-  ayse-listening-to-music-at-home:
+  ayse-is-listening-to-music-at-home:
     order: Ayşe is listening to music at home.
     answer: Ayşe evde müzik dinliyor. | Evde Ayşe müzik dinliyor.
     wrong: dinlemek
