@@ -38,7 +38,7 @@ exercises:
   talk-about-it:
     choice: Del problema? ___ parliamo domani. = The problem? We'll talk about it tomorrow.
     answer: Ne
-    wrong: Lo | Gli
+    wrong: Lo | La
     why: It is *parlare di*, and *ne* replaces a phrase with *di*.
   whole-cake:
     choice: La torta? ___ porto io. = The cake? I'll bring it.

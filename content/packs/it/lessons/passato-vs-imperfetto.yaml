@@ -45,7 +45,7 @@ exercises:
     wrong: lavoravo | sono lavorato
     why: The work has a stated start and end, and the next event follows it.
   was-ill:
-    gap: Luca non è venuto perché ___ malato. = Luca didn't come because he was ill. (essere)
+    gap: Luca non è venuto perché ___ malato. = Luca didn't come because he was ill at the time. (essere)
     answer: era
     why: His illness is the background that explains the event.
   met-sara:

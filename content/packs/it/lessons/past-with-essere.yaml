@@ -11,7 +11,7 @@ note: |
   | *Marco e Anna* | *sono andati* |
   | *Anna e Sara* | *sono andate* |
 
-  A woman therefore says *sono andata* and *mi sono alzata*. The irregular participles to learn are *stato* (from both *essere* and *stare*), *venuto* (from *venire*) and *nato* (from *nascere*).
+  A woman therefore says *sono andata* and *mi sono alzata*. The irregular participles to learn are *stato* (from both *essere* and *stare*), *venuto* (from *venire*), *piaciuto* (from *piacere*) and *nato* (from *nascere*).
 
   **Watch out:** English "she has gone" tempts you to use *ha*, but the Italian is *è andata*. Movement alone does not decide it, though. Verbs that name an activity rather than a change of place, such as *camminare* and *viaggiare*, take *avere*.
 tip: On *Ferragosto*, 15 August, much of Italy heads for the sea or the mountains. Many city shops shut for a week or two behind the sign *chiuso per ferie*.

@@ -12,7 +12,7 @@ note: |
 
   Nouns in *-ca* and *-ga* add an h to keep their hard sound: *amica, amiche*.
 
-  The article *gli* sounds much like the middle of "million". Feminine *le* is never shortened, even before a vowel. Masculine nouns in *-a* take *-i*: *il problema, i problemi*.
+  The article *gli* sounds much like the middle of "million". Feminine *le* is never shortened, even before a vowel. Masculine nouns in *-a* take *-i*: *il problema, i problemi*. Most nouns in *-io* end in a single i: *il negozio* (shop), *i negozi*.
 
   **Watch out:** nouns that end in an accented vowel or a consonant never change, so only the article shows the plural: *la città, le città* and *il bar, i bar*.
 tip: The word *panini* is already plural. For one filled roll, ask for *un panino*. The same goes for *un cannolo* and *un biscotto*.

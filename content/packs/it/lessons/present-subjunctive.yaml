@@ -75,7 +75,7 @@ exercises:
     why: An opinion turns *è* into *sia*, however sure you feel.
   hope-anna-comes:
     translate: I hope that Anna comes.
-    answer: (Io) spero (che) (Anna venga/venga Anna/Anna verrà).
+    answer: (Io) spero (che) (Anna venga/venga Anna). | (Io) spero che Anna verrà.
     why: A hope takes the subjunctive, built on *vengo*.
   think-they-speak:
     translate: I think that they speak Italian.

@@ -151,7 +151,7 @@ words:
     lesson: modal-verbs
   piacere:
     verb: piacere = to be pleasing, to be liked
-    forms: { I (present): piaccio, he or she (present): piace, he (past): è piaciuto }
+    forms: { one thing: piace, several things: piacciono, one thing (past): è piaciuto }
     note: The thing that you like is the subject of the verb.
     example: <Ci|to us|recipient> <piace|is pleasing|verb> <questa città|this city|subject>. = We like this city.
     lesson: piacere

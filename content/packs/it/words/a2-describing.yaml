@@ -50,7 +50,7 @@ words:
     adjective: noioso = boring
     forms: { feminine: noiosa, masculine plural: noiosi, feminine plural: noiose }
     note: Noisy is *rumoroso*.
-    example: <Ho dormito|I slept|verb> <perché|because|connector> <il film|the film|subject> <era|was|verb> <noioso|boring|complement>. = I slept because the film was boring.
+    example: <Mi sono addormentato|I fell asleep|verb> <perché|because|connector> <il film|the film|subject> <era|was|verb> <noioso|boring|complement>. = I fell asleep because the film was boring.
     lesson: passato-vs-imperfetto
   bravo:
     adjective: bravo = good at something

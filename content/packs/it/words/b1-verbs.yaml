@@ -74,7 +74,7 @@ words:
     lesson: trapassato-prossimo
   funzionare:
     verb: funzionare = to work, to function
-    forms: { I (present): funziono, he or she (present): funziona, he (past): ha funzionato }
+    forms: { it (present): funziona, it (past): ha funzionato }
     note: Use it for machines and plans, and *lavorare* for people.
     example: <Va bene|is fine|verb> <qualsiasi telefono|any phone|subject>, <purché|provided that|connector> <funzioni|it works|verb>. = Any phone will do, as long as it works.
     lesson: subjunctive-conjunctions
