@@ -78,7 +78,7 @@ exercises:
     translate: I do not know her. (formal writing)
     answer: (Eu) não a conheço.
     why: She is the direct object, and after *não* the pronoun must precede the verb.
-  want-meet-him:
+  want-visit-him:
     translate: I want to visit him. (formal writing)
     answer: (Eu) (quero/desejo) visitá-lo. | Eu o quero visitar.
     why: The pronoun attaches to the infinitive, where *-ar* plus *o* gives *-á-lo*.

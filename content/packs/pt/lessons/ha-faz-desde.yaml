@@ -74,3 +74,7 @@ exercises:
     translate: She has lived here for two years.
     answer: (Ela) (mora/vive/está morando) aqui (há/faz/tem) (dois/2) anos. | (Faz/Há/Tem) (dois/2) anos que ela (mora/vive/está morando) aqui.
     why: She is still here, so use the present with *há* or *faz*.
+  here-since-saturday:
+    translate: I have been here since Saturday.
+    answer: (Eu) (estou/tô) aqui desde (/o) sábado. | Desde (/o) sábado(/,) (eu) (estou/tô) aqui.
+    why: Saturday is the starting point, and you are still here, so the verb is present.

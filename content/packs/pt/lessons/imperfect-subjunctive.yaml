@@ -64,7 +64,7 @@ exercises:
     answer: O médico pediu que eu esperasse.
     wrong: esperava
     why: A past request is *pediu que* plus the form in *-sse*.
-  doubted-could:
+  nobody-expected:
     order: Nobody expected him to be able to come.
     answer: Ninguém esperava que ele pudesse vir.
     wrong: possa

@@ -1,6 +1,6 @@
 title: Making nouns plural
 note: |
-  Most nouns add *-s*, as in English. **Unlike English**, the article turns plural too: *o* and *a* become *os* and *as*, while *um* and *uma* become *uns* and *umas*, "some".
+  Most nouns add *-s*, as in English. **Unlike English**, the article turns plural too: *o* and *a* become *os* and *as*, while *um* and *uma* become *uns* and *umas*, "some". The last letters of the singular tell you which ending the noun itself needs.
 
   | Ending | Change | Example |
   |---|---|---|
@@ -76,7 +76,7 @@ exercises:
     why: Masculine *o* becomes *os*, and *-al* becomes *-ais*.
   we-brothers:
     translate: We are brothers.
-    answer: (Nós) somos irmãos.
+    answer: (Nós) somos irmãos. | A gente é (irmão/irmãos).
     why: Unlike most nouns in *-ão*, *irmão* simply adds *-s*.
   women-from-salvador:
     translate: The women are from Salvador.

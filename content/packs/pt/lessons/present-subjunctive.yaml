@@ -64,7 +64,7 @@ exercises:
     answer: Meus pais querem que eu estude mais.
     wrong: estudo | me
     why: English "me to study" becomes a clause, *que eu estude*.
-  good-trip:
+  hope-have-time:
     order: I hope you have time.
     answer: Espero que você tenha tempo.
     wrong: tem

@@ -13,7 +13,7 @@ note: |
 
   With a plural subject or *a gente*, the pronoun can mean "each other": *Eles se conhecem*. When there are two verbs, it sits between them: *Vou me vestir*.
 
-  **Watch out:** the pronoun matches the subject even before an infinitive. And *acordar* (to wake up) and *tomar banho* (to have a shower) are not reflexive.
+  **Watch out:** the pronoun matches the subject even before an infinitive. And *acordar* (to wake up) and *tomar banho* (to have a shower) need no pronoun.
 vocabulary:
   - chamar-se = to be called
   - sentir-se = to feel

@@ -39,7 +39,7 @@ exercises:
     wrong: conhece | sei
     why: A clause with *quando* is a piece of information, so use *saber*.
   never-learned:
-    choice: Ele não ___ dirigir. = He cannot drive. (he never learned)
+    choice: Ele não ___ dirigir. = He does not know how to drive.
     answer: sabe
     wrong: conhece | pode
     why: A skill that you learn takes *saber*; *não pode* would mean he is prevented.

@@ -80,7 +80,7 @@ exercises:
     translate: Although he is tired, he is going to work. (start with embora)
     answer: Embora (/ele) esteja cansado, (ele) (vai/irá) trabalhar. | Embora cansado, ele vai trabalhar.
     why: Tiredness takes *estar*, which becomes *esteja* after *embora*.
-  unless-she-comes:
+  unless-she-goes:
     translate: I will not go unless she goes.
     answer: (Eu) não (vou/irei), (a não ser que/a menos que) ela vá. | (A não ser que/A menos que) ela vá, (eu) não (vou/irei).
     why: Both phrases for "unless" take the subjunctive, and *ir* gives *vá*.

@@ -11,7 +11,7 @@ note: |
 
   *Talvez*, "perhaps", needs no *que* and takes the subjunctive when it comes before the verb. Together with *pode ser que*, it is the usual way to say "might". The present subjunctive covers the future too: *Talvez chova amanhã*.
 
-  **Watch out:** *acho que* counts as belief, however unsure you feel. That holds when the second verb is negative, too: *Acho que ele não vem* is the most common way to say "I don't think he's coming".
+  **Watch out:** *acho que* counts as belief, however unsure you feel. That holds when the second verb is negative, too: *Acho que ele não vem* is a very common way to say "I don't think he's coming".
 vocabulary:
   - achar = to think, to find
   - duvidar = to doubt
@@ -50,7 +50,7 @@ exercises:
     answer: tenha
     why: A mere possibility takes the subjunctive, built on *tenho*.
   not-believe:
-    gap: Não acredito que ___ tão difícil. = I doubt it is so difficult. (ser)
+    gap: Não acredito que ___ tão difícil. = I do not believe it is so difficult. (ser, subjunctive)
     answer: seja
     why: Withholding belief puts *ser* into the subjunctive.
   know-that:

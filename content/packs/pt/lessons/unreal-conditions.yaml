@@ -68,11 +68,11 @@ exercises:
     why: The conditional stays out of the *se* half, which needs *tivesse*.
   if-could-help:
     translate: If I could, I would help.
-    answer: Se (eu) pudesse, (/eu) (ajudaria/ajudava). | (Eu) (ajudaria/ajudava) se (eu) pudesse.
+    answer: Se (eu) pudesse, (/eu) (ajudaria/ajudava/ia ajudar/iria ajudar). | (Eu) (ajudaria/ajudava/ia ajudar/iria ajudar) se (eu) pudesse.
     why: You cannot help, so pair *pudesse* with the conditional.
   if-i-were-you:
     translate: If I were you, I would wait.
-    answer: Se (eu) fosse você, (/eu) (esperaria/esperava/aguardaria). | (Eu) (esperaria/esperava/aguardaria) se (eu) fosse você.
+    answer: Se (eu) fosse você, (/eu) (esperaria/esperava/ia esperar/aguardaria). | (Eu) (esperaria/esperava/ia esperar/aguardaria) se (eu) fosse você.
     why: Advice starts from the unreal *se eu fosse você*.
   if-spoke:
     translate: He would understand if he spoke Portuguese.
