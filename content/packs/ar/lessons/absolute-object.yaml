@@ -29,6 +29,8 @@ vocabulary:
   - عَمِيق = deep = ʿamīq
   - تَامّ = complete = tāmm
   - الْأَسْعَار = the prices = al-asʿār
+  - اِخْتِلَاف = difference = ikhtilāf
+  - تَعَاوُن = cooperation = taʿāwun
 examples:
   - <ارتفعت|rose|verb> <الأسعار|the prices|subject> <ارتفاعًا كبيرًا|a big rising|detail>. = Prices rose sharply. = irtafaʿat al-asʿār irtifāʿan kabīran.
   - <أحب|I love|verb> <هذه المدينة|this city|object> <حبًا عميقًا|a deep love|detail>. = I love this city deeply. = uḥibb hādhihi l-madīna ḥubban ʿamīqan.

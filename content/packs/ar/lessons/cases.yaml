@@ -10,9 +10,9 @@ note: |
 
   The **nominative** is for subjects, and for both halves of a sentence with no verb. The **accusative** is for objects, and for the description after *كان* or *ليس*. The **genitive** follows every preposition and marks the owner in an iḍāfa. An adjective copies its noun's case.
 
-  English does this only with pronouns, as in "he", "him" and "his".
+  English does this mainly with pronouns, as in "he", "him" and "his".
 
-  The plural -ūn and the dual -ān are nominative. In both other cases they become -īn and -ayn.
+  The plural -ūn and the dual -ān are nominative. In both other cases they become -īn and -ayn. The plural -āt uses its genitive ending for the accusative too.
 
   **Watch out:** the n of -un, -an and -in never appears on a word with *الـ*, or on the first noun of an iḍāfa.
 tip: Newsreaders and preachers pronounce the case endings, except before a pause. In interviews even highly educated speakers drop most of them. A joking motto advises *سكّن تسلم* (sakkin taslam), "leave off the vowel and stay safe".

@@ -1,6 +1,6 @@
 title: Describing the circumstances
 note: |
-  The **ḥāl**, or "state", tells how someone was while doing something. There are four ways to build it:
+  The **ḥāl**, or "state", tells how someone was while doing something. There are four common ways to build it:
 
   | Kind | Example | English |
   |---|---|---|
@@ -76,7 +76,7 @@ exercises:
     why: A ḥāl can describe the object too, and is still indefinite.
   he-returned-tired:
     translate: He came back tired.
-    answer: (/هو) (رجع/عاد) (متعبًا/وهو متعب/تعبًا).
+    answer: (/هو) (رجع/عاد) (متعبًا/وهو متعب/تعبًا/مرهقًا/وهو مرهق).
     wrong: متعب | المتعب
     why: "\"Tired\" is his state on returning, so it takes -an."
   we-arrived-late:
@@ -86,6 +86,6 @@ exercises:
     why: English "late" never changes, but the ḥāl agrees with "we".
   she-left-laughing:
     translate: She went out laughing.
-    answer: (/هي) خرجت (وهي تضحك/تضحك/ضاحكة).
+    answer: (/هي) خرجت (وهي تضحك/تضحك/ضاحكة/وهي ضاحكة).
     wrong: ضحكت | وهو
     why: The main verb is past, while the action that goes with it stays in the present.

@@ -14,7 +14,7 @@ note: |
 
   The same word is also the superlative. **Unlike English**, position makes the difference. After a noun it compares: *بيت أكبر* is "a bigger house". Before an indefinite singular noun it means "the most": *أكبر بيت* is "the biggest house", although there is no article at all.
 
-  **Watch out:** a comparative does not agree in gender or number. Say *السيارة أكبر*, never *أكبرة*. And do not build "more beautiful" from two words, as English does.
+  **Watch out:** a comparative does not agree in gender or number. Say *السيارة أكبر*, never *أكبرة*. And do not put *أكثر* before an adjective to copy English "more". Say *أجمل*, not *أكثر جميل*.
 vocabulary:
   - أَكْبَر = bigger, older = akbar
   - أَصْغَر = smaller, younger = aṣghar

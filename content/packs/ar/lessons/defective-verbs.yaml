@@ -52,7 +52,7 @@ exercises:
     why: The alif of *دعا* hides a *و*, which returns before -tu.
   i-forgot:
     gap: ___ اسمه. = I forgot his name. = ___ smahu.
-    answer: نَسِيتُ
+    answer: نَسِيتُ | (أنا/لقد) نَسِيتُ
     wrong: نسي | نسوا
     why: Verbs like *نَسِيَ* have a long ī before -tu.
   children-walk:

@@ -48,7 +48,7 @@ exercises:
     choice: Which plural is a diptote?
     answer: مفاتيح
     wrong: بيوت | طلاب
-    why: In mafātīḥ, two syllables follow the long ā, which is the mark of this group.
+    why: The plural mafātīḥ has the vowels a, ā and ī. That shape, like the a, ā and i of madāris, marks a diptote.
   red-shirt:
     gap: اشتريتُ قميصًا ___. = I bought a red shirt. = ishtaraytu qamīṣan ___.
     answer: أحمرَ
@@ -61,7 +61,7 @@ exercises:
     why: A comparative takes no alif, even after *كان*.
   with-friends:
     gap: خرجتُ مع ___ من الجامعةِ. = I went out with friends from the university. = kharajtu maʿa ___ mina l-jāmiʿati.
-    answer: أصدقاءَ
+    answer: أصدقاءَ | صديقاتٍ | أصحابٍ
     wrong: أصدقاءٍ | أصدقاءُ
     why: The added ending -āʾ makes a diptote, whose indefinite genitive is -a.
   wrote-long-letters:
@@ -81,7 +81,7 @@ exercises:
     why: The noun takes the alif of -an, but the comparative does not.
   saw-many-mosques:
     translate: I saw many mosques.
-    answer: (/أنا) (رأيتُ/شاهدتُ) (مساجدَ كثيرةً/الكثير من المساجد/كثيرًا من المساجد/العديد من المساجد).
+    answer: (/أنا) (رأيتُ/شاهدتُ) (مساجدَ كثيرةً/الكثير من المساجد/كثيرًا من المساجد/العديد من المساجد). | (/أنا) (رأيتُ/شاهدتُ) مساجدَ عديدةً.
     wrong: مساجدًا | كثيرين
     why: The object *مساجد* is a diptote, so no alif is written.
   live-in-egypt:

@@ -54,7 +54,7 @@ exercises:
     why: After the preposition *بعد*, the dual of *يوم* ends in -ayn.
   two-sisters:
     gap: لي ___. = I have two sisters. = lī ___.
-    answer: أختان | شقيقتان
+    answer: أختان | شقيقتان | (أختان/شقيقتان) اثنتان
     wrong: أختين | أخت
     why: The sisters are the subject of "to me", so *أخت* adds -ān.
   two-boys-play:
@@ -74,12 +74,12 @@ exercises:
     why: The pronoun, the noun and the adjective are all dual.
   two-rooms:
     translate: We want two rooms.
-    answer: (/نحن) نريد (غرفتين/حجرتين).
+    answer: (/نحن) نريد (غرفتين/حجرتين) (/اثنتين).
     wrong: غرفتان | غرف
     why: As the object of *نريد*, "two rooms" is the single word *غرفتين*.
   she-has-two-books:
     translate: She has two books.
-    answer: (/هي) (عندها/لديها/معها/لها) كتابان.
+    answer: (/هي) (عندها/لديها/معها/لها) كتابان (/اثنان).
     wrong: كتابين | كتب
     why: Arabic says "at her are two books", so they take the subject ending -ān.
   study-two-hours:

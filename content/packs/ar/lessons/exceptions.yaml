@@ -22,7 +22,7 @@ vocabulary:
   - يَحْضُر = he attends = yaḥḍur
   - مُمْكِن = possible = mumkin
   - الْجَمِيع = everyone = al-jamīʿ
-  - الْجُمُعَة = Friday = al-jumʿa
+  - الْجُمُعَة = Friday = al-jumuʿa
   - الصَّبَاح = the morning = aṣ-ṣabāḥ
 examples:
   - <لا|not|negation> <أشرب|I drink|verb> <القهوة|the coffee|object> <إلا|except|particle> <في الصباح|in the morning|time>. = I only drink coffee in the morning. = lā ashrab al-qahwa illā fī ṣ-ṣabāḥ.
@@ -52,7 +52,7 @@ exercises:
     gap: السفر اليوم ___ ممكن. = Travelling today is impossible. = as-safar al-yawm ___ mumkin.
     answer: غير
     wrong: إلا | سوى
-    why: Only *غير* can negate an adjective.
+    why: Of the three words for "except", only *غير* also means "un-" before an adjective.
   paid-only:
     gap: ___ أدفع إلا دينارًا. = I paid only one dinar. = ___ adfaʿ illā dīnāran.
     answer: لم
@@ -75,7 +75,7 @@ exercises:
     why: The word that "only" applies to goes last, straight after *إلا*.
   only-water:
     translate: I drink only water. (use illā)
-    answer: (/أنا) لا أشرب إلا (الماء/ماء).
+    answer: (/أنا) (لا/ما) أشرب إلا (الماء/ماء).
     wrong: ليس | لم
     why: Say "I do not drink except water".
   bought-only-book:

@@ -12,7 +12,7 @@ note: |
   | *ل* | l | *لـ ـلـ ـل* |
   | *م* | m | *مـ ـمـ ـم* |
 
-  **Unlike English**, short vowels are small marks, said after the letter that carries them. A stroke above is a: *بَ* (ba). A stroke below is i: *بِ* (bi). A curl above is u: *بُ* (bu). A small circle means no vowel: *بْ* (b). So *بِنْت* reads bint, "girl".
+  **Unlike English**, short vowels are small marks, said after the letter that carries them. A stroke above is a: *بَ* (ba). A stroke below is i: *بِ* (bi). A curl above is u: *بُ* (bu). A small circle means no vowel: *بْ* (b). A last letter with no mark has no vowel either. So *بِنْت* reads bint, "girl".
 
   **Watch out:** at the start or in the middle of a word, b, t and n share one shape. Only the dots tell them apart.
 tip: Books and newspapers for adults leave out nearly all vowel marks. You will see them in full in the Qurʾan, in classical poetry and in children's books.

@@ -60,7 +60,7 @@ exercises:
     why: The word *سوف* stands alone before an ordinary present-tense verb.
   i-will-be-home:
     gap: ___ في البيت مساءً. = I will be at home in the evening. = ___ fī l-bayt masāʾan.
-    answer: سأكون | سوف أكون
+    answer: سأكون | سوف أكون | أنا (سأكون/سوف أكون)
     wrong: كنت | سيكون
     why: The future cannot do without "be", so add sa- to *أكون*.
   what-will-you-do:

@@ -77,7 +77,7 @@ exercises:
     why: Omar is a man, so the noun and the adjective after it are both masculine.
   she-teacher:
     translate: She is a teacher.
-    answer: هِيَ (مُعَلِّمَة/مدرسة/أستاذة).
+    answer: هِيَ (مُعَلِّمَة/مدرسة/أستاذة). | إنها (مُعَلِّمَة/مدرسة/أستاذة).
     wrong: مُعَلِّم | هُوَ
     why: Adding *ة* to *معلم* (muʿallim) makes it a woman teacher.
   beautiful-car:

@@ -90,7 +90,7 @@ exercises:
     why: Arabic says "at me a question", *عندي سؤال* (ʿindī suʾāl).
   man-has-pen:
     translate: Do you have a pen? (to a man)
-    answer: (هَلْ) (عِنْدَكَ/مَعَكَ/لَدَيْكَ) قَلَم؟
+    answer: (هَلْ) (عِنْدَكَ/مَعَكَ/لَدَيْكَ) قَلَم؟ | (أَعِنْدَكَ/أَمَعَكَ/أَلَدَيْكَ) قَلَم؟
     wrong: عِنْدَكِ | الْقَلَم
     why: A man takes the ending -ka, and "a pen" has no article.
   i-have-sister:

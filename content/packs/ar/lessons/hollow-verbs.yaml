@@ -11,7 +11,7 @@ note: |
   | *عاش، يعيش* (live) | *عِشْتُ* | *لم يَعِشْ* |
   | *نام، ينام* (sleep) | *نِمْتُ* | *لم يَنَمْ* |
 
-  The short past vowel is u if the present has ū, and i otherwise. Before an ending that starts with a vowel, the long vowel stays: *قالت*, *قالوا*, *لم يقولوا*.
+  In three-letter verbs like these, the short past vowel is u if the present has ū, and i otherwise. Before an ending that starts with a vowel, the long vowel stays: *قالت*, *قالوا*, *لم يقولوا*.
 
   **Watch out:** do not just add an ending to the dictionary form. "We visited" is *زرنا*, while *زارنا* means "he visited us".
 vocabulary:
@@ -76,7 +76,7 @@ exercises:
     why: The "she" form *باعت* keeps the alif.
   what-did-you-say:
     translate: What did you say? (to a man)
-    answer: ماذا قُلْتَ؟
+    answer: ماذا قُلْتَ (/أنتَ)؟ | ما الذي قُلْتَهُ؟
     wrong: قالت | تقول
     why: Before -ta, *قال* shortens to qul-.
   we-visited-cairo:

@@ -1,6 +1,6 @@
 title: That, because and but
 note: |
-  A small family of words introduces a whole clause. Each must be followed by a **noun or a pronoun ending**, never directly by a verb.
+  A small family of words introduces a whole clause. Each is normally followed by a **noun or a pronoun ending**, never directly by a verb.
 
   | Word | Meaning | With "he" |
   |---|---|---|
@@ -15,7 +15,7 @@ note: |
 
   **Unlike English**, you cannot leave "that" out before a clause. "I think he left" is *أظن أنه خرج*.
 
-  **Watch out:** *أنّ* (anna) reports a fact and is followed by a noun. *أنْ* (an) introduces something wanted or needed and is followed by a verb. Unvowelled, they look the same.
+  **Watch out:** *أنّ* (anna) reports a fact and is followed by a noun. *أنْ* (an) introduces something wanted or needed and is followed by a verb. Unvowelled, they look the same. So do *لكنّ* and the lighter *لكنْ* (lākin), which can stand before a verb.
 vocabulary:
   - أَنَّ = that = anna
   - إِنَّ = indeed, that = inna
@@ -76,7 +76,7 @@ exercises:
     why: The noun follows *لأن* directly, and its description takes no -an.
   think-she-doctor:
     translate: I think that she is a doctor.
-    answer: (/أنا) (أظن/أعتقد) أنها (طبيبة/دكتورة). | أظنها طبيبة.
+    answer: (/أنا) (أظن/أعتقد) (أنها/بأنها) (طبيبة/دكتورة). | (/أنا) أظنها (طبيبة/دكتورة).
     wrong: أن | هي
     why: "\"That she\" is *أنها*, with the pronoun attached."
   he-said-ill:
@@ -86,6 +86,6 @@ exercises:
     why: The verb *قال* takes *إنّ*, here with the ending -hu.
   car-old-but-fast:
     translate: The car is old, but it is fast.
-    answer: السيارة قديمة، (لكنها/ولكنها) سريعة.
+    answer: السيارة قديمة، (لكنها/ولكنها/إلا أنها/غير أنها) سريعة.
     wrong: لكنه | هي
     why: The ending -hā on *لكن* points back to the feminine car.

@@ -54,7 +54,7 @@ exercises:
     why: The second verb is in the present and must also be in the "I" form.
   we-were-market:
     gap: ___ في السوق أمس. = We were at the market yesterday. = ___ fī s-sūq ams.
-    answer: كنا
+    answer: كنا | نحن كنا
     wrong: كانوا | كنتم
     why: The stem kun- plus -nā gives *كنّا*, with the n written once.
   children-were-playing:
@@ -84,7 +84,7 @@ exercises:
     why: "\"I was\" is *كنتُ*, and a man's description ends in -an."
   we-had-house:
     translate: We had a big house.
-    answer: كان (عندنا/لدينا/لنا) (بيت/منزل) كبير.
+    answer: (/نحن) كان (عندنا/لدينا/لنا) (بيت/منزل) كبير. | (/نحن) كنا نملك (بيتًا/منزلًا) كبيرًا.
     wrong: كنا | كبيرًا
     why: The house is the subject of *كان*, so it takes no -an.
   he-used-to-live:

@@ -78,12 +78,12 @@ exercises:
     why: Both "this" and "is not" agree with the feminine car.
   no-time:
     translate: I don't have time.
-    answer: (/أنا) ليس (عندي/لدي/لي) وقت. | لا وقت (عندي/لدي).
+    answer: (/أنا) ليس (عندي/لدي/لي) وقت. | لا وقت (عندي/لدي). | (/أنا) ما عندي وقت. | (/أنا) لا أملك وقتًا.
     wrong: لست | وقتًا
     why: The subject is "time", not "I", so the form is *ليس* and *وقت* has no -an.
   he-not-teacher:
     translate: He is not a teacher.
-    answer: (هو/إنه/) ليس (معلمًا/مدرسًا/أستاذًا).
+    answer: (هو/إنه/) ليس (معلمًا/مدرسًا/أستاذًا). | ليس هو (معلمًا/مدرسًا/أستاذًا). | (هو/إنه/) ليس (بمعلم/بمدرس/بأستاذ).
     wrong: معلم | لا
     why: What he is not takes the ending -an, giving *معلمًا*.
   i-not-from-egypt:

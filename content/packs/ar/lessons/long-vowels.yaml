@@ -28,6 +28,7 @@ vocabulary:
   - كَبِير = big = kabīr
   - لَذِيذ = delicious = ladhīdh
   - زَيْد = Zayd (a man's name) = Zayd
+  - بَيْرُوت = Beirut = Bayrūt
 examples:
   - <زَيْد|Zayd|subject> <وَلَد كَبِير|a big boy|complement>. = Zayd is a big boy. = Zayd walad kabīr.
   - <نُور|Nur|subject> <مِنْ بَيْرُوت|from Beirut|place>. = Nur is from Beirut. = Nūr min Bayrūt.

@@ -86,6 +86,6 @@ exercises:
     why: Pair *لم* with *أفهم*, never with the past form.
   was-not-home:
     translate: I wasn't at home.
-    answer: (/أنا) (لم أكن/ما كنت) في (البيت/المنزل).
+    answer: (/أنا) (لم أكن/ما كنت) (في البيت/في المنزل/بالبيت/بالمنزل).
     wrong: أكون | كنت
     why: "\"I was not\" is *لم أكن*, with the shortened form of *أكون*."

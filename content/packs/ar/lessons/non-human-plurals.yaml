@@ -85,6 +85,6 @@ exercises:
     why: The noun is plural, but its adjective is feminine singular, *جميلة* (jamīla).
   we-have-new-books:
     translate: We have new books.
-    answer: (/نَحْنُ) (عِنْدَنَا/لدينا) كُتُب جَدِيدَة.
+    answer: (/نَحْنُ) (عِنْدَنَا/لدينا/معنا/لنا) كُتُب جَدِيدَة.
     wrong: جَدِيد | كِتَاب
     why: A plural of things takes *ة* on its adjective, even though one book is masculine.

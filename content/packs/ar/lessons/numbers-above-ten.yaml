@@ -57,7 +57,7 @@ exercises:
     why: Twelve is above ten, so *شهر* is singular and accusative.
   how-many-books:
     gap: كم ___ قرأتَ؟ = How many books did you read? = kam ___ qaraʾta?
-    answer: كتابًا
+    answer: كتابًا | من الكتب
     wrong: كتب | الكتاب
     why: "\"How many\" takes a singular noun with -an."
   thousand-employees:
@@ -87,6 +87,6 @@ exercises:
     why: A hundred takes the singular *سنة*.
   twenty-books:
     translate: I have twenty books.
-    answer: (عندي/لدي/معي) عشرون كتابًا.
+    answer: (/أنا) (عندي/لدي/معي/لي) عشرون كتابًا. | (/أنا) أملك عشرين كتابًا.
     wrong: عشرين | كتب
     why: What you have is the subject, so the number is nominative *عشرون*.

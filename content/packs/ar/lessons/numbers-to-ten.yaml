@@ -96,11 +96,11 @@ exercises:
     why: A day is masculine, so the number has *ة*, and the noun is plural.
   four-houses:
     translate: He has four houses.
-    answer: (/هُوَ) (عِنْدَهُ/لديه/له) أَرْبَعَة (بُيُوت/منازل).
+    answer: (/هُوَ) (عِنْدَهُ/لديه/له/يملك/يمتلك) أَرْبَعَة (بُيُوت/منازل).
     wrong: أَرْبَع | بَيْت
     why: Go by the masculine singular *بيت* (bayt), which calls for *أربعة* (arbaʿa).
   ten-hours:
     translate: I work ten hours.
-    answer: (/أَنَا) أَعْمَل عَشْر سَاعَات.
+    answer: (/أَنَا) أَعْمَل (عَشْر/لِعَشْر/لمدة عَشْر/مدة عَشْر) سَاعَات.
     wrong: عَشَرَة | سَاعَة
     why: An hour is feminine, so "ten" is *عشر* (ʿashr), followed by the plural.

@@ -72,12 +72,12 @@ exercises:
     why: In *تزورنا*, ta- is the mother and -nā is "us".
   manager-not-know-me:
     order: The manager doesn't know me.
-    answer: المدير لا يعرفني. | لا يعرفني المدير.
+    answer: المدير لا يعرفني. | لا يعرفني المدير. | المدير لا يعرفني أنا.
     wrong: أنا
     why: "\"Me\" is already inside *يعرفني*, so *أنا* is not needed."
   i-know-him:
     translate: I know him.
-    answer: (/أنا) أعرفه.
+    answer: (/أنا) أعرفه (/هو).
     wrong: أعرف | هو
     why: The verb and its object make one word, *أعرفه*.
   we-help-them:
@@ -87,6 +87,6 @@ exercises:
     why: "\"Them\" for people is -hum, attached to *نساعد*."
   not-hear-you:
     translate: I don't hear you. (to a man)
-    answer: (/أنا) لا أَسْمَعُكَ.
+    answer: (/أنا) لا أَسْمَعُكَ (/أنتَ).
     wrong: أسمع | أنتَ
     why: Attach -ka to *أسمع* and put *لا* in front.

@@ -27,6 +27,7 @@ vocabulary:
   - الرِّوَايَة = the novel = ar-riwāya
   - الْمَسْجِد = the mosque = al-masjid
   - الْكَلِمَة = the word = al-kalima
+  - يَتِمّ = it is completed = yatimm
 examples:
   - <تُرجمت|was translated|verb> <الرواية|the novel|subject> <إلى عشرين لغة|into twenty languages|detail>. = The novel was translated into twenty languages. = turjimat ar-riwāya ilā ʿishrīn lugha.
   - <تم|was completed|verb> <توقيع العقد|the signing of the contract|subject> <أمس|yesterday|time>. = The contract was signed yesterday. = tamma tawqīʿ al-ʿaqd ams.
@@ -58,7 +59,7 @@ exercises:
     why: The i of the passive turns the final *ى* into *ي*.
   it-is-said:
     gap: ___ إن الامتحان صعب. = It is said that the exam is difficult. = ___ inna l-imtiḥān ṣaʿb.
-    answer: يُقَال
+    answer: يُقَال | قِيلَ
     wrong: يَقُول | قَالَ
     why: A hollow verb has long ā in the present passive.
   meeting-postponed:
@@ -78,7 +79,7 @@ exercises:
     why: The future of *تم* is *سيتم*, followed by the verbal noun.
   car-stolen:
     translate: My car was stolen.
-    answer: سُرِقَتْ سيارتي. | سيارتي سُرِقَتْ. | (تمت/تم) سرقة سيارتي.
+    answer: (/لقد) سُرِقَتْ سيارتي. | سيارتي سُرِقَتْ. | (/لقد) (تمت/تم) سرقة سيارتي.
     wrong: سَرَقَتْ | كانت
     why: The passive agrees with the feminine car, and needs no word for "was".
   where-born:

@@ -53,7 +53,7 @@ exercises:
     why: A group of women takes -na, with a short vowel.
   we-ate:
     gap: ___ في مطعم جديد. = We ate in a new restaurant. = ___ fī maṭʿam jadīd.
-    answer: أكلنا
+    answer: أكلنا | نحن أكلنا
     wrong: نأكل | أكلوا
     why: In the past, "we" moves from the front of the verb to the end, as -nā.
   students-understood:
@@ -78,7 +78,7 @@ exercises:
     why: The friends are "they", so *لعبوا* follows them.
   we-went-airport:
     translate: We went to the airport.
-    answer: (/نحن) ذهبنا إلى المطار.
+    answer: (/نحن/لقد) ذهبنا (إلى المطار/للمطار).
     wrong: نذهب | ذهبوا
     why: The ending of *ذهبنا* supplies "we".
   they-drank:
@@ -88,6 +88,6 @@ exercises:
     why: A mixed group takes the masculine plural ending, spelt *وا*.
   did-you-all-study:
     translate: Did you study Arabic? (to a mixed group)
-    answer: (هل) (درستم/تعلمتم) (/اللغة) العربية؟
+    answer: (هل) (/أنتم) (درستم/تعلمتم) (/اللغة) العربية؟ | (أدرستم/أتعلمتم) (/اللغة) العربية؟
     wrong: درسوا | تدرسون
     why: The question opens with *هل*, and -tum shows both the person and the past.

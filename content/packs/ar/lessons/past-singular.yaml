@@ -51,7 +51,7 @@ exercises:
     why: The past "he" form has no prefix and ends in a short a.
   i-studied:
     gap: ___ العربية في تونس. = I studied Arabic in Tunis. = ___ l-ʿarabiyya fī Tūnis.
-    answer: دَرَسْتُ | تَعَلَّمْتُ
+    answer: دَرَسْتُ | تَعَلَّمْتُ | أنا (دَرَسْتُ/تَعَلَّمْتُ)
     wrong: دَرَسَ | أَدْرُس
     why: Replace the final a of *دَرَسَ* with -tu.
   man-ate:
@@ -76,12 +76,12 @@ exercises:
     why: A sister is "she", so the verb ends in -at.
   went-to-restaurant:
     translate: I went to the restaurant.
-    answer: (/أنا) ذَهَبْتُ إلى المطعم.
+    answer: (/أنا/لقد) ذَهَبْتُ (إلى المطعم/للمطعم).
     wrong: أذهب | في
     why: The ending -tu gives both "I" and the past, and movement takes *إلى*.
   when-arrive:
     translate: When did you arrive? (to a man)
-    answer: متى وَصَلْتَ؟
+    answer: متى وَصَلْتَ (/أنتَ)؟
     wrong: وَصَلَتْ | هل
     why: There is no word for "did". The question word is followed by *وَصَلْتَ*.
   she-drank:

@@ -65,7 +65,7 @@ exercises:
     why: The *ة* of *غرفة* (ghurfa) opens into t before the ending -ī.
   their-house:
     gap: ___ كبير. = Their house is big. = ___ kabīr.
-    answer: بَيْتُهُمْ | منزلهم
+    answer: بَيْتُهُمْ | منزلهم | (بيتهن/بيتهما/منزلهن/منزلهما)
     wrong: بَيْتُكُمْ | بَيْتُنَا
     why: "\"Their\" is *ـهم* (-hum), just like the pronoun \"they\"."
   his-car:

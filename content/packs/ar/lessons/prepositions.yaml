@@ -89,6 +89,6 @@ exercises:
     why: All of "in front of" is the one word *أمام* (amāma).
   pen-under-book:
     translate: There is a pen under the book.
-    answer: (هُنَاكَ/يوجد) قَلَم تَحْتَ الْكِتَاب. | (/هُنَاكَ/يوجد) تَحْتَ الْكِتَاب قَلَم.
+    answer: (هُنَاكَ/يوجد) قَلَم تَحْتَ الْكِتَاب. | (/هُنَاكَ/يوجد) تَحْتَ الْكِتَاب قَلَم. | (ثمة/هنالك) قَلَم تَحْتَ الْكِتَاب.
     wrong: الْقَلَم
     why: The pen is indefinite, so begin with *هناك* (hunāka) or with the place.

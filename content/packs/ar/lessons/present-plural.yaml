@@ -26,6 +26,7 @@ vocabulary:
   - الْحَدِيقَة = the garden, the park = al-ḥadīqa
   - الْجَامِعَة = the university = al-jāmiʿa
   - كُلّ = every = kull
+  - وَ = and (joined to the next word) = wa
 examples:
   - <نذهب|we go|verb> <إلى السوق|to the market|place> <كل يوم|every day|time>. = We go to the market every day. = nadhhab ilā s-sūq kull yawm.
   - <الطلاب|the students|subject> <يتكلمون|speak|verb> <العربية|Arabic|object>. = The students speak Arabic. = aṭ-ṭullāb yatakallamūna l-ʿarabiyya.
@@ -62,7 +63,7 @@ exercises:
     why: For *هم*, add -ūna to the "he" form *يعمل*.
   where-you-all-go:
     gap: إلى أين ___؟ = Where are you going? (to a mixed group) = ilā ayna ___?
-    answer: تذهبون
+    answer: تذهبون | أنتم ذاهبون
     wrong: يذهبون | نذهب
     why: You are speaking to the group, so the prefix is ta- and the ending -ūna.
   we-not-understand:
@@ -87,6 +88,6 @@ exercises:
     why: A mixed group uses the masculine plural *يسكنون*.
   you-all-speak:
     translate: Do you speak Arabic? (to a mixed group)
-    answer: (هل) (تتكلمون/تتحدثون) (/اللغة) العربية؟
+    answer: (هل) (/أنتم) (تتكلمون/تتحدثون) (العربية/اللغة العربية/بالعربية/باللغة العربية)؟ | (أتتكلمون/أتتحدثون) (/اللغة) العربية؟
     wrong: يتكلمون | تتكلم
     why: One man would be *تتكلم*. The group adds -ūna.

@@ -82,7 +82,7 @@ exercises:
     why: Saying where you are needs no verb either, so *أكون* (akūn) is left over.
   he-doctor:
     translate: He is a doctor.
-    answer: هُوَ (طَبِيب/دكتور).
+    answer: هُوَ (طَبِيب/دكتور). | إنه (طَبِيب/دكتور).
     wrong: هِيَ | أَكُون
     why: Both "is" and "a" disappear, leaving *هو طبيب* (huwa ṭabīb).
   you-teacher:

@@ -2,7 +2,7 @@ title: If and when with idhā
 note: |
   For something that may really happen, "if" is *إذا* (idhā). **Unlike English**, the verb after it is normally in the **past tense**, even though you mean the future: *إذا درستَ*, "if you study". For "if not", use *إذا لم* with the jussive.
 
-  The result can be another past verb: *إذا درستَ نجحتَ*, "If you study, you pass." Most other results must begin with *فـ* (fa-), "then":
+  The result can be another past verb: *إذا درستَ نجحتَ*, "If you study, you pass." In careful Arabic, most other results begin with *فـ* (fa-), "then":
 
   | Result | Example | English |
   |---|---|---|
@@ -10,6 +10,8 @@ note: |
   | negative future | *فلن أذهب* | then I won't go |
   | command | *فاذهب* | then go |
   | no verb | *فأنا هنا* | then I am here |
+
+  Newspapers often drop *فـ* before a future, but keep it in these exercises.
 
   If the condition has no verb of its own, supply *كان*: *إذا كان الطقس جميلًا*, "if the weather is nice".
 
@@ -24,6 +26,7 @@ vocabulary:
   - وَجَدَ = he found = wajada
   - اِتَّصِلْ = call! = ittaṣil
   - بِي = me (after "call") = bī
+  - يَنْجَح = he succeeds, he passes = yanjaḥ
 examples:
   - <إذا|if|connector> <تأخر|was late|verb> <القطار|the train|subject> <فسنذهب|then we will go|verb> <بالحافلة|by the bus|detail>. = If the train is late, we'll go by bus. = idhā taʾakhkhara l-qiṭār fa-sa-nadhhab bi-l-ḥāfila.
   - <إذا|when|connector> <وصلتَ|you arrived|verb> <فاتصل|then call|verb> <بي|me|object>. = When you arrive, call me. = idhā waṣalta fa-ttaṣil bī.
@@ -49,9 +52,9 @@ exercises:
     wrong: أنتَ | ستكون
     why: The condition needs a verb, so "you are" becomes *كنتَ*.
   then-will-not:
-    gap: إذا كان الطقس باردًا ___ نخرج. = If the weather is cold, we won't go out. = idhā kāna ṭ-ṭaqs bāridan ___ nakhruj.
+    gap: إذا كان الطقس باردًا ___ نخرج. = If the weather is cold, we won't go out. (in careful Arabic) = idhā kāna ṭ-ṭaqs bāridan ___ nakhruj.
     answer: فلن
-    wrong: لن | فلم
+    wrong: ولن | فلم
     why: A result with *لن* takes *فـ* in front.
   if-i-have-time:
     gap: إذا ___ عندي وقت فسأساعدك. = If I have time, I will help you. = idhā ___ ʿindī waqt fa-sa-usāʿiduka.
@@ -74,17 +77,17 @@ exercises:
     wrong: مغلق
     why: The supplied verb *كان* gives its description -an.
   if-you-go:
-    translate: If you go, I will go. (to a man)
-    answer: (إذا/إن) ذهبتَ، (فسأذهب/فسوف أذهب/ذهبتُ). | (سأذهب/سوف أذهب) (إذا/إن) ذهبتَ.
+    translate: If you go, I will go. (to a man; in careful Arabic)
+    answer: (إذا/إن) (ذهبتَ/ذهبتَ أنتَ)، (فسأذهب/فسوف أذهب/ذهبتُ) (/أنا). | (/أنا) (سأذهب/سوف أذهب) (إذا/إن) ذهبتَ (/أنتَ). | إن تذهبْ، أذهبْ.
     wrong: ستذهب | فلن
     why: The condition is in the past, and the result stacks fa- and sa- on *أذهب*.
   if-i-find-book:
-    translate: If I find the book, I will help you. (to a man)
-    answer: (إذا/إن) وجدتُ الكتاب، (فسأساعدك/فسوف أساعدك/ساعدتك). | (سأساعدك/سوف أساعدك) (إذا/إن) وجدتُ الكتاب.
+    translate: If I find the book, I will help you. (to a man; in careful Arabic)
+    answer: (إذا/إن) وجدتُ الكتاب، (فسأساعدك/فسوف أساعدك/ساعدتك). | (سأساعدك/سوف أساعدك) (إذا/إن) وجدتُ الكتاب. | إن أجد الكتاب، أساعدْك.
     wrong: هل | أن
     why: English "I find" becomes the past *وجدتُ* after *إذا*.
   if-he-studies:
-    translate: If he studies, he will pass.
-    answer: (إذا/إن) درس، (فسينجح/فسوف ينجح/نجح). | (سينجح/سوف ينجح) (إذا/إن) درس.
+    translate: If he studies, he will pass. (in careful Arabic)
+    answer: (إذا/إن) درس، (فسينجح/فسوف ينجح/نجح). | (سينجح/سوف ينجح) (إذا/إن) درس. | إن يدرسْ، ينجحْ. | (إذا/إن) درس، ينجح.
     wrong: سيدرس | لم
     why: Only the result carries the future prefix.

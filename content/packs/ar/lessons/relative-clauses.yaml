@@ -59,7 +59,7 @@ exercises:
     why: The preposition needs the ending -hā, pointing back to the city.
   employee-with-him:
     gap: هذا هو الموظف الذي تكلمتُ ___. = This is the employee that I spoke with. = hādhā huwa l-muwaẓẓaf alladhī takallamtu ___.
-    answer: معه
+    answer: معه | إليه
     wrong: مع | معهم
     why: Arabic says "that I spoke with him".
   letter-i-wrote:
@@ -79,11 +79,11 @@ exercises:
     why: The link word and the verb are both feminine.
   hotel-i-work-in:
     translate: the hotel that I work in
-    answer: الفندق الذي أعمل (فيه/به)
+    answer: الفندق الذي (/أنا) أعمل (فيه/به)
     wrong: في | التي
     why: The phrase ends with *فيه*, "in it", since a preposition cannot stand alone.
   sister-who-works:
     translate: I have a sister who works in Cairo.
-    answer: (لي/عندي/لدي) أخت تعمل في القاهرة.
+    answer: (/أنا) (لي/عندي/لدي) أخت تعمل في القاهرة.
     wrong: التي | يعمل
     why: "\"A sister\" is indefinite, so the verb follows her directly."

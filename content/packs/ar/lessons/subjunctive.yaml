@@ -74,7 +74,7 @@ exercises:
     why: The negative goes before the first verb, *أستطيع*.
   must-work:
     translate: I must work.
-    answer: (يجب/علي/يجب علي) أن أعمل.
+    answer: (/أنا) (يجب/علي/يجب علي/لا بد/ينبغي) أن أعمل. | (/أنا) (يجب) علي العمل.
     wrong: أجب | يعمل
     why: The person appears only on the second verb, *أعمل*.
   he-wants-go-out:

@@ -79,21 +79,21 @@ exercises:
     why: The hour comes first and the quarter is added after it.
   begin-at-seven:
     order: We begin at seven in the evening.
-    answer: نبدأ في السابعة مساءً. | في السابعة مساءً نبدأ.
+    answer: نبدأ في السابعة مساءً. | في السابعة مساءً نبدأ. | نبدأ مساءً في السابعة.
     wrong: صباحًا
     why: "\"At\" is *في*, and *مساءً* follows the hour."
   three-oclock:
     translate: It is three o'clock.
-    answer: (/إنها) الساعة (/الآن) الثالثة. | إنها الثالثة.
+    answer: (/إنها) الساعة (/الآن) الثالثة. | إنها الثالثة. | الآن الساعة الثالثة. | الثالثة.
     wrong: ثلاث | ساعات
     why: Use the ordinal *الثالثة*. The plain number would count three hours.
   at-five:
     translate: at five o'clock
-    answer: (في/عند) (الساعة) الخامسة
+    answer: (في/عند) (الساعة) الخامسة | الساعةَ الخامسةَ
     wrong: خمس | على
     why: "\"At\" a time is *في*, followed by \"the fifth hour\"."
   half-past-nine:
     translate: It is half past nine.
-    answer: (/إنها) الساعة (/الآن) التاسعة (والنصف/ونصف). | إنها التاسعة والنصف.
+    answer: (/إنها) الساعة (/الآن) التاسعة (والنصف/ونصف). | (إنها/الآن الساعة/) التاسعة (والنصف/ونصف).
     wrong: تسعة | بعد
     why: Name the ninth hour first, then add *والنصف*.

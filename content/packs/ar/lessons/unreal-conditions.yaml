@@ -55,7 +55,7 @@ exercises:
     why: A negative condition is *لو لم* with the jussive.
   she-would-have-passed:
     gap: لو درست ليلى ___. = If Layla had studied, she would have passed. = law darasat Laylā ___.
-    answer: لنجحت | لكانت نجحت | لكانت قد نجحت
+    answer: لنجحت | لكانت نجحت | لكانت قد نجحت | نجحت
     wrong: فستنجح | لنجح
     why: Attach la- to the past "she" form *نجحت*.
   i-wish:
@@ -69,13 +69,13 @@ exercises:
     wrong: أنتَ
     why: Arabic says "if I were in your place", and the result takes la-.
   but-for-mother:
-    order: But for my mother, I would not have studied.
+    order: But for my mother, I would not have studied. (start with "but for")
     answer: لولا أمي لما درستُ.
     wrong: لن
     why: The noun follows *لولا*, and *لما* opens the negative result.
   had-known:
     translate: If I had known, I would have gone.
-    answer: لو (عرفتُ/علمتُ/كنت أعرف/كنت أعلم)، (لذهبتُ/لكنت ذهبت/لكنت قد ذهبت).
+    answer: لو (عرفتُ/علمتُ/كنت أعرف/كنت أعلم/كنت عرفت/كنت قد عرفت)، (لذهبتُ/ذهبتُ/لكنت ذهبت/لكنت قد ذهبت).
     wrong: إذا | فسأذهب
     why: Both verbs are simple pasts. *لو* and la- supply "had" and "would have".
   he-were-here:
@@ -84,7 +84,7 @@ exercises:
     wrong: يكون | فسيساعدنا
     why: An unreal present also uses past verbs, with la- on the result.
   rain-would-have-walked:
-    translate: But for the rain, we would have walked.
+    translate: But for the rain, we would have walked. (start with "but for")
     answer: لولا المطر، (لمشينا/لسرنا/لكنا مشينا).
     wrong: لو | لما
     why: The result is positive, so la- attaches directly to *مشينا*.

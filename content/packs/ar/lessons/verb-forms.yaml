@@ -1,6 +1,6 @@
 title: Roots and the ten verb forms
 note: |
-  A **root** of three consonants carries a broad idea: *ع ل م* is about knowing. Fitting a root into different patterns makes related verbs, where English would use unrelated words. Dictionaries number these **forms** from I to X. Form I is the plain verb, and IX is rare.
+  A **root** of three consonants carries a broad idea: *ع ل م* is about knowing. Fitting a root into different patterns makes related verbs, where English would use unrelated words. Western dictionaries number these **forms** from I to X. Form I is the plain verb, and IX is rare.
 
   | Form and sign | Typical sense | Example |
   |---|---|---|
@@ -15,7 +15,7 @@ note: |
 
   In the present, forms II, III and IV have u in the prefix: *يُعَلِّم*. The others have a: *يَتَعَلَّم*.
 
-  **Watch out:** unvowelled, forms I and II look alike. *درس* can be darasa, "he studied", or darrasa, "he taught". The senses are clues, and no root uses every form.
+  **Watch out:** unvowelled, forms I and II look alike. *درس* can be darasa, "he studied", or darrasa, "he taught". The senses are clues, and most roots use only a few forms.
 tip: Traditional Arabic dictionaries are arranged by root. To find *استقبل*, "to welcome", or *مستقبل*, "future", you strip away the pattern and look under *ق ب ل*.
 vocabulary:
   - عَلَّمَ = he taught = ʿallama

@@ -1,6 +1,6 @@
 title: Verbal nouns
 note: |
-  Every verb has a **verbal noun**, or maṣdar, that names its action, like "reading" or "arrival". For form I you must learn each one: *قراءة* (reading), *كتابة* (writing), *ذهاب* (going), *سفر* (travelling), *وصول* (arriving). The other forms are regular:
+  Every verb has a **verbal noun**, or maṣdar, that names its action, like "reading" or "arrival". For form I you must learn each one: *قراءة* (reading), *كتابة* (writing), *ذهاب* (going), *سفر* (travelling), *وصول* (arriving). The other forms are mostly predictable:
 
   | Form | Verb | Verbal noun |
   |---|---|---|
@@ -77,7 +77,7 @@ exercises:
     why: Both activities are general, so both have the article.
   like-travelling:
     translate: I like travelling. (use a verbal noun)
-    answer: (/أنا) أحب السفر.
+    answer: (/أنا) أحب السفر. | يعجبني السفر.
     wrong: سفر | سافرت
     why: Arabic says "I like the travelling".
   cannot-go:

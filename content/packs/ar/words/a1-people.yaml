@@ -99,7 +99,7 @@ words:
     noun: اِسْم = name = ism
     gender: m
     forms: { plural: أَسْمَاء }
-    example: <ما|what|question> <اسم هذا الشارع|the name of this street|subject>؟ = What is this street called? = mā sm hādhā sh-shāriʿ?
+    example: <ما|what|question> <اسم هذا الشارع|the name of this street|subject>؟ = What is this street called? = mā smu hādhā sh-shāriʿ?
     lesson: idafa
   talib:
     noun: طَالِب = student = ṭālib

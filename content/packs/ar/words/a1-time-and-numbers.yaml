@@ -16,7 +16,7 @@ words:
   sabah:
     noun: صَبَاح = morning = ṣabāḥ
     gender: m
-    note: The reply to this greeting is *صباح النور* (ṣabāḥ an-nūr), "morning of light".
+    note: The reply to *صباح الخير* (ṣabāḥ al-khayr), "good morning", is *صباح النور* (ṣabāḥ an-nūr), "morning of light".
     example: <صباح الخير|morning of goodness|expression> <يا أمي|O my mother|expression>! = Good morning, Mum! = ṣabāḥ al-khayr yā ummī!
     lesson: idafa
   masa:

@@ -85,7 +85,7 @@ words:
   laiba:
     verb: لَعِبَ = to play = laʿiba
     forms: { present: يَلْعَب, verbal noun: لَعِب, root: ل ع ب }
-    note: For games only. Playing an instrument is *عزف* (ʿazafa).
+    note: Used for games and sports. Playing an instrument is *عزف* (ʿazafa).
     example: <ابني|my son|subject> <يلعب|plays|verb> <كرة القدم|the ball of the foot|object>. = My son plays football. = ibnī yalʿab kurat al-qadam.
     lesson: present-singular
   nama:

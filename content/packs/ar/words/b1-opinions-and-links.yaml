@@ -53,7 +53,7 @@ words:
     lesson: participles
   li-anna:
     conjunction: لِأَنَّ = because = li-anna
-    note: A noun or a pronoun ending must follow it, never a verb.
+    note: A noun or a pronoun ending normally follows it, and a verb never does.
     example: <تأخرتُ|I was late|verb> <لأن|because|connector> <الطريق|the road|subject> <مزدحم|crowded|complement>. = I'm late because the road is busy. = taʾakhkhartu li-anna ṭ-ṭarīq muzdaḥim.
     lesson: inna-and-anna
   lakinna:
