@@ -80,7 +80,7 @@ exercises:
     why: The adjective *bon* goes first and doubles its *n* in the feminine.
   black-dog:
     translate: I have a black dog.
-    answer: J'ai un chien noir.
+    answer: J'ai un chien noir. | J'ai une chienne noire.
     why: Although *noir* is short, it is a colour and follows *chien*.
   big-garden:
     translate: There is a big garden.

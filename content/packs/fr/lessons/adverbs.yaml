@@ -9,7 +9,7 @@ note: |
   | *courant* | *-ant* becomes *-amment* | *couramment* |
   | *récent* | *-ent* becomes *-emment* | *récemment* |
 
-  The last two endings sound the same, and *lent* is an exception to the last rule. A few adverbs are irregular: *bon* gives *bien*, *mauvais* gives *mal*, and *gentil* gives *gentiment*. Adverbs do not agree with anything.
+  The last two endings sound the same, and *lent* is an exception to the last rule. A few adverbs are irregular: *bon* gives *bien*, *mauvais* gives *mal*, and *gentil* gives *gentiment*. None of these adverbs agrees with anything.
 
   An adverb normally comes straight after the conjugated verb: *Il parle lentement*. In the passé composé, short ones go before the participle: *J'ai mal dormi*.
 
@@ -55,7 +55,7 @@ exercises:
     why: The adverb is built on the irregular feminine *douce*.
   patiently:
     gap: Ils attendent ___. = They are waiting patiently.
-    answer: patiemment
+    answer: patiemment | avec patience
     why: The ending *-ent* is replaced by *-emment*.
   sings-badly:
     gap: Il chante ___. = He sings badly.
@@ -72,7 +72,7 @@ exercises:
     why: The adverb follows the verb directly, ahead of the object.
   speak-slowly:
     translate: Speak slowly. (polite)
-    answer: Parlez (lentement/doucement).
+    answer: Parlez (lentement/doucement). | Parlez (lentement/doucement), s'il vous (plaît/plait).
     why: The adjective *lent* forms its adverb from the feminine *lente*.
   really-difficult:
     translate: It's really difficult.

@@ -35,6 +35,7 @@ vocabulary:
   - le loyer = the rent
   - augmenter = to rise
   - efficace = effective
+  - en plein centre = right in the centre
 examples:
   - <Certes|admittedly|connector>, <c'|it|subject><est|is|verb> <cher|expensive|complement>, <mais|but|connector> <c'|it|subject><est|is|verb> <efficace|effective|complement>. = Admittedly it's expensive, but it's effective.
   - <Les loyers|the rents|subject> <augmentent|rise|verb>. <Par conséquent|consequently|connector>, <les familles|the families|subject> <partent|leave|verb>. = Rents are rising. Consequently, families are leaving.
@@ -62,7 +63,7 @@ exercises:
   other-hand:
     gap: D'une part, c'est loin ; d'___ part, c'est cher. = For one thing it's far, and for another it's expensive.
     answer: autre
-    why: The opener *d'une part* is always answered by *d'autre part*.
+    why: The opener *d'une part* is usually answered by *d'autre part*.
   consequently:
     gap: Les prix augmentent. Par ___, nous achetons moins. = Prices are rising. Consequently, we buy less.
     answer: conséquent
@@ -73,8 +74,8 @@ exercises:
     why: This false friend refers to the present moment.
   whereas:
     order: He likes the town, whereas I like the countryside.
-    answer: Il aime la ville, alors que j'aime la campagne.
-    wrong: pendant
+    answer: Il aime la ville, alors que j'aime la campagne. | Alors que j'aime la campagne, il aime la ville.
+    wrong: donc
     why: Two facts are contrasted in one sentence with *alors que*.
   admittedly-slow:
     order: Admittedly it's slow, but it's effective.
@@ -83,7 +84,7 @@ exercises:
     why: The word *certes* grants a point, and *mais* brings the stronger one.
   however-difficult:
     translate: However, it's difficult.
-    answer: (Cependant/Pourtant/Toutefois/Néanmoins), c'est (difficile/dur). | C'est (cependant/pourtant/toutefois/néanmoins) difficile.
+    answer: (Cependant/Pourtant/Toutefois/Néanmoins), c'est (difficile/dur). | C'est (cependant/pourtant/toutefois/néanmoins) difficile. | (Par contre/En revanche), c'est (difficile/dur). | Mais c'est (difficile/dur).
     why: A reservation is introduced by *cependant* or one of its synonyms.
   actually-right:
     translate: Actually, she is right.
@@ -91,5 +92,5 @@ exercises:
     why: English "actually" is *en fait*, never *actuellement*.
   moreover-expensive:
     translate: Moreover, the rent is expensive.
-    answer: (De plus/En outre/En plus/Par ailleurs), le loyer est (cher/élevé).
+    answer: (De plus/En outre/En plus/Par ailleurs/D'ailleurs), le loyer est (cher/élevé).
     why: A further argument on the same side opens with *de plus*.

@@ -1,6 +1,6 @@
 title: Before, after and without doing
 note: |
-  Where English follows a preposition with "-ing", French uses an infinitive. The person doing it must be the subject of the main verb.
+  Where English follows a preposition with "-ing", French nearly always uses an infinitive. The person doing it must be the subject of the main verb.
 
   | French | English |
   |---|---|

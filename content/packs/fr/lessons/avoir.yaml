@@ -89,5 +89,5 @@ exercises:
     why: Age is *avoir*, the number and *ans*, with no word for "old".
   we-have-car:
     translate: We have a car.
-    answer: (Nous avons/On a) une voiture.
+    answer: (Nous avons/On a) une voiture. | (Nous avons/On a) une auto.
     why: The subject *nous* takes *avons*, while conversational *on* takes *a*.

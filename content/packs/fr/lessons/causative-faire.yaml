@@ -78,5 +78,5 @@ exercises:
     why: English "had" is *ai fait*, and the car follows both verbs.
   having-hair-cut:
     translate: I am having my hair cut.
-    answer: Je me fais couper les cheveux.
+    answer: Je me fais couper les cheveux. | Je fais couper mes cheveux.
     why: It is done to you, so use *me fais* and the article for the body part.

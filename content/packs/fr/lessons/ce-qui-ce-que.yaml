@@ -23,8 +23,9 @@ vocabulary:
   - intéresser = to interest
   - il dit, vous dites = he says, you say
   - important = important
+  - je lis = I read
 examples:
-  - <Je|I|subject> <comprends|understand|verb> <ce que|that which|connector> <vous|you|subject> <dites|say|verb>. = I understand what you are saying.
+  - <Je|I|subject> <comprends|understand|verb> <ce que|that which|object> <vous|you|subject> <dites|say|verb>. = I understand what you are saying.
   - <Dis|tell|verb>-<moi|me|recipient> <ce qui|that which|subject> <se passe|happens|verb>. = Tell me what is happening.
 exercises:
   what-you-want:
@@ -79,5 +80,5 @@ exercises:
     why: This "what" means "the thing that" and is the object of *fais*.
   whats-difficult:
     translate: That's what is difficult.
-    answer: (C'est/Voilà) ce qui est (difficile/dur). | C'est ça qui est (difficile/dur).
+    answer: (C'est/Voilà) ce qui est (difficile/dur). | C'est ça qui est (difficile/dur). | C'est cela qui est (difficile/dur).
     why: Here "what" is the subject of *est*, so it is *ce qui*.

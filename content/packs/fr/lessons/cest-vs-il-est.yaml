@@ -13,7 +13,7 @@ note: |
 
   *C'est* also comments on a whole situation or on something in general. The adjective is then always masculine: *La Bretagne, c'est beau !*
 
-  **Watch out:** English "he" and "she" pull you towards *il* and *elle*. Once a job has an adjective, it needs an article, and so *c'est*: *C'est un bon médecin*.
+  **Watch out:** English "he" and "she" pull you towards *il* and *elle*. Once a job has an adjective such as *bon*, it needs an article, and so *c'est*: *C'est un bon médecin*.
 vocabulary:
   - un voisin, une voisine = a neighbour
   - gentil, gentille = kind
@@ -75,7 +75,7 @@ exercises:
     why: A noun with *mon* identifies him, so "he is" becomes *c'est*.
   thats-difficult:
     translate: That's difficult.
-    answer: C'est (difficile/dur).
+    answer: C'est (difficile/dur). | (Ça, c'est/Cela est) (difficile/dur).
     why: A comment on a whole situation uses *c'est*.
   he-dentist:
     translate: He is a dentist.

@@ -11,7 +11,7 @@ note: |
 
   To build suspense instead, save the key point for the end. Open with *ce qui*, *ce que* or *ce dont*, and resume with *c'est*: *Ce que j'aime, c'est la mer*.
 
-  **Watch out:** after *qui*, the verb agrees with the highlighted person. English says "It's me who is paying", but French says *C'est moi qui ai payé* and *C'est vous qui avez raison*.
+  **Watch out:** after *qui*, the verb agrees with the highlighted person. English says "It's me who has paid", but French says *C'est moi qui ai payé* and *C'est vous qui avez raison*.
 tip: If a French friend says *C'est moi qui invite* at a restaurant, they mean that they are paying. The verb *inviter* carries that promise, so use it with care.
 vocabulary:
   - le silence = silence
@@ -48,7 +48,7 @@ exercises:
     why: After *vous qui*, the verb takes the *vous* ending.
   what-i-want:
     gap: Ce que je veux, ___ dormir. = What I want is to sleep.
-    answer: c'est
+    answer: c'est | c'est de
     why: After the pause, French resumes with *c'est*.
   he-who:
     gap: C'est ___ qui a raison. = He's the one who is right.
@@ -66,11 +66,11 @@ exercises:
     why: The sentence opens with the subject form *ce qui* and saves the point for last.
   i-paid:
     translate: I'm the one who paid.
-    answer: C'est moi qui ai payé.
+    answer: C'est moi qui ai payé. | Je suis (celui/celle) qui a payé.
     why: The helper agrees with *moi*, so it is *ai* and not *a*.
   tomorrow-leaving:
     translate: It's tomorrow that she is leaving.
-    answer: C'est demain qu'elle (part/s'en va).
+    answer: C'est demain qu'elle (part/s'en va). | C'est demain qu'elle (partira/va partir).
     why: A highlighted time takes *que*, shortened before *elle*.
   what-i-prefer:
     translate: What I prefer is the sea.

@@ -12,7 +12,7 @@ note: |
 
   To compare amounts of a noun, use *plus de*, *moins de* and *autant de*, "as much" or "as many": *J'ai plus de temps que Marie*.
 
-  Two words are irregular. The adjective *bon* becomes *meilleur*, and the adverb *bien* becomes *mieux*.
+  Two irregular forms matter most. The adjective *bon* becomes *meilleur*, and the adverb *bien* becomes *mieux*.
 
   **Watch out:** English says "better" for both. Ask whether the plain sentence would have "good" or "well". *Ce pain est meilleur* describes a thing, while *Elle chante mieux* describes an action.
 vocabulary:

@@ -21,6 +21,7 @@ vocabulary:
   - malgré = despite
   - avoir beau = to do in vain
   - pourtant = and yet
+  - mais = but
   - quand même = anyway
   - la fatigue = tiredness
   - insister = to insist
@@ -36,8 +37,8 @@ exercises:
   even-if-expensive:
     choice: Je le prends, même si ___ cher. = I'll take it, even if it is expensive.
     answer: c'est
-    wrong: ce soit | ce sera
-    why: Like plain *si*, *même si* takes neither the subjunctive nor the future.
+    wrong: ce soit | il soit
+    why: Unlike *bien que*, *même si* takes the indicative.
   despite-tiredness:
     choice: Elle continue ___ la fatigue. = She carries on despite her tiredness.
     answer: malgré
@@ -67,7 +68,7 @@ exercises:
     why: After *même si*, the verb stays in the present indicative.
   yet-true:
     order: It's odd, and yet it's true.
-    answer: C'est bizarre, et pourtant c'est vrai. | C'est bizarre, et c'est pourtant vrai.
+    answer: C'est bizarre, et pourtant c'est vrai. | C'est bizarre, et c'est pourtant vrai. | C'est bizarre, pourtant c'est vrai.
     wrong: malgré
     why: A second full statement is introduced by *pourtant*.
   despite-noise:

@@ -27,6 +27,7 @@ vocabulary:
   - en cas de = in the event of
   - une urgence = an emergency
   - le numéro = the number
+  - à pied = on foot
 examples:
   - <Je|I|subject> <viendrai|will come|verb> <à condition que|on condition that|connector> <tu|you|subject> <sois|are|verb> <là|there|place>. = I will come provided that you are there.
   - <Prends|take|verb> <un parapluie|an umbrella|object> <au cas où|in the case where|connector> <il|it|subject> <pleuvrait|would rain|verb>. = Take an umbrella in case it rains.

@@ -9,7 +9,7 @@ note: |
   | Masculine country | *au Canada* | *du Canada* |
   | Plural country | *aux États-Unis* | *des États-Unis* |
 
-  Countries ending in *-e* are nearly all feminine: *la France*, *l'Espagne*, *l'Angleterre*. The rest are masculine: *le Japon*, *le Maroc*. The best-known exception is *le Mexique*. A masculine country that starts with a vowel also takes *en*: *en Iran*.
+  Countries ending in *-e* are nearly all feminine: *la France*, *l'Espagne*, *l'Angleterre*. The best-known exception is *le Mexique*. Nearly all other countries are masculine: *le Japon*, *le Maroc*. A masculine country that starts with a vowel also takes *en*: *en Iran*.
 
   When a country is the subject or object of a sentence, it keeps its article: *J'aime la France*. Most cities have none: *J'aime Paris*.
 

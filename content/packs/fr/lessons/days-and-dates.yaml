@@ -79,7 +79,7 @@ exercises:
     why: The singular *le dimanche* expresses the weekly habit.
   leaving-monday:
     translate: I am leaving on Monday.
-    answer: Je pars (lundi/ce lundi). | Lundi, je pars. | Je m'en vais lundi.
+    answer: Je pars (lundi/ce lundi). | Lundi, je pars. | Je m'en vais lundi. | Je (vais partir/partirai) lundi.
     why: This is a single Monday, so *lundi* stands alone.
   works-saturdays:
     translate: He works on Saturdays.

@@ -76,5 +76,5 @@ exercises:
     why: The negative reduces *de la viande* to *de viande*.
   many-shops:
     translate: There are a lot of shops.
-    answer: Il y a (beaucoup/plein) de (magasins/boutiques/commerces).
+    answer: Il y a (beaucoup/plein) de (magasins/boutiques/commerces). | Il y a de nombreux (magasins/commerces). | Il y a de nombreuses boutiques.
     why: The noun is plural, but the link after *beaucoup* is still *de*.

@@ -75,11 +75,11 @@ exercises:
     why: French says "the one of Paul", matching feminine *valise*.
   this-one-cheaper:
     translate: This one is cheaper. (un sac)
-    answer: Celui-ci (est moins cher/coûte moins cher/est meilleur marché).
+    answer: (Celui-ci/Celui-là) (est moins cher/coûte moins cher/est meilleur marché).
     why: A masculine thing close to you is *celui-ci*.
   my-sisters:
     translate: It's my sister's. (la chambre)
-    answer: C'est celle de ma sœur.
+    answer: C'est celle de ma sœur. | Elle est à ma sœur.
     why: The unspoken noun *chambre* must be represented by *celle*.
   one-i-prefer:
     translate: It's the one that I prefer. (le film)

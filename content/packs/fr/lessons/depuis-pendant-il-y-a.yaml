@@ -78,5 +78,5 @@ exercises:
     why: A finished event takes the passé composé, with *il y a* for "ago".
   leaving-in-month:
     translate: I am leaving in a month.
-    answer: Je (pars/vais partir/m'en vais) dans un mois. | Dans un mois, je pars.
+    answer: Je (pars/vais partir/partirai/m'en vais) dans un mois. | Dans un mois, je (pars/vais partir/partirai/m'en vais).
     why: The departure is a month from now, so "in" is *dans*.

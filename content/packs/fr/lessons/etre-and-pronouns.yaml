@@ -13,9 +13,9 @@ note: |
 
   **Unlike English**, French has two words for "you". *Tu* is for one friend, relative or child. *Vous* is for a stranger, and for any group. "They" is *elles* for women only, and *ils* for men or a mixed group.
 
-  Use *de* for your home town and *à* for the town you are in: *Je suis de Lyon*, *Je suis à Paris*.
+  Use *de* for your home town and *à* for the town you are in: *Je suis de Lyon*, *Je suis à Paris*. "Here" is *ici*, and "and" is *et*.
 
-  **Watch out:** there is no word for "a" before a job. "I am a journalist" is *Je suis journaliste*.
+  **Watch out:** there is no word for "a" before a job. "I am a journalist" is *Je suis journaliste*, and "He is a dentist" is *Il est dentiste*.
 tip: In France, say *bonjour* before anything else when you enter a shop or speak to a stranger. Going straight to your question sounds rude, even with a "please".
 vocabulary:
   - journaliste = journalist

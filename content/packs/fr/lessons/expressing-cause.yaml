@@ -6,7 +6,7 @@ note: |
   |---|---|---|
   | *comme* | "as", opening the sentence | a clause |
   | *puisque* | "since", a reason you both know | a clause |
-  | *car* | "for", mainly in writing, never first | a clause |
+  | *car* | "for", mainly in writing, after what it explains | a clause |
   | *à cause de* | "because of", bad or neutral | a noun |
   | *grâce à* | "thanks to", good | a noun |
   | *en raison de* | "owing to", in announcements | a noun |
@@ -68,7 +68,7 @@ exercises:
   so-took-taxi:
     order: It was late, so I took a taxi.
     answer: Il était tard, donc j'ai pris un taxi. | Il était tard, j'ai donc pris un taxi.
-    wrong: car
+    wrong: depuis
     why: The taxi is the result, so it follows *donc*.
   left-because-of-him:
     order: She left because of him.
@@ -81,7 +81,7 @@ exercises:
     why: Credit is given with *grâce à* and a stressed pronoun.
   cancelled-rain:
     translate: The match is cancelled because of the rain.
-    answer: Le match est annulé (à cause/en raison) de la pluie. | (À cause/En raison) de la pluie, le match est annulé.
+    answer: Le match (est/a été) annulé (à cause/en raison) de la pluie. | (À cause/En raison) de la pluie, le match (est/a été) annulé.
     why: The cause is a noun, so *parce que* cannot be used.
   staying-because-raining:
     translate: I am staying because it is raining.

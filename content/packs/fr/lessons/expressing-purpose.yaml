@@ -69,11 +69,11 @@ exercises:
     why: Two people are involved, so *pour que* and the subjunctive are needed.
   learn-to-work:
     translate: I am learning French to work in France.
-    answer: J'apprends le français (pour/afin de) travailler en France.
+    answer: (J'apprends/J'étudie) le français (pour/afin de) travailler en France.
     why: This "to" means "in order to", so it must be translated.
   repeat-so-understand:
     translate: I am repeating so that you understand. (polite)
-    answer: Je répète (pour/afin) que vous compreniez.
+    answer: Je (répète/le répète) (pour/afin) que vous (compreniez/puissiez comprendre).
     why: The listener is a second subject, with the subjunctive ending *-iez*.
   too-young:
     translate: She is too young to drive.

@@ -76,7 +76,7 @@ exercises:
     why: For the weather, "it is" becomes *il fait*.
   making-cake:
     translate: I am making a cake.
-    answer: Je (fais/prépare) un gâteau.
+    answer: Je (fais/prépare) un gâteau. | Je suis en train de (faire/préparer) un gâteau.
     why: The same verb means "make" and "do", and *je* takes *fais*.
   he-shopping:
     translate: He is doing the shopping.

@@ -14,7 +14,7 @@ note: |
 
   It can also offer a guess about the past: *Il n'est pas là, il aura oublié*, "he must have forgotten".
 
-  **Watch out:** English says "when I have finished", with no "will". If the finishing still lies ahead, French cannot use the passé composé.
+  **Watch out:** English says "when I have finished", with no "will". If the finishing still lies ahead, standard French needs the future perfect, not the passé composé.
 vocabulary:
   - d'ici = by (a time)
   - dès que = as soon as
@@ -79,5 +79,5 @@ exercises:
     why: English "have" becomes a form of *être* with *partir*.
   leave-when-eaten:
     translate: I will leave when I have eaten.
-    answer: Je partirai (quand/lorsque/une fois que/dès que) j'aurai mangé. | (Quand/Lorsque) j'aurai mangé, je partirai.
+    answer: Je partirai (quand/lorsque/une fois que/dès que) j'aurai mangé. | (Quand/Lorsque) j'aurai mangé, je partirai. | Je partirai après avoir mangé.
     why: You have not eaten yet, so "I have eaten" is *j'aurai mangé*.

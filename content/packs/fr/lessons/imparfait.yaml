@@ -75,7 +75,7 @@ exercises:
     wrong: étaient
     why: The form *dormaient* already means "were sleeping".
   it-was-easy:
-    translate: It was easy.
+    translate: It was easy. (imparfait)
     answer: C'était facile.
     why: A past description turns *c'est* into *c'était*.
   used-to-have-dog:
@@ -84,5 +84,5 @@ exercises:
     why: The imparfait of *avoir* carries the meaning "used to" by itself.
   used-to-live:
     translate: I used to live in Lyon.
-    answer: (J'habitais à/Je vivais à/J'habitais) Lyon. | Avant, (j'habitais à/je vivais à/j'habitais) Lyon.
+    answer: (J'habitais à/Je vivais à/J'habitais) Lyon. | Avant, (j'habitais à/je vivais à/j'habitais) Lyon. | Autrefois, (j'habitais à/je vivais à/j'habitais) Lyon. | (J'habitais à/Je vivais à/J'habitais) Lyon (avant/autrefois).
     why: Add *-ais* to the stem *habit-* for a situation that lasted.

@@ -68,11 +68,11 @@ exercises:
     why: Before the verb, the pronoun is the ordinary *me*.
   help-me:
     translate: Help me. (polite)
-    answer: Aidez-moi.
+    answer: Aidez-moi. | Aidez-moi, s'il vous (plaît/plait).
     why: The stressed form *moi* follows the verb after a hyphen.
   call-her:
     translate: Call her tomorrow. (to a friend)
-    answer: (Appelle-la/Téléphone-lui) demain.
+    answer: (Appelle-la/Téléphone-lui) demain. | Demain, (appelle-la/téléphone-lui).
     why: The verb *appeler* takes a direct object, so attach *la*.
   dont-wait-for-us:
     translate: Don't wait for us. (polite)

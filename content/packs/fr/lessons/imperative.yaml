@@ -80,7 +80,7 @@ exercises:
     why: Start from *tu fermes*, then drop the pronoun and the *-s*.
   wait-here:
     translate: Wait here. (polite)
-    answer: (Attendez/Patientez/Veuillez attendre/Veuillez patienter) (ici/là).
+    answer: (Attendez/Patientez/Veuillez attendre/Veuillez patienter) (ici/là). | (Attendez/Patientez) (ici/là), s'il vous (plaît/plait).
     why: The *-ez* ending alone shows that you are saying *vous*.
   dont-leave:
     translate: Don't leave. (to a friend)

@@ -12,7 +12,7 @@ note: |
 
   **Unlike English**, French also uses *à* with *téléphoner*, *répondre* and *demander*. So "I phone her" is *Je lui téléphone*, although "I call her" is *Je l'appelle*. Learn each verb with its preposition.
 
-  **Watch out:** the pronoun *leur* never takes an *-s*. *Leurs* exists only as the possessive "their", before a plural noun.
+  **Watch out:** the pronoun *leur* never takes an *-s*. *Leurs* is always a possessive, as in *leurs amis*, "their friends".
 tip: Invited to dinner in France, you can bring your hosts flowers, but avoid chrysanthemums. They are placed on graves for *la Toussaint*, on 1 November.
 vocabulary:
   - lui = to him, to her
@@ -80,5 +80,5 @@ exercises:
     why: The message goes to them, so *leur* precedes *envoie*.
   want-speak-to-her:
     translate: I want to speak to her.
-    answer: Je (veux/voudrais) lui parler.
+    answer: Je (veux/voudrais) lui parler. | Je (veux/voudrais) parler avec elle.
     why: The pronoun belongs to *parler*, so it comes between the two verbs.

@@ -77,7 +77,7 @@ exercises:
     why: With *vous*, *finir* needs *-iss-* and then *-ez*.
   train-leaving:
     translate: The train is leaving.
-    answer: Le train (part/s'en va).
+    answer: Le train (part/s'en va). | Le train est en train de partir.
     why: One train takes the singular *part*, whose *t* is silent.
   choose-fish:
     translate: I choose the fish.

@@ -75,7 +75,7 @@ exercises:
     answer: J'ai vu Paul.
     why: The participle of *voir* is *vu*, after the helper *ai*.
   not-understand:
-    translate: I didn't understand.
+    translate: I didn't understand. (passé composé)
     answer: Je n'ai pas compris.
     why: Built on *prendre*, *comprendre* gives *compris*.
   made-cake:

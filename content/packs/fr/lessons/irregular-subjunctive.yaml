@@ -74,7 +74,7 @@ exercises:
     why: The ordinary *je fais* becomes *je fasse*.
   be-on-time:
     translate: He has to be on time. (use il faut que)
-    answer: Il faut qu'il (soit/arrive) à l'heure.
+    answer: Il faut qu'il (soit/arrive) à l'heure. | Il faut qu'il soit ponctuel.
     why: With *il*, the subjunctive of *être* is *soit*.
   go-to-doctor:
     translate: You have to go to the doctor's. (use il faut que and tu)

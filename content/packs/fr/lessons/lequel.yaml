@@ -24,6 +24,7 @@ vocabulary:
   - une boîte = a box
   - un sujet = a subject
   - compter sur = to count on
+  - j'écris = I write
 examples:
   - <C'|it|subject><est|is|verb> <l'entreprise|the company|complement> <pour laquelle|for which|connector> <je|I|subject> <travaille|work|verb>. = It's the company I work for.
   - <Voici|here is|expression> <le projet|the project|object> <auquel|to which|connector> <je|I|subject> <pense|think|verb>. = This is the project I have in mind.

@@ -74,9 +74,9 @@ exercises:
     why: Start with the absent friend, and give the verb the *tu* ending.
   like-town:
     translate: I like this town. (use plaire)
-    answer: Cette ville me (plaît/plait).
+    answer: Cette ville me (plaît/plait). | Cette ville me (plaît/plait) bien.
     why: The town does the pleasing, so it comes first.
   missed-train:
     translate: She missed the train.
-    answer: Elle a (manqué/raté/loupé) le train.
+    answer: Elle a (manqué/raté/loupé) (le/son) train.
     why: Failing to catch something keeps the English order.

@@ -72,7 +72,7 @@ exercises:
     why: The word *aucune* stays with its noun, after the participle.
   no-idea:
     translate: I have no idea.
-    answer: Je (n'ai/n'en ai) aucune idée. | Aucune idée.
+    answer: Je (n'ai/n'en ai) aucune idée. | Aucune idée. | Je (n'ai/n'en ai) pas la moindre idée.
     why: The emphatic "no" before feminine *idée* is *aucune*.
   only-five:
     translate: He is only five. (use ne and que)

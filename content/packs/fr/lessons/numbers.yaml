@@ -13,7 +13,7 @@ note: |
 
   Join tens and units with a hyphen, as in *vingt-deux*. From 21 to 61, "one" is joined with *et*: *trente et un*. Before a feminine noun, *un* becomes *une*.
 
-  **Unlike English**, French does sums after 69. Seventy is *soixante-dix*, "sixty-ten", 71 is *soixante et onze* and 72 is *soixante-douze*. Eighty is *quatre-vingts*, "four twenties", and ninety is *quatre-vingt-dix*.
+  **Unlike English**, French does sums after 69. Seventy is *soixante-dix*, "sixty-ten", 71 is *soixante et onze* and 72 is *soixante-douze*. Eighty is *quatre-vingts*, "four twenties". It loses its *-s* before another number: 81 is *quatre-vingt-un*, 90 is *quatre-vingt-dix* and 91 is *quatre-vingt-onze*.
 
   In a price, the cents follow the word *euros*: *deux euros cinquante*.
 

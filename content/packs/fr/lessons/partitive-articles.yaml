@@ -79,7 +79,7 @@ exercises:
     why: Masculine *argent* begins with a vowel, so *du* is replaced by *de l'*.
   there-is-milk:
     translate: There is some milk.
-    answer: Il y a du lait.
+    answer: Il y a du lait. | Il y a un peu de lait.
     why: Milk is not counted, and *lait* is masculine.
   eat-meat:
     translate: I eat meat.

@@ -51,7 +51,7 @@ exercises:
     why: A regular *-ir* verb drops its *r* to form the participle.
   we-waited:
     gap: Nous ___ une heure. = We waited for an hour. (attendre)
-    answer: avons attendu
+    answer: avons attendu | avons attendu pendant
     why: English has one word, but French needs *avons* and the participle.
   you-bought:
     gap: Tu as ___ du pain ? = Did you buy any bread? (acheter)

@@ -72,9 +72,9 @@ exercises:
     why: Use *a été volé*, or make the unknown thief *on*.
   meeting-cancelled:
     translate: The meeting is cancelled.
-    answer: La réunion est annulée.
+    answer: La réunion est annulée. | La réunion a été annulée. | Le rendez-vous (est/a été) annulé.
     why: The participle takes *-e* to match *la réunion*.
   she-was-given:
     translate: She was given a key.
-    answer: On lui a (donné/remis) une (clé/clef). | Une (clé/clef) lui a été (donnée/remise).
+    answer: On lui a (donné/remis) une (clé/clef). | Une (clé/clef) lui a été (donnée/remise). | Elle a reçu une (clé/clef).
     why: She is the indirect object, so French says "someone gave her a key".

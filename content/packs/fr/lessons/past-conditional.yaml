@@ -65,7 +65,7 @@ exercises:
     why: The negative surrounds *aurais*, and *dire* stays in the infinitive.
   never-accepted:
     order: My father would never have accepted.
-    answer: Mon père n'aurait jamais accepté.
+    answer: Mon père n'aurait jamais accepté. | Jamais mon père n'aurait accepté.
     wrong: avoir
     why: The word *jamais* sits between the helper and the participle.
   should-have-left:

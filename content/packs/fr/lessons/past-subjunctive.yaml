@@ -73,7 +73,7 @@ exercises:
     why: A possibility about the past turns *a oublié* into *ait oublié*.
   pity-he-left:
     translate: It's a pity that he has left.
-    answer: (C'est dommage/Il est dommage/Dommage) qu'il soit parti.
+    answer: (C'est dommage/Il est dommage/Dommage) qu'il soit parti. | Quel dommage qu'il soit parti.
     why: Regret puts the helper of *est parti* into the subjunctive.
   doubt-they-won:
     translate: I doubt that they won.

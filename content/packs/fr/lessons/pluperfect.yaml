@@ -57,7 +57,7 @@ exercises:
     why: The helper is *être*, so the participle agrees with *elles*.
   never-seen-snow:
     order: He had never seen snow.
-    answer: Il n'avait jamais vu la neige.
+    answer: Il n'avait jamais vu la neige. | Jamais il n'avait vu la neige.
     wrong: était
     why: The negative surrounds the helper *avait*.
   nobody-warned:
@@ -71,7 +71,7 @@ exercises:
     why: The adverb *déjà* sits between *avais* and the participle.
   she-had-left:
     translate: She had left.
-    answer: Elle était partie.
+    answer: Elle était partie. | Elle était sortie. | Elle s'en était allée.
     why: English "had" becomes *était* with *partir*, and the participle agrees.
   film-had-started:
     translate: The film had started.

@@ -58,7 +58,7 @@ exercises:
     answer: comprenons
     why: The verb *comprendre* copies *prenons*, without a *d*.
   you-put-sugar:
-    gap: Vous ___ du sucre dans votre thé ? = Do you put sugar in your tea?
+    gap: Vous ___ du sucre dans votre thé ? = Do you put sugar in your tea? (mettre)
     answer: mettez
     why: Plural forms of *mettre* keep both letters *t*.
   you-take-photo:

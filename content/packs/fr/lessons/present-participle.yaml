@@ -22,6 +22,7 @@ vocabulary:
   - amusant = amusing
   - fatigant = tiring
   - concernant = concerning
+  - le début = the beginning
 examples:
   - <Nous|we|subject> <cherchons|look for|verb> <un employé|an employee|object> <parlant allemand|speaking German|detail>. = We are looking for an employee who speaks German.
   - <Ayant perdu ses clés|having lost her keys|detail>, <elle|she|subject> <a appelé|called|verb> <son voisin|her neighbour|object>. = Having lost her keys, she called her neighbour.

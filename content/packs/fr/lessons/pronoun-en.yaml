@@ -1,6 +1,6 @@
 title: The pronoun en
 note: |
-  *En* replaces a phrase that starts with *de*, *du*, *de la* or *des*. It can mean "some", "any", "of it", "of them" or "from there".
+  *En* replaces a phrase that starts with *de*, *du*, *de la* or *des*. It can mean "some", "any", "of it", "of them" or "from there". A particular person normally keeps *de*: *Je parle de lui*.
 
   | Full phrase | With en |
   |---|---|
@@ -77,7 +77,7 @@ exercises:
     why: The words "of them" become *en*, before the verb.
   not-want-any:
     translate: I don't want any.
-    answer: Je n'en veux pas.
+    answer: Je n'en veux pas. | Je n'en veux (aucun/aucune).
     why: The pronoun *en* means "any" here, and *ne* shortens before it.
   talks-about-it:
     translate: He often talks about it. (use en)

@@ -68,7 +68,7 @@ exercises:
     why: The pronoun belongs to *retourner*, so it comes between the verbs.
   never-been:
     order: I have never been there.
-    answer: Je n'y suis jamais allé.
+    answer: Je n'y suis jamais allé. | Jamais je n'y suis allé.
     wrong: pas
     why: The order is *ne*, *y*, the helper, and then *jamais*.
   works-there:
@@ -77,7 +77,7 @@ exercises:
     why: English puts "there" last, but *y* precedes the verb.
   think-about-it:
     translate: I often think about it. (use y)
-    answer: J'y (pense/réfléchis) souvent.
+    answer: J'y (pense/réfléchis) souvent. | Souvent, j'y (pense/réfléchis).
     why: The verb is *penser à*, so "about it" is *y*.
   must-go:
     translate: I have to go. (use aller)

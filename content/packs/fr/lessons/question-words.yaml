@@ -78,7 +78,7 @@ exercises:
     why: The last *que* of *qu'est-ce que* shortens before *elle*.
   where-station:
     translate: Where is the station?
-    answer: Où (est/se trouve) la gare ? | La gare est où ? | (C'est/Elle est) où, la gare ?
+    answer: Où (est/se trouve) la gare ? | La gare est où ? | (C'est/Elle est) où, la gare ? | La gare, (c'est/elle est) où ?
     why: A short question with *être* needs only *où est* and the noun.
   where-work:
     translate: Where do you work? (to a friend)

@@ -73,9 +73,9 @@ exercises:
     why: The brother is the subject of *habite*, which calls for *qui*.
   song-i-like:
     translate: It's a song I like.
-    answer: C'est une chanson (que j'aime/que j'aime bien/qui me plaît).
+    answer: C'est une chanson (que j'aime/que j'aime bien/qui me plaît). | C'est une chanson qui me plait.
     why: The missing English "that" must appear as *que*.
   film-he-watches:
     translate: It's the film that he is watching.
-    answer: C'est le film qu'il regarde.
+    answer: C'est le film qu'il regarde. | C'est le film qu'il est en train de regarder.
     why: The subject is *il*, so the link is *que*, shortened to *qu'*.

@@ -1,6 +1,6 @@
 title: Verbs like attendre
 note: |
-  The third regular group ends in *-dre*. Remove the final *-re* and add these endings, shown on *attendre*, "to wait".
+  Many verbs in *-dre* share one regular pattern, though *prendre* and verbs in *-indre* do not. Remove the final *-re* and add these endings, shown on *attendre*, "to wait".
 
   | Person | Ending | Attendre |
   |---|---|---|

@@ -53,7 +53,7 @@ exercises:
     why: The infinitive starts with a vowel, so *de* shortens.
   film-just-started:
     gap: Le film ___ de commencer. = The film has just started.
-    answer: vient
+    answer: vient | vient (tout) juste
     why: The event is past, but *venir* is in the present.
   baby-just-woke:
     order: The baby has just woken up.
@@ -67,13 +67,13 @@ exercises:
     why: The pronoun *lui* goes between *de* and *parler*.
   just-eaten:
     translate: I have just eaten.
-    answer: Je viens (de/juste de) manger.
+    answer: Je viens (de/juste de/tout juste de) manger.
     why: The phrase *viens de* does the work of "have just".
   she-just-arrived:
     translate: She has just arrived.
-    answer: Elle vient (d'arriver/juste d'arriver).
+    answer: Elle vient (d'arriver/juste d'arriver/tout juste d'arriver).
     why: Use the present *vient*, and shorten *de* before *arriver*.
   bus-just-left:
     translate: The bus has just left.
-    answer: Le bus vient (de/juste de) partir.
+    answer: (Le bus/L'autobus) vient (de/juste de/tout juste de) partir.
     why: English "left" becomes the infinitive *partir*.

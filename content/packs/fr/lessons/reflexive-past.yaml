@@ -72,7 +72,7 @@ exercises:
     why: The word *ne* precedes *me*, and *pas* follows *suis*.
   got-up-late:
     translate: I got up late.
-    answer: Je me suis (levé/levée) tard.
+    answer: Je me suis (levé/levée) tard. | Je me suis (levé/levée) en retard.
     why: Use *me suis*. The sounded ending means that *levé* has no grave accent.
   she-dressed:
     translate: She got dressed.

@@ -75,7 +75,7 @@ exercises:
     why: Getting up is reflexive, and the silent ending gives *lève* its accent.
   called-marie:
     translate: She is called Marie.
-    answer: Elle s'appelle Marie.
+    answer: Elle s'appelle Marie. | Elle se (nomme/prénomme) Marie.
     why: She "calls herself" Marie, with *se* shortened before the vowel.
   bed-late:
     translate: We go to bed late.

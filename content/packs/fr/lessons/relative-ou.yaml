@@ -72,7 +72,7 @@ exercises:
     why: The street is the place of your living, so it takes *où*.
   day-he-left:
     translate: It's the day he left.
-    answer: C'est le jour où il est parti.
+    answer: C'est le jour où il est parti. | C'est le jour de son départ.
     why: English has no link here, but French needs *où*.
   hotel-where-works:
     translate: Here is the hotel where she works.

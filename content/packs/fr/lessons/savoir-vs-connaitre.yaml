@@ -73,7 +73,7 @@ exercises:
     why: The negative surrounds *sait*, and the skill follows as an infinitive.
   dont-know:
     translate: I don't know.
-    answer: Je ne sais pas.
+    answer: Je ne sais pas. | Je ne le sais pas.
     why: With no object, not knowing the answer is *savoir*.
   we-know-paul:
     translate: We know Paul.

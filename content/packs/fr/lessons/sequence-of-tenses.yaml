@@ -51,7 +51,7 @@ exercises:
     why: A thought that was in the present shifts to the imparfait.
   whether-we-would:
     gap: Elle a demandé si nous ___ à la fête. = She asked whether we would come to the party. (venir)
-    answer: viendrions
+    answer: viendrions | allions venir
     why: This *si* means "whether", so the conditional can follow it.
   day-before:
     gap: Il a expliqué qu'il était arrivé la ___. = He explained that he had arrived the day before.
@@ -69,7 +69,7 @@ exercises:
     why: After a past verb, a situation current at the time is in the imparfait.
   said-would-come:
     translate: She said that she would come.
-    answer: Elle a dit qu'elle viendrait.
+    answer: Elle (a dit/disait) qu'elle (viendrait/allait venir).
     why: Her *je viendrai* becomes the conditional *viendrait*.
   said-was-ill:
     translate: He said that he was ill.

@@ -53,7 +53,7 @@ exercises:
     why: A present condition can lead to an invitation in the imperative.
   otherwise:
     gap: Dépêche-toi, ___ tu seras en retard. = Hurry up, otherwise you will be late.
-    answer: sinon | autrement
+    answer: sinon | autrement | ou | ou bien | sans quoi
     why: The single word *sinon* stands for "if you don't".
   if-cold:
     order: If you are cold, close the window.

@@ -34,7 +34,7 @@ exercises:
   we-will-finish:
     choice: Nous ___ plus tard. = We will finish later.
     answer: finirons
-    wrong: finiront | finissons
+    wrong: finiront | finisserons
     why: Add *-ons* to the whole infinitive *finir*.
   she-will-be:
     choice: Elle ___ contente. = She will be pleased.
@@ -65,7 +65,7 @@ exercises:
     why: The stem of *voir* is *verr-*, and *on* takes *-a*.
   will-not-forget:
     order: I will never forget these holidays.
-    answer: Je n'oublierai jamais ces vacances.
+    answer: Je n'oublierai jamais ces vacances. | Jamais je n'oublierai ces vacances.
     wrong: vais
     why: The future is one word, and the negative surrounds it.
   there-will-be:

@@ -84,5 +84,5 @@ exercises:
     why: A silent ending follows, so *acheter* gains a grave accent.
   prefer-coffee:
     translate: I prefer coffee.
-    answer: Je préfère le café.
+    answer: Je préfère le café. | J'aime mieux le café.
     why: The accents lean towards each other in *préfère*, and a liking takes *le*.

@@ -63,7 +63,7 @@ exercises:
     why: The pronoun *je* cannot be joined to a name with *et*.
   leave-without-them:
     order: We can't leave without them.
-    answer: Nous ne pouvons pas partir sans eux.
+    answer: Nous ne pouvons pas partir sans eux. | Sans eux, nous ne pouvons pas partir.
     wrong: les
     why: The preposition *sans* takes stressed *eux*.
   stay-home:

@@ -10,7 +10,7 @@ note: |
   | *il est clair que* | *je doute que* |
   | *il est probable que* | *il est possible que* |
 
-  So the same verb switches sides when it turns negative: *Je pense qu'il est là*, but *Je ne pense pas qu'il soit là*. A formal question can do the same: *Pensez-vous qu'il soit là ?*
+  So the same verb switches sides when it turns negative: *Je pense qu'il est là*, but *Je ne pense pas qu'il soit là*. A formal question can do the same: *Pensez-vous qu'il soit là ?* You will also hear the indicative after these negatives, but careful French prefers the subjunctive.
 
   **Watch out:** "I think" may feel uncertain in English, but a positive *je pense que* never takes the subjunctive. Nor does *peut-être que*, "maybe": *Peut-être qu'il viendra*.
 vocabulary:
@@ -53,7 +53,7 @@ exercises:
     answer: peux | pourras
     why: Certainty takes the indicative.
   not-sure-understands:
-    gap: Je ne suis pas sûre qu'il ___. = I am not sure that he understands.
+    gap: Je ne suis pas sûre qu'il ___. = I am not sure that he understands. (comprendre, subjunctive)
     answer: comprenne
     why: Being unsure triggers the subjunctive, built on *ils comprennent*.
   not-think-right:
@@ -71,7 +71,7 @@ exercises:
     answer: Je (pense/crois) que c'est possible.
     why: The opinion is positive, so keep *c'est*, and do not drop *que*.
   not-think-ill:
-    translate: I don't think he is ill.
+    translate: I don't think he is ill. (use the subjunctive)
     answer: Je ne (pense/crois) pas qu'il soit malade.
     why: A negative opinion turns *est* into *soit*.
   doubt-she-comes:

@@ -1,6 +1,6 @@
 title: The subjunctive after il faut que
 note: |
-  The tenses you know so far present facts. The subjunctive presents an action as needed, wanted or uncertain. Its commonest trigger is *il faut que*, "it is necessary that", the everyday way to say that someone has to do something.
+  Most tenses you know so far present facts. The subjunctive presents an action as needed, wanted or uncertain. Its commonest trigger is *il faut que*, "it is necessary that", the everyday way to say that someone has to do something.
 
   Take the *ils* form of the present, remove *-ent*, and add the endings. The *nous* and *vous* forms look like the imparfait.
 
@@ -12,7 +12,7 @@ note: |
   | *que vous* | *finissiez* | *preniez* |
   | *qu'ils* | *finissent* | *prennent* |
 
-  With *-er* verbs, only *nous* and *vous* differ from the ordinary present.
+  With regular *-er* verbs, only *nous* and *vous* differ from the ordinary present.
 
   Similar triggers are *il vaut mieux que*, "it is better that", and *il est important que*. For a rule that applies to everyone, use an infinitive: *Il faut réserver*.
 
@@ -62,7 +62,7 @@ exercises:
     why: The *m* of *ils dorment* appears in every subjunctive form.
   must-not-go-out:
     order: You must not go out.
-    answer: Il ne faut pas que tu sortes.
+    answer: Il ne faut pas que tu sortes. | Il faut que tu ne sortes pas.
     wrong: sors
     why: The negative goes around *faut*, and the subjunctive still follows.
   write-to-her:
@@ -72,7 +72,7 @@ exercises:
     why: The stem *écriv-* comes from *ils écrivent*.
   leave-now:
     translate: I have to leave now. (use il faut que)
-    answer: Il faut que je (parte/m'en aille) maintenant. | Maintenant, il faut que je parte.
+    answer: Il faut que je (parte/m'en aille) maintenant. | Maintenant, il faut que je parte. | Il faut que j'y aille maintenant.
     why: The subjunctive restores the *t* that *je pars* lacks.
   you-answer:
     translate: You have to answer. (use il faut que and tu)

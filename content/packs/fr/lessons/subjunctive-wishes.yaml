@@ -32,7 +32,7 @@ exercises:
   same-subject:
     choice: Je préfère ___ ici. = I prefer to stay here.
     answer: rester
-    wrong: que rester | de rester
+    wrong: que rester | à rester
     why: You both prefer and stay, so a plain infinitive is enough.
   hope-you-can:
     choice: J'espère que vous ___ venir. = I hope you will be able to come.

@@ -74,13 +74,13 @@ exercises:
     why: Since *rapide* follows the noun, *le* appears twice.
   best-friend:
     translate: Paul is my best friend.
-    answer: Paul est mon meilleur (ami/copain).
+    answer: Paul est mon meilleur (ami/copain). | Paul, c'est mon meilleur (ami/copain).
     why: The possessive *mon* takes the place of *le* before *meilleur*.
   youngest:
     translate: She is the youngest in the family.
     answer: (Elle est/C'est) la plus jeune de la famille.
     why: The article is feminine for her, and the group follows *de*.
   best-restaurant:
-    translate: It's the best restaurant in Lyon.
+    translate: It's the best restaurant in Lyon. (use de)
     answer: C'est le meilleur (restaurant/resto) de Lyon.
     why: Like *bon*, *meilleur* precedes the noun, and the place takes *de*.

@@ -82,9 +82,9 @@ exercises:
     why: One hour is singular and feminine, so write *une heure*.
   ask-time:
     translate: What time is it?
-    answer: Quelle heure (est-il/il est) ? | Il est quelle heure ?
+    answer: Quelle heure (est-il/il est) ? | Il est quelle heure ? | Quelle heure est-ce qu'il est ?
     why: French asks "which hour", using *heure* for time on the clock.
   leave-at-seven:
     translate: I leave at seven o'clock.
-    answer: Je pars à (sept/7/dix-neuf) heures.
+    answer: Je pars à (sept/7/dix-neuf) heures. | À (sept/7/dix-neuf) heures, je pars.
     why: The time follows *à*, and *heures* is plural after *sept*.

@@ -1,6 +1,6 @@
 title: Before, until and as long as
 note: |
-  Conjunctions of time split into two groups. Those that look ahead to something that has not happened yet take the subjunctive. The rest take the indicative.
+  Conjunctions of time split into two groups. Those that mean "before" or "until" take the subjunctive. The rest take the indicative, even for a future event.
 
   | Subjunctive | Indicative |
   |---|---|
@@ -74,7 +74,7 @@ exercises:
     why: A second person is leaving, so use *avant que* and the subjunctive.
   waiting-for-her-answer:
     translate: I am waiting for her to answer.
-    answer: J'attends qu'elle (réponde/me réponde).
+    answer: J'attends qu'elle (réponde/me réponde). | J'attends sa réponse.
     why: English "for her to" becomes *qu'elle* with the subjunctive.
   while-he-sleeps:
     translate: I work while he sleeps.

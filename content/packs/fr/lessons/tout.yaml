@@ -70,7 +70,7 @@ exercises:
     why: As an object, *tout* goes before the infinitive.
   works-every-day:
     translate: He works every day.
-    answer: Il travaille (tous les jours/chaque jour).
+    answer: Il travaille (tous les jours/chaque jour). | (Tous les jours/Chaque jour), il travaille.
     why: Use plural *tous les jours*, or singular *chaque jour*.
   ate-everything:
     translate: She ate everything.

@@ -1,6 +1,6 @@
 title: Verbs that take both avoir and être
 note: |
-  Six verbs from the *être* group can also take a direct object. When they do, they switch to *avoir*, and the meaning shifts from moving yourself to moving something else.
+  Several verbs from the *être* group can also take a direct object. When they do, they switch to *avoir*, and the meaning shifts from moving yourself to moving something else.
 
   | With être | With avoir | Meaning with avoir |
   |---|---|---|

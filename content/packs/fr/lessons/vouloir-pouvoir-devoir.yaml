@@ -80,7 +80,7 @@ exercises:
     why: Obligation is *devoir*, not *avoir*, followed by the infinitive.
   pay-by-card:
     translate: Can I pay by card?
-    answer: (Est-ce que je peux/Je peux/Puis-je) (payer/régler) par carte ?
+    answer: (Est-ce que je peux/Je peux/Puis-je) (payer/régler) par (carte/carte bancaire/carte bleue) ?
     why: Turn *je peux payer* into a question with *est-ce que* or your voice.
   not-want-eat:
     translate: He doesn't want to eat.

@@ -26,4 +26,4 @@ dialogue:
   - learner: <Jouez|play|verb> <plus tard|later|time>, <pourvu que|provided that|connector> <vous|you|subject> <me|me|object> <préveniez|warn|verb>. = Play later, as long as you let me know.
   - partner: <Entendu|understood|expression>. <Prenez|take|verb> <mon numéro|my number|object>, <au cas où nous oublierions l'heure|in case we would forget the hour|detail>. = Agreed. Take my number, in case we lose track of time.
   - learner: <Merci|thanks|expression> <d'avoir pris le temps de m'écouter|for having taken the time to listen to me|detail>. = Thank you for taking the time to listen.
-  - partner: <C'est moi qui|it is I who|subject> <vous|you|object> <remercie|thank|verb>. <Je|I|subject> <vous|for you|recipient> <garderai|will keep|verb> <une place|a seat|object> <au concert|at the concert|place> ! = No, thank you. I'll save you a seat at the concert!
+  - partner: <C'est moi qui|it is I who|subject> <vous|you|object> <remercie|thank|verb>. <Je|I|subject> <vous|for you|recipient> <garderai|will keep|verb> <une place|a seat|object> <au concert|at the concert|place> ! = I should be thanking you. I'll save you a seat at the concert!
