@@ -76,7 +76,7 @@ exercises:
     why: The "she" form *باعت* keeps the alif.
   what-did-you-say:
     translate: What did you say? (to a man)
-    answer: ماذا قُلْتَ (/أنتَ)؟ | ما الذي قُلْتَهُ؟
+    answer: ماذا قُلْتَ؟ | ماذا قُلْتَ أنتَ؟ | ما الذي قُلْتَهُ؟
     wrong: قالت | تقول
     why: Before -ta, *قال* shortens to qul-.
   we-visited-cairo:

@@ -81,7 +81,7 @@ exercises:
     why: The ending -tu gives both "I" and the past, and movement takes *إلى*.
   when-arrive:
     translate: When did you arrive? (to a man)
-    answer: متى وَصَلْتَ (/أنتَ)؟
+    answer: متى وَصَلْتَ؟ | متى وَصَلْتَ أنتَ؟
     wrong: وَصَلَتْ | هل
     why: There is no word for "did". The question word is followed by *وَصَلْتَ*.
   she-drank:
