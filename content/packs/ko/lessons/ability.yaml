@@ -10,7 +10,7 @@ note: |
 
   In conversation the short form with *못* is the more common. It stands in the same position as *안*, so it also splits a verb made of a noun and *하다*. For the past, change the last word: *갈 수 없었어요* or *못 갔어요*.
 
-  **Watch out:** *안* means that you choose not to, while *못* means that something stops you. English "I didn't sleep" hides the difference, but Korean says *못 잤어요* unless you stayed up on purpose. Turn down an invitation with *못 가요*, since *안 가요* sounds like a refusal.
+  **Watch out:** with your own actions, *안* often suggests that you choose not to, while *못* means that something stops you. English "I didn't sleep" hides the difference, but Korean says *못 잤어요* unless you stayed up on purpose. Turn down an invitation with *못 가요*, since *안 가요* sounds like a refusal.
 vocabulary:
   - 못 = cannot = mot
   - 수 = way, possibility = su
@@ -78,11 +78,11 @@ exercises:
     why: The stem *오* takes *ㄹ*, followed by *수 있어요*.
   no-meat:
     translate: I can't eat meat.
-    answer: (저는/전/제가/) 고기(를/는/) (못 먹어요/먹을 수 없어요/먹지 못해요).
+    answer: (저는/전/저/제가/나는/) 고기(를/는/) (못 먹어요/먹을 수 없어요/먹지 못해요).
     wrong: 안 | 먹을
     why: Being unable is *못*. With *안* it would be your choice.
   english:
     translate: Can you speak English?
-    answer: 영어(를) (할/하실) 수 (있어요/있으세요)? | 영어(로/를) 말할 수 있어요? | 영어(를) 할 줄 알아요?
+    answer: 영어(를) (할/하실) 수 (있어요/있으세요)? | 영어(로/를) 말할 수 있어요? | 영어(를) 할 줄 알아요? | 영어(를) (할 줄 아세요/하실 줄 아세요/하세요/해요)?
     wrong: 해 | 못
     why: In Korean you "do" a language, so the verb is *하다*.

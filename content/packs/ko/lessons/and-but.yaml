@@ -76,16 +76,16 @@ exercises:
     why: The word for "but" is attached to the first adjective.
   difficult-fun:
     translate: Korean is difficult but fun.
-    answer: 한국어(는/가) (어렵지만/어려운데) (재미있어요/재밌어요/재미있습니다).
+    answer: 한국어(는/가) (어렵지만/어려운데) (재미있어요/재밌어요/재미있습니다). | 한국어(는/가) (어렵지만/어려운데), (재미있어요/재밌어요/재미있습니다). | 한국말(은/이) (어렵지만/어려운데), (재미있어요/재밌어요).
     wrong: 어려워지만 | 어렵고
     why: The stem *어렵* keeps its *ㅂ* before *-지만*.
   fast-cheap:
     translate: The subway is fast and cheap.
-    answer: 지하철(은/이) (빠르고 싸요/싸고 빨라요/빠르고 저렴해요).
+    answer: 지하철(은/이) (빠르고 싸요/싸고 빨라요/빠르고 저렴해요). | 지하철(은/이) 빠르고, (싸요/저렴해요).
     wrong: 빨라고 | 하고
     why: The ending *-고* goes on the unchanged stem *빠르*.
   expensive-good:
     translate: It is expensive but good.
-    answer: (비싸지만/비싼데) (좋아요/좋습니다/맛있어요).
+    answer: (비싸지만/비싼데) (좋아요/좋습니다/맛있어요). | (이거는/그거는/이건/그건/) (비싸지만/비싼데), (좋아요/좋습니다/맛있어요).
     wrong: 비싸고 | 비싸요
     why: Only the second adjective takes the polite ending.

@@ -73,12 +73,12 @@ exercises:
     why: The noun takes *인데* and leads up to the invitation.
   pretty:
     translate: It's pretty, but it's expensive. (use 데)
-    answer: 예쁜데 (비싸요/비쌉니다).
+    answer: 예쁜데 (비싸요/비쌉니다). | (이거는/그거는/이건/그건/) 예쁜데, (좀) 비싸요.
     wrong: 예쁘는데 | 예뻐는데
     why: The adjective stem *예쁘* takes *-ㄴ데*.
   umbrella:
     translate: It's raining. Do you have an umbrella? (one sentence)
-    answer: 비(가) (오는데/내리는데/오고 있는데) 우산(/이/은) (있어요/있으세요)?
+    answer: 비(가) (오는데/내리는데/오고 있는데) 우산(/이/은) (있어요/있으세요)? | 비(가) (오는데/내리는데/오고 있는데), 우산(/이/은) (있어요/있으세요)?
     wrong: 온데 | 와서
     why: The rain is the background to your question, so the verb takes *-는데*.
   busy:

@@ -1,6 +1,6 @@
 title: "Casual speech with friends: 반말"
 note: |
-  With close friends, children and younger family members, Koreans use *반말*, casual speech. For most verbs you just drop *요*: *먹어*, *갔어*. That one form makes statements, questions and commands. A few things change more.
+  With close friends, children and close family, Koreans use *반말*, casual speech. For most verbs you just drop *요*: *먹어*, *갔어*. That one form makes statements, questions and commands. A few things change more.
 
   | Polite | Casual |
   |---|---|
@@ -13,7 +13,7 @@ note: |
 
   Here you can finally say "you": *너*, or *네가* as a subject, usually pronounced *니가*. To call a friend by name, add *아* after a consonant or *야* after a vowel: *지민아*, *민수야*.
 
-  **Watch out:** English speakers often relax their language to seem friendly. In Korean, dropping *요* with a stranger, a shop assistant or anyone older is an insult. And keep the style consistent, since humble *저* does not go with a casual ending.
+  **Watch out:** English speakers often relax their language to seem friendly. In Korean, dropping *요* is rude with an adult stranger, a shop assistant or an older person who is not close to you. And keep the style consistent, since humble *저* does not go with a casual ending.
 tip: Adults agree before switching to casual speech. The older person usually proposes it with *우리 말 놓을까요?*, "Shall we drop the formalities?"
 vocabulary:
   - 나 = I (casual) = na
@@ -75,12 +75,12 @@ exercises:
     why: The suggestion ending *-자* closes the sentence.
   worry:
     translate: Don't worry. (casual)
-    answer: (걱정하지/걱정) 마.
+    answer: (걱정하지/걱정) 마. | 걱정하지 (마라/말아).
     wrong: 마세요 | 안
     why: The request *-지 마세요* shortens to *-지 마*.
   yesterday:
     translate: What did you do yesterday? (casual)
-    answer: (/너/너는) 어제 (뭐/뭘) (했어/했니/했냐)?
+    answer: (/너/너는) 어제 (뭐/뭘) (했어/했니/했냐)? | (넌 어제/어제 너/어제 너는) (뭐/뭘) (했어/했니/했냐)?
     wrong: 했어요 | 하자
     why: The casual past is the polite past without *요*.
   my-friend:

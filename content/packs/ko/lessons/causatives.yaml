@@ -15,7 +15,7 @@ note: |
 
   The suffix form tends to be hands-on. *옷을 입혔어요* means that you dressed the child yourself, while *옷을 입게 했어요* means that you had the child get dressed. Verbs in *하다* can use *시키다*: *공부시키다*.
 
-  The person affected takes *을/를*, or *에게* or *한테* if there is already another object.
+  The person affected takes *을/를*, or *에게* or *한테* if there is already another object. With *-게 하다*, *이/가* is possible too.
 
   **Watch out:** English "wake" and "boil" serve for both what happens and what you cause. Korean needs two verbs: *물이 끓어요* but *물을 끓여요*.
 vocabulary:
@@ -32,6 +32,8 @@ vocabulary:
   - 강아지 = puppy = gangaji
   - 게임 = game = geim
   - 결과 = result = gyeolgwa
+  - 먼저 = first = meonjeo
+  - 서다 = to stop, to stand = seoda
 examples:
   - <아빠가|Dad|subject> <아기에게|to the baby|recipient> <우유를|milk|object> <먹여요|feeds|verb>. = Dad is feeding the baby milk. = appaga agiege uyureul meogyeoyo.
   - <선생님이|the teacher|subject> <학생들에게|the students|recipient> <일기를|a diary|object> <쓰게 했어요|made write|verb>. = The teacher had the students keep a diary. = seonsaengnimi haksaengdeurege ilgireul sseuge haesseoyo.
@@ -58,7 +60,7 @@ exercises:
     why: The medicine is already the object, so the one who is fed takes *한테*.
   bed:
     gap: 아이를 아홉 시에 ___. = I put the child to bed at nine. (causative of 자다) = aireul ahop sie ___.
-    answer: 재웠어요 | 자게 했어요 | 재웠습니다
+    answer: 재웠어요 | 자게 했어요 | 재웠습니다 | 재워요 | 자게 해요 | 재웁니다
     wrong: 잤어요 | 자웠어요
     why: The vowel changes too, from *자다* to *재우다*.
   taxi:
@@ -79,7 +81,7 @@ exercises:
   clean:
     order: I made my younger brother clean the room.
     answer: 동생한테 방을 청소하게 했어요. | 방을 동생한테 청소하게 했어요.
-    wrong: 동생이
+    wrong: 동생에서
     why: The room is the object, so the person made to act takes *한테*.
   wake:
     translate: Please wake me at seven.

@@ -80,11 +80,11 @@ exercises:
     why: The plain past would say that it was cold. The change needs *지다*.
   singer:
     translate: I want to become a singer.
-    answer: (저는/전/제가/) 가수(가) 되고 (싶어요/싶습니다).
+    answer: (저는/전/저/제가/나는/) 가수(가) 되고 (싶어요/싶습니다).
     wrong: 가수를 | 돼고
     why: What you become takes *가*, not the object particle.
   kimchi:
     translate: I came to like kimchi.
-    answer: (저는/전/제가/) 김치(를) 좋아하게 (됐어요/되었어요/됐습니다/되었습니다). | (저는/전/제가/) 김치가 좋아졌어요.
+    answer: (저는/전/저/제가/나는/) 김치(를) 좋아하게 (됐어요/되었어요/됐습니다/되었습니다). | (저는/전/저/제가/나는/) 김치가 좋아졌어요.
     wrong: 좋아해 | 왔어요
     why: The word *좋아하다* is a verb, so it takes *-게 되다*.

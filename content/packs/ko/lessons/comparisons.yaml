@@ -30,6 +30,7 @@ vocabulary:
   - 비행기 = aeroplane = bihaenggi
   - 키 = height = ki
   - 생각 = thought = saenggak
+  - 이게 = this (subject) = ige
 examples:
   - <지하철이|the subway|subject> <버스보다|than the bus|detail> <더|more|detail> <빨라요|is fast|verb>. = The subway is faster than the bus. = jihacheori beoseuboda deo ppallayo.
   - <과일 중에서|among fruit|detail> <딸기를|strawberries|object> <제일|most|detail> <좋아해요|like|verb>. = Of all fruit, I like strawberries best. = gwail jungeseo ttalgireul jeil joahaeyo.
@@ -81,9 +82,9 @@ exercises:
     why: The adverb *가장* stands directly before the adjective.
   cheaper:
     translate: This is cheaper.
-    answer: (이게/이것이/이거/이거는/이건/이것은) 더 (싸요/저렴해요/쌉니다).
+    answer: (이게/이것이/이거/이거는/이건/이것은) 더 (싸요/저렴해요/쌉니다). | 이거가 더 싸요.
     wrong: 보다 | 제일
-    why: With no second noun there is no *보다*, and *더* makes the comparison.
+    why: With no second noun there is no *보다*, and *더* makes the comparison. The subject form of *이거* is *이게*.
   seoul:
     translate: Seoul is bigger than Busan.
     answer: 서울(이/은) 부산보다 (더) (커요/큽니다). | 부산보다 서울(이/은) (더) (커요/큽니다).

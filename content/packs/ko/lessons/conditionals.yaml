@@ -76,16 +76,16 @@ exercises:
     why: An expected future event also takes *-면*.
   tired:
     translate: If you are tired, please rest.
-    answer: (피곤하면/피곤하시면) (/좀) (쉬세요/쉬어요).
+    answer: (피곤하면/피곤하시면) (/좀) (쉬세요/쉬어요). | (만약) (피곤하면/피곤하시면), (/좀) (쉬세요/쉬어요).
     wrong: 피곤해서 | 피곤해면
     why: Being tired is only a possibility here, so it takes *-면*.
   cheap:
     translate: If it is cheap, I'm going to buy it.
-    answer: 싸면 (살 거예요/살게요/살 겁니다).
+    answer: 싸면 (살 거예요/살게요/살 겁니다). | (만약) 싸면, (저는) (그거를/그걸/그거/) (살 거예요/살게요/살 겁니다).
     wrong: 싸서 | 싸으면
     why: The stem *싸* ends in a vowel, and the future goes on the last verb.
   time:
     translate: If you have time, please come.
-    answer: 시간(이) (있으면/있으시면/되면/되시면) (오세요/와 주세요).
+    answer: 시간(이) (있으면/있으시면/되면/되시면) (오세요/와 주세요). | (만약) 시간(이) (있으면/있으시면/되면/되시면), (오세요/와 주세요/와주세요).
     wrong: 있면 | 있어서
     why: The stem *있* ends in a consonant, so it takes *-으면*.

@@ -81,16 +81,16 @@ exercises:
     why: The describing noun *한국어* (hangugeo) goes first, and only the last noun takes the ending.
   student:
     translate: I am a student.
-    answer: 학생이에요. | (저는/전/제가/) 학생(이에요/입니다).
+    answer: 학생이에요. | (저는/전/저/제가/나는/) 학생(이에요/입니다).
     wrong: 학생예요 | 의사예요
     why: No word for "I" or "a" is needed, and *학생* (haksaeng) ends in a consonant.
   doctor:
     translate: Are you a doctor?
-    answer: 의사(예요/세요/입니까)?
+    answer: 의사(예요/세요/입니까)? | 의사이세요?
     wrong: 의사에요 | 친구예요
     why: The noun *의사* (uisa) ends in a vowel, and a rising voice makes the question.
   yes-coffee:
     translate: Yes, it is coffee.
-    answer: (네/예), 커피(예요/입니다).
+    answer: (네/예), 커피(예요/입니다). | (네/예), (그거는/그건/그것은/이거는/이건) 커피(예요/입니다).
     wrong: 아니요 | 커피에요
     why: After *네* (ne) comes the noun with *예요* (yeyo), since *커피* (keopi) ends in a vowel.

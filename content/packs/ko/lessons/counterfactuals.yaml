@@ -11,9 +11,9 @@ note: |
   | *가지 말 걸 그랬어요* | I shouldn't have gone |
   | *늦을 뻔했어요* | I was nearly late |
 
-  For an unreal present, use the plain style with *면*: *제가 부자라면*, "if I were rich", or *시간이 있다면*.
+  For an unreal present, use the plain style with *면*: *시간이 있다면*, "if I had time". A noun takes *(이)라면*: *제가 부자라면*, "if I were rich".
 
-  *-(으)ㄹ 걸 그랬어요* is for your own regrets. To say what someone else should have done, use *-았/었어야 했어요*.
+  *-(으)ㄹ 걸 그랬어요* is for your own regrets, and is also written without the first space: *갈걸 그랬어요*. To say what someone else should have done, use *-았/었어야 했어요*.
 
   **Watch out:** although "should have" and "nearly" look back, the verb before *걸 그랬어요* and *뻔했어요* takes plain *-(으)ㄹ*. The past goes on the last word only.
 vocabulary:
@@ -26,6 +26,7 @@ vocabulary:
   - 부자 = rich person = buja
   - 텐데 = would, but = tende
   - 뻔했어요 = nearly did = ppeonhaesseoyo
+  - 말 = words, what someone says = mal
 examples:
   - <일찍|early|time> <출발했더라면|if we had set off|verb> <안|not|negation> <늦었을 거예요|would have been late|verb>. = If we had left early, we wouldn't have been late. = iljjik chulbalhaetdeoramyeon an neujeosseul geoyeyo.
   - <우산을|an umbrella|object> <가져올 걸 그랬어요|should have brought|verb>. = I should have brought an umbrella. = usaneul gajyeool geol geuraesseoyo.
@@ -57,7 +58,7 @@ exercises:
     why: The pattern needs *-을*, before which *듣* becomes *들*.
   rich:
     gap: 제가 부자___ 집을 살 거예요. = If I were rich, I would buy a house. = jega buja___ jibeul sal geoyeyo.
-    answer: 라면 | 였다면 | 면 | 였으면
+    answer: 라면 | 였다면 | 면 | 였으면 | 이라면 | 였더라면
     wrong: 다면 | 라서
     why: An unreal condition on a noun uses *(이)라면*.
   pity:
@@ -77,16 +78,16 @@ exercises:
     why: Both halves carry a past marker, and *안* belongs to the result.
   book:
     translate: I should have booked in advance.
-    answer: (/제가) 미리 (예약할/예약을 할) 걸 그랬어요. | 미리 (예약했어야/예약해야) (했어요/했는데).
+    answer: (/제가) 미리 (예약할/예약을 할) 걸 그랬어요. | 미리 (예약했어야/예약해야) (했어요/했는데). | (/제가) 미리 (예약할걸/예약을 할걸) 그랬어요. | 미리 (예약했어야/예약해야) 했는데요.
     wrong: 예약한 | 뻔했어요
     why: Your own regret is *-ㄹ 걸 그랬어요* on the bare stem.
   wallet:
     translate: I nearly lost my wallet.
-    answer: (저는/전/제가/) (/하마터면) 지갑(을) 잃어버릴 (뻔했어요/뻔했습니다).
+    answer: (저는/전/저/제가/나는/) (/하마터면) 지갑(을) 잃어버릴 (뻔했어요/뻔했습니다). | (하마터면) 제 지갑(을) 잃어버릴 (뻔했어요/뻔했습니다).
     wrong: 잃어버린 | 그랬어요
     why: A near miss is *-ㄹ 뻔했어요*.
   time:
     translate: If I had had time, I would have gone.
-    answer: 시간(이) (있었더라면/있었으면/있었다면) 갔을 (거예요/텐데요/텐데/겁니다).
+    answer: 시간(이) (있었더라면/있었으면/있었다면) 갔을 (거예요/텐데요/텐데/겁니다). | (만약) 시간(이) (있었더라면/있었으면/있었다면), 갔을 (거예요/텐데요/텐데/겁니다).
     wrong: 있어서 | 갈
     why: Neither thing happened, so both verbs take the past marker.

@@ -55,12 +55,12 @@ exercises:
     why: Before the consonant of *-고*, the *ㄷ* stays.
   asked:
     gap: 길을 ___. = I asked the way. (묻다) = gireul ___.
-    answer: 물었어요
+    answer: 물었어요 | 물어봤어요
     wrong: 묻었어요 | 무었어요
     why: The past ending starts with a vowel, so *묻* becomes *물*.
   listen-well:
     gap: 잘 ___. = Please listen carefully. (듣다) = jal ___.
-    answer: 들으세요 | 들어 주세요 | 들어 보세요
+    answer: 들으세요 | 들어 주세요 | 들어 보세요 | 들어주세요 | 들어보세요
     wrong: 듣으세요 | 드세요
     why: An *ㄹ* that comes from *ㄷ* stays put and still takes *으*.
   play:
@@ -80,16 +80,16 @@ exercises:
     why: The *ㄹ* of *팔다* stays before a vowel.
   music:
     translate: I listen to music.
-    answer: (저는/전/제가/) 음악(을) (들어요/듣습니다).
+    answer: (저는/전/저/제가/나는/) 음악(을) (들어요/듣습니다).
     wrong: 듣어요 | 음악에
     why: Music is a plain object, and *듣* becomes *들* before *어요*.
   open-door:
     translate: Please open the door.
-    answer: 문(을) (/좀) (여세요/열어 주세요).
+    answer: 문(을) (/좀) (여세요/열어 주세요). | 문(을) (좀) 열어주세요.
     wrong: 열으세요 | 열세요
     why: The stem *열* loses its *ㄹ* before *-세요*.
   walked:
     translate: I walked a lot yesterday.
-    answer: (저는/전/제가/) 어제(는) 많이 (걸었어요/걸었습니다). | 어제(는) (저는/전/제가/) 많이 (걸었어요/걸었습니다).
+    answer: (저는/전/저/제가/나는/) 어제(는) 많이 (걸었어요/걸었습니다). | 어제(는) (저는/전/저/제가/나는/) 많이 (걸었어요/걸었습니다).
     wrong: 걷었어요 | 걸어요
     why: The past is built on the present form *걸어요*.

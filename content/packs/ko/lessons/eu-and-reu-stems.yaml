@@ -12,7 +12,7 @@ note: |
 
   Look at the last two rows. Most stems that end in *르* do one thing more: they add a second *ㄹ* to the bottom of the previous block, which you hear as a long l.
 
-  The past is built on these forms as usual: *바빴어요*, *몰랐어요*. Other endings leave the stem alone: *쓰고 싶어요*, *바쁠 거예요*.
+  The past is built on these forms as usual: *바빴어요*, *몰랐어요*. Endings that don't start with *아* or *어* leave the stem alone: *쓰고 싶어요*, *바쁠 거예요*.
 
   **Watch out:** "I don't know" is a verb of its own, *몰라요*. **Unlike English**, Korean does not make it by adding "not" to "know".
 vocabulary:
@@ -79,12 +79,12 @@ exercises:
     why: The future ending goes on the unchanged stem *바쁘*.
   busy:
     translate: I am busy today.
-    answer: (저는/전/제가/) 오늘(은) (바빠요/바쁩니다). | 오늘(은) (저는/전/제가/) (바빠요/바쁩니다).
+    answer: (저는/전/저/제가/나는/) 오늘(은) (바빠요/바쁩니다). | 오늘(은) (저는/전/저/제가/나는/) (바빠요/바쁩니다).
     wrong: 바뻐요 | 바쁘어요
     why: The vowel of *바* chooses *아요* once the *ㅡ* has gone.
   did-not-know:
     translate: I didn't know.
-    answer: (저는/전/제가/) (몰랐어요/몰랐습니다).
+    answer: (저는/전/저/제가/나는/) (몰랐어요/몰랐습니다).
     wrong: 모랐어요 | 안
     why: The verb *모르다* is already negative, and it doubles its *ㄹ*.
   ear:

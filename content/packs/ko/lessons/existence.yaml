@@ -81,7 +81,7 @@ exercises:
     why: Only the last noun in the list takes the subject particle.
   no-time:
     translate: I don't have time.
-    answer: (저는/전/제가/) 시간(이/은/) (없어요/없습니다).
+    answer: (저는/전/저/제가/나는/) 시간(이/은/) (없어요/없습니다).
     wrong: 있어요 | 시간가
     why: Time is the subject of *없어요* (eopseoyo), and *시간* (sigan) ends in a consonant.
   umbrella:
@@ -91,6 +91,6 @@ exercises:
     why: Leave out "you" and ask whether an umbrella exists.
   have-car:
     translate: I have a car.
-    answer: (저는/전/제가/) (차/자동차)(가/) (있어요/있습니다).
+    answer: (저는/전/저/제가/나는/) (차/자동차)(가/) (있어요/있습니다).
     wrong: 차이 | 예요
     why: What you own is the subject, and *차* (cha) ends in a vowel.

@@ -47,7 +47,7 @@ exercises:
   not-once:
     choice: 한 번___ 안 가 봤어요. = I haven't been even once. = han beon___ an ga bwasseoyo.
     answer: 도
-    wrong: 만 | 을
+    wrong: 만 | 이
     why: With a negative, *한 번도* means "not even once".
   shoes:
     gap: 이 신발을 ___ 봐도 돼요? = May I try these shoes on? (신다) = i sinbareul ___ bwado dwaeyo?
@@ -86,6 +86,6 @@ exercises:
     why: A recommendation is softer with *-어 보세요* than as a plain request.
   tteokbokki:
     translate: I have tried tteokbokki.
-    answer: (저는/전/제가/) 떡볶이(를) (먹어 봤어요/먹어봤어요/먹어 봤습니다). | (저는/전/제가/) 떡볶이(를) (먹어 본/먹어본/먹은) 적(이) 있어요.
+    answer: (저는/전/저/제가/나는/) 떡볶이(를) (먹어 봤어요/먹어봤어요/먹어 봤습니다). | (저는/전/저/제가/나는/) 떡볶이(를) (먹어 본/먹어본/먹은) 적(이) 있어요.
     wrong: 먹고 | 보세요
     why: Korean names the action, eating, and adds the past of *보다*.

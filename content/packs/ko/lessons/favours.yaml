@@ -81,7 +81,7 @@ exercises:
     why: The verb *돕다* becomes *도와*, and this common pair is written as one word.
   slowly:
     translate: Please speak slowly. (as a favour)
-    answer: (/좀) 천천히 (말해/말씀해/이야기해/얘기해) 주세요. | 천천히 (/좀) (말해/말씀해/이야기해/얘기해) 주세요. | (좀) 천천히 말해주세요.
+    answer: (/좀) 천천히 (말해/말씀해/이야기해/얘기해) 주세요. | 천천히 (/좀) (말해/말씀해/이야기해/얘기해) 주세요. | (좀) 천천히 말해주세요. | (좀) 천천히 (말씀해주세요/이야기해주세요/얘기해주세요). | 천천히 좀 (말해주세요/말씀해주세요).
     wrong: 말하 | 드릴까요
     why: You are the one who benefits, so ask with *-해 주세요*.
   wait:

@@ -6,7 +6,7 @@ note: |
   |---|---|---|
   | a vowel | *-ㄹ 거예요* | *갈 거예요* |
   | a consonant | *-을 거예요* | *먹을 거예요* |
-  | *ㄹ* | *거예요* | *살 거예요* |
+  | *ㄹ* | *거예요* | *살다 → 살 거예요* |
 
   About your own actions, it states a plan: *내일 쉴 거예요*, "I'm going to rest tomorrow". About things that you don't control, it is a prediction, often with a sense of "probably": *비가 올 거예요*.
 
@@ -54,12 +54,12 @@ exercises:
     why: The stem *읽* ends in a consonant cluster, so it takes *-을*.
   fun:
     gap: 그 영화는 ___ 거예요. = That film will be fun. (재미있다) = geu yeonghwaneun ___ geoyeyo.
-    answer: 재미있을
+    answer: 재미있을 | 재밌을
     wrong: 재미있어 | 재미일
     why: With an adjective, the same ending makes a prediction.
   offer:
     gap: 커피는 제가 ___. = I'll buy the coffee. (사다, as an offer) = keopineun jega ___.
-    answer: 살게요
+    answer: 살게요 | 사 줄게요 | 사 드릴게요 | 사겠습니다
     wrong: 사을게요 | 샀어요
     why: An offer made on the spot takes *-ㄹ게요*.
   rest-home:
@@ -79,11 +79,11 @@ exercises:
     why: Ask about a plan with *할 거예요*. The promise form cannot be a question.
   will-rain:
     translate: It will rain tomorrow.
-    answer: 내일(은) 비(가) (올/내릴) 거예요. | 비(가) 내일(은) (올/내릴) 거예요.
+    answer: 내일(은) 비(가) (올/내릴) 거예요. | 비(가) 내일(은) (올/내릴) 거예요. | 내일(은) 비(가) (와요/올 겁니다/오겠습니다).
     wrong: 올게요 | 와
     why: Rain "comes" in Korean, and a forecast uses *-ㄹ 거예요*.
   will-study:
     translate: I'm going to study Korean.
-    answer: (저는/전/제가/) 한국어(를) 공부할 (거예요/겁니다). | (저는/전/제가/) 한국어 공부(를) 할 거예요.
+    answer: (저는/전/저/제가/나는/) 한국어(를) 공부할 (거예요/겁니다). | (저는/전/저/제가/나는/) 한국어 공부(를) 할 거예요. | (저는/전/저/제가/나는/) 한국말(을) 공부할 거예요.
     wrong: 공부해 | 공부하을
     why: The stem *공부하* ends in a vowel and takes *ㄹ*.

@@ -23,6 +23,7 @@ vocabulary:
   - 아마 = probably = ama
   - 맞다 = to be right = matda
   - 고장 나다 = to break down = gojang nada
+  - 조금 = a little = jogeum
 examples:
   - <밖에|outside|place> <비가|rain|subject> <오는 것 같아요|seems to be coming|verb>. = It seems to be raining outside. = bakke biga oneun geot gatayo.
   - <감기에|a cold|detail> <걸린 것 같아요|seem to have caught|verb>. = I think I've caught a cold. = gamgie geollin geot gatayo.
@@ -79,7 +80,7 @@ exercises:
     why: A guess about tomorrow takes the future modifier.
   busy:
     translate: Yuna (유나 씨) seems busy.
-    answer: 유나 씨(는/가) (바쁜/바쁘신) (것/거) (같아요/같습니다). | 유나 씨(는/가) 바빠 보여요.
+    answer: 유나 씨(는/가) (바쁜/바쁘신) (것/거) (같아요/같습니다). | 유나 씨(는/가) 바빠 보여요. | 유나 씨(는/가) 바쁜가 봐요.
     wrong: 바쁘는 | 바쁘기
     why: Being busy is an adjective in Korean, so it takes *-ㄴ*.
   fun:

@@ -13,9 +13,9 @@ note: |
   | *ㅂ ㅍ* | p | *밥* (bap) |
   | *ㅇ* | ng | *방* (bang) |
 
-  **Unlike English**, final k, t and p are not released: close your mouth on the sound and stop.
+  **Unlike English**, final k, t and p are not released: close your mouth on the sound and stop. A few blocks end in two different letters, and on their own they sound only one: *닭* (dak), "chicken".
 
-  When the next block starts with the silent circle, the final consonant slides over into it: *한국* (hanguk) becomes *한국어* (hangugeo). Before n or m, the sounds k, t and p turn into ng, n and m, as in *감사합니다* (gamsahamnida), "thank you".
+  When the next block starts with the silent circle, a final consonant other than ng or h slides over into it: *한국* (hanguk) becomes *한국어* (hangugeo). Before n or m, the sounds k, t and p turn into ng, n and m, as in *감사합니다* (gamsahamnida), "thank you".
 
   **Watch out:** the circle is silent at the start of a block but says ng at the bottom. Always notice whether a word has a final consonant, because many endings depend on it.
 tip: The greeting *안녕하세요* (annyeonghaseyo) works at any time of day. Say it with a slight bow of the head, and expect the same words back.
@@ -32,6 +32,7 @@ vocabulary:
   - 사람 = person = saram
   - 안녕하세요 = hello = annyeonghaseyo
   - 감사합니다 = thank you = gamsahamnida
+  - 김치 = kimchi = gimchi
 examples:
   - <한국|Korea|detail> <사람|person|subject> = a Korean = hanguk saram
   - <선생님|teacher|expression>, <안녕하세요|hello|expression>? = Hello, teacher. = seonsaengnim, annyeonghaseyo?

@@ -79,7 +79,7 @@ exercises:
     why: An honoured subject takes *께서*, and the verb matches it.
   sleep-well:
     translate: Did you sleep well? (to your grandfather)
-    answer: (잘/안녕히) 주무셨어요?
+    answer: (잘/안녕히) 주무셨어요? | 할아버지, (잘/안녕히) 주무셨어요? | (잘/안녕히) 주무셨습니까?
     wrong: 자셨어요 | 주무세요
     why: Sleeping has its own honorific verb, *주무시다*.
   where-live:

@@ -69,7 +69,7 @@ exercises:
     why: The word *싫어요* (sireoyo) is an adjective, so the exam is its subject.
   this-cafe:
     gap: 저는 이 카페가 ___. = I like this café. = jeoneun i kapega ___.
-    answer: 좋아요 | 좋습니다
+    answer: 좋아요 | 좋습니다 | 마음에 들어요
     wrong: 좋아해요 | 싫어해요
     why: The café has the subject particle *가* (ga), so the adjective follows.
   friend-cats:
@@ -84,7 +84,7 @@ exercises:
     why: The subject particle on *노래가* (noraega) calls for the adjective.
   korean-food:
     translate: I like Korean food.
-    answer: (저는/전/제가/) 한국 음식(을) (좋아해요/좋아합니다). | (저는/전/제가/) 한국 음식(이) 좋아요.
+    answer: (저는/전/저/제가/나는/) 한국 음식(을) (좋아해요/좋아합니다). | (저는/전/나는/) 한국 음식(이) 좋아요.
     wrong: 음식를 | 싫어해요
     why: With the verb *좋아해요* (joahaeyo), the food is an object and takes *을* (eul).
   like-kimchi:
@@ -94,6 +94,6 @@ exercises:
     why: Pair *김치를* (gimchireul) with the verb, or *김치가* (gimchiga) with the adjective.
   yuna-rain:
     translate: Yuna (유나 씨) dislikes rain.
-    answer: 유나 씨(는/가) 비(를) (싫어해요/싫어합니다/안 좋아해요).
+    answer: 유나 씨(는/가) 비(를) (싫어해요/싫어합니다/안 좋아해요). | 유나 씨(는/가) 비(를) 좋아하지 않아요.
     wrong: 싫어요 | 비가
     why: These are someone else's feelings, so use the verb with an object.

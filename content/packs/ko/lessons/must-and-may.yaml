@@ -77,7 +77,7 @@ exercises:
     why: In a ban, *안* goes before *돼요*, not before the main verb.
   go-home:
     translate: I have to go home.
-    answer: (저는/전/제가/) 집에 가야 (돼요/해요/합니다/됩니다).
+    answer: (저는/전/저/제가/나는/) 집에 가야 (돼요/해요/합니다/됩니다). | (저는/전/저/제가/나는/) 집으로 가야 (돼요/해요).
     wrong: 가도 | 되요
     why: The present *가요* gives *가야*, followed by *돼요*.
   sit:
@@ -87,6 +87,6 @@ exercises:
     why: Permission is built on *앉아요*, with *도*.
   work:
     translate: I have to work tomorrow.
-    answer: (저는/전/제가/) 내일(은) (일해야/일을 해야) (돼요/해요/합니다/됩니다). | 내일(은) (저는/전/제가/) (일해야/일을 해야) (돼요/해요/합니다/됩니다).
+    answer: (저는/전/저/제가/나는/) 내일(은) (일해야/일을 해야) (돼요/해요/합니다/됩니다). | 내일(은) (저는/전/저/제가/나는/) (일해야/일을 해야) (돼요/해요/합니다/됩니다).
     wrong: 일하야 | 일해도
     why: The verb *일하다* becomes *일해야*, and the present covers tomorrow.

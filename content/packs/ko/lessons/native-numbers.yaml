@@ -93,11 +93,11 @@ exercises:
     why: Korean asks "how many years of age", with *몇* (myeot) and *살* (sal).
   ten-apples:
     translate: There are ten apples. (number in Hangul)
-    answer: 사과(가) 열 개 (있어요/있습니다). | 사과 열 개가 있어요.
+    answer: 사과(가) 열 개 (있어요/있습니다). | 사과 열 개가 있어요. | 열 개의 사과가 있어요.
     wrong: 십 | 마리
     why: Apples are things, so use the native *열* (yeol) with *개* (gae).
   two-coffees:
     translate: I drink two cups of coffee. (number in Hangul)
-    answer: (저는/전/제가/) 커피(를) 두 잔 (마셔요/마십니다). | (저는/전/제가/) 커피 두 잔을 마셔요.
+    answer: (저는/전/저/제가/나는/) 커피(를) 두 잔 (마셔요/마십니다). | (저는/전/저/제가/나는/) 커피 두 잔을 마셔요. | (저는/전/저/제가/나는/) 두 잔의 커피를 마셔요.
     wrong: 둘 | 병
     why: The number *둘* (dul) becomes *두* (du) before the counter for cups.

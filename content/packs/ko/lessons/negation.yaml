@@ -77,16 +77,16 @@ exercises:
     why: The verb *일하다* (ilhada) splits into its noun and *해요* (haeyo).
   not-expensive:
     translate: It is not expensive.
-    answer: 안 비싸요. | 비싸지 (않아요/않습니다). | (이거는/그거는/이건/그건) 안 비싸요.
+    answer: 안 비싸요. | 비싸지 (않아요/않습니다). | (이거는/그거는/이건/그건) 안 비싸요. | (이거는/그거는/이건/그건) 비싸지 않아요.
     wrong: 아니에요 | 없어요
     why: Adjectives take *안* (an) just as verbs do.
   no-coffee:
     translate: I don't drink coffee.
-    answer: (저는/전/제가/) 커피(를/는/) (안 마셔요/마시지 않아요/안 마십니다).
+    answer: (저는/전/저/제가/나는/) 커피(를/는/) (안 마셔요/마시지 않아요/안 마십니다).
     wrong: 아니요 | 없어요
     why: Nothing can come between *안* (an) and *마셔요* (masyeoyo).
   no-exercise:
     translate: I don't exercise.
-    answer: (저는/전/제가/) 운동(/을/은) (안 해요/안 합니다/하지 않아요). | (저는/전/제가/) 운동하지 않아요.
+    answer: (저는/전/저/제가/나는/) 운동(/을/은) (안 해요/안 합니다/하지 않아요). | (저는/전/저/제가/나는/) 운동하지 않아요.
     wrong: 운동해요 | 아니에요
     why: Exercising is the noun *운동* (undong) plus "do", so the negative goes in the middle.

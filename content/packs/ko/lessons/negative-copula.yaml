@@ -61,7 +61,7 @@ exercises:
     why: The final l of *술* (sul) is a consonant.
   answer-no:
     gap: ___, 가수가 아니에요. = No, I am not a singer. = ___, gasuga anieyo.
-    answer: 아니요 | 아뇨
+    answer: 아니요 | 아뇨 | 아니에요
     wrong: 하고 | 없어요
     why: The answer "no" is the three-syllable *아니요* (aniyo).
   not-japanese:
@@ -81,11 +81,11 @@ exercises:
     why: The noun *커피* (keopi) ends in a vowel and takes *가* (ga) before the negative.
   not-teacher:
     translate: I am not a teacher.
-    answer: (저는/전/제가/) 선생님(이/은/) (아니에요/아닙니다).
+    answer: (저는/전/저/제가/나는/) 선생님(이/은/) (아니에요/아닙니다).
     wrong: 아니요 | 선생님가
     why: The job takes *이* (i) because *선생님* (seonsaengnim) ends in a consonant.
   not-my-book:
     translate: It is not my book.
-    answer: (제/저의) 책(이/은/) (아니에요/아닙니다). | (그거는/그건/그것은/이거는/이건) 제 책(이/) 아니에요.
+    answer: (제/저의) 책(이/은/) (아니에요/아닙니다). | (그거는/그건/그것은/이거는/이건) 제 책(이/) 아니에요. | (그거는/그건/그것은/이거는/이건/) 내 책(이/) 아니에요.
     wrong: 없어요 | 책가
     why: No word for "it" is needed, only *제 책이* (je chaegi) and the negative.

@@ -58,7 +58,7 @@ exercises:
     why: An action in the present takes *-는*.
   made:
     gap: 이거는 엄마가 ___ 케이크예요. = This is a cake that Mum made. (만들다) = igeoneun eommaga ___ keikeuyeyo.
-    answer: 만든 | 만드신
+    answer: 만든 | 만드신 | 만들어 준 | 만들어 주신
     wrong: 만들은 | 만드는
     why: The stem drops its *ㄹ* before past *-ㄴ*.
   book-gave:
@@ -73,16 +73,16 @@ exercises:
     why: The object stays before its verb, and the whole clause precedes *사람*.
   good-person:
     translate: Minsu (민수 씨) is a good person.
-    answer: 민수 씨(는/가) 좋은 (사람이에요/사람입니다/분이에요/분이세요).
+    answer: 민수 씨(는/가) 좋은 (사람이에요/사람입니다/분이에요/분이세요). | 민수 씨(는/가) 착한 사람이에요.
     wrong: 좋는 | 좋아
     why: The adjective *좋다* takes *-은* before a noun.
   no-time:
     translate: I have no time to sleep.
-    answer: (저는/전/제가/) (잘/잠잘/잠을 잘) 시간(이) (없어요/없습니다).
+    answer: (저는/전/저/제가/나는/) (잘/잠잘/잠을 잘) 시간(이) (없어요/없습니다).
     wrong: 잔 | 자고
     why: Time for something not yet done uses the future form, *잘 시간*.
   song:
     translate: It is a song that I like.
-    answer: (제가) 좋아하는 노래(예요/입니다).
+    answer: (제가) 좋아하는 노래(예요/입니다). | (이거는/이건/그거는/그건/) (제가/내가) 좋아하는 노래예요.
     wrong: 좋아한 | 저는
     why: The verb *좋아하다* takes present *-는*, and its subject is *제가*.

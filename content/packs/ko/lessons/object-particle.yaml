@@ -78,16 +78,16 @@ exercises:
     why: The buyer takes the subject particle and the bread takes *을* (eul).
   drink-water:
     translate: I drink water.
-    answer: (저는/전/제가/) 물(을) (마셔요/마십니다).
+    answer: (저는/전/저/제가/나는/) 물(을) (마셔요/마십니다).
     wrong: 물를 | 물이
     why: The noun *물* (mul) ends in the consonant l, so it takes *을* (eul).
   watch-film:
     translate: I am watching a film.
-    answer: (저는/전/제가/) 영화(를) (봐요/봅니다/보고 있어요).
+    answer: (저는/전/저/제가/나는/) 영화(를) (봐요/봅니다/보고 있어요).
     wrong: 영화을 | 읽어요
     why: The film is the object of *봐요* (bwayo), and *영화* (yeonghwa) ends in a vowel.
   meet-friend:
     translate: I am meeting a friend tomorrow.
-    answer: (저는/전/제가/) 내일 친구(를/하고/) (만나요/만납니다/만날 거예요). | 내일 (저는/전/제가/) 친구(를/하고/) (만나요/만납니다/만날 거예요). | (저는/전/제가/) 친구를 내일 만나요.
+    answer: (저는/전/저/제가/나는/) 내일 친구(를/하고/) (만나요/만납니다/만날 거예요). | 내일 (저는/전/저/제가/나는/) 친구(를/하고/) (만나요/만납니다/만날 거예요). | (저는/전/저/제가/나는/) 친구를 내일 만나요. | (저는/전/저/제가/나는/) 내일 친구(랑/와) 만나요.
     wrong: 친구가 | 오늘
     why: The friend is the one being met, so it takes *를* (reul).

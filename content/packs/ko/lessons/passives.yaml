@@ -32,6 +32,7 @@ vocabulary:
   - 경찰 = police = gyeongchal
   - 모기 = mosquito = mogi
   - 갑자기 = suddenly = gapjagi
+  - 끊다 = to cut off = kkeunta
 examples:
   - <제 방에서|from my room|place> <바다가|the sea|subject> <보여요|is seen|verb>. = You can see the sea from my room. = je bangeseo badaga boyeoyo.
   - <도둑이|the thief|subject> <경찰에게|by the police|detail> <잡혔어요|was caught|verb>. = The thief was caught by the police. = dodugi gyeongcharege japyeosseoyo.

@@ -33,6 +33,7 @@ vocabulary:
   - 버스가 = bus (subject) = beoseuga
   - 였어요 = was (after a vowel) = yeosseoyo
   - 이었어요 = was (after a consonant) = ieosseoyo
+  - 그 = that (before a noun) = geu
 examples:
   - <어제|yesterday|time> <시장에|to the market|place> <갔어요|went|verb>. = I went to the market yesterday. = eoje sijange gasseoyo.
   - <저는|as for me|topic> <미국에서|from the USA|place> <왔어요|came|verb>. = I am from the USA. = jeoneun migugeseo wasseoyo.
@@ -84,16 +85,16 @@ exercises:
     why: The time comes first, and the question word stays just before the verb.
   ate-bread:
     translate: I ate bread.
-    answer: (저는/전/제가/) 빵(을) (먹었어요/먹었습니다).
+    answer: (저는/전/저/제가/나는/) 빵(을) (먹었어요/먹었습니다).
     wrong: 먹았어요 | 먹어요
     why: The present *먹어요* (meogeoyo) keeps its eo in the past.
   saw-film:
     translate: I watched a film yesterday.
-    answer: (저는/전/제가/) 어제 영화(를) (봤어요/보았어요/봤습니다). | 어제 (저는/전/제가/) 영화(를) (봤어요/보았어요/봤습니다). | (저는/전/제가/) 영화를 어제 봤어요.
+    answer: (저는/전/저/제가/나는/) 어제 영화(를) (봤어요/보았어요/봤습니다). | 어제 (저는/전/저/제가/나는/) 영화(를) (봤어요/보았어요/봤습니다). | (저는/전/저/제가/나는/) 영화를 어제 봤어요.
     wrong: 봐요 | 내일
     why: Even with *어제* (eoje), the verb must be past, built on *봐요* (bwayo).
   met-friend:
     translate: I met a friend.
-    answer: (저는/전/제가/) 친구(를/하고/) (만났어요/만났습니다).
+    answer: (저는/전/저/제가/나는/) 친구(를/하고/) (만났어요/만났습니다). | (저는/전/저/제가/나는/) 친구(랑/와) 만났어요.
     wrong: 만나었어요 | 친구가
     why: The past of *만나요* (mannayo) adds *ㅆ* under its second block.

@@ -8,7 +8,7 @@ note: |
   | being in or at | *에* | *집에 있어요* (jibe isseoyo) |
   | doing something at | *에서* (eseo) | *집에서 공부해요* (jibeseo gongbuhaeyo) |
 
-  Neither particle changes shape after a consonant or a vowel. With a verb of movement, *에서* means "from": *학교에서 와요* (hakgyoeseo wayo), "I am coming from school".
+  Neither particle changes shape after a consonant or a vowel. With "go" or "come", *에서* means "from": *학교에서 와요* (hakgyoeseo wayo), "I am coming from school".
 
   To be more exact, add a position word after the noun: *앞* (ap) for "in front", *옆* (yeop) for "beside" or *안* (an) for "inside". So *가방 안에* (gabang ane) is "inside the bag".
 
@@ -32,6 +32,7 @@ vocabulary:
   - 어디에서 = where (an action) = eodieseo
   - 식당에서 = at the restaurant = sikdangeseo
   - 커피를 = coffee (object) = keopireul
+  - 부산 = Busan = busan
 examples:
   - <저는|as for me|topic> <회사|company|place><에|to|particle> <가요|go|verb>. = I am going to the office. = jeoneun hoesae gayo.
   - <식당|restaurant|place><에서|at|particle> <밥을|a meal|object> <먹어요|eat|verb>. = I eat at a restaurant. = sikdangeseo babeul meogeoyo.
@@ -55,7 +56,7 @@ exercises:
     choice: 친구가 부산___ 와요. = My friend is coming from Busan. = chinguga busan___ wayo.
     answer: 에서
     wrong: 에 | 하고
-    why: With a verb of movement, *에서* (eseo) marks the starting point.
+    why: With "go" or "come", *에서* (eseo) marks the starting point.
   market:
     gap: 시장___ 사과를 사요. = I buy apples at the market. = sijang___ sagwareul sayo.
     answer: 에서 | 서
@@ -68,7 +69,7 @@ exercises:
     why: A position with *있어요* (isseoyo) takes *에* (e) after the position word.
   meet-in-front:
     gap: 학교 앞___ 만나요. = We are meeting in front of the school. = hakgyo ap___ mannayo.
-    answer: 에서 | 서
+    answer: 에서
     wrong: 에 | 이
     why: Meeting is an action, so even a position word takes *에서* (eseo).
   cafe-coffee:
@@ -83,12 +84,12 @@ exercises:
     why: The position word follows its noun, the reverse of English.
   go-school:
     translate: I am going to school.
-    answer: (저는/전/제가/) 학교(에/로/) (가요/갑니다).
+    answer: (저는/전/저/제가/나는/) 학교(에/로/) (가요/갑니다).
     wrong: 학교에서 | 있어요
     why: The school is where you are heading, so it takes *에* (e).
   at-home:
     translate: I am at home.
-    answer: (저는/전/제가/) 집에 (있어요/있습니다). | (저는/전/제가/) 집이에요.
+    answer: (저는/전/저/제가/나는/) 집에 (있어요/있습니다). | (저는/전/저/제가/나는/) 집이에요.
     wrong: 집에서 | 가요
     why: No action is taking place, so the particle is *에* (e).
   where-work:

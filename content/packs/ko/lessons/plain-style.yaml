@@ -15,7 +15,7 @@ note: |
 
   You will also hear this style when people exclaim to themselves: *맛있다!*
 
-  **Watch out:** adjectives look just like their dictionary form, but action verbs never do. *필요하다* and *싶다* are adjectives in Korean, although "need" and "want" are verbs in English.
+  **Watch out:** adjectives look just like their dictionary form, but action verbs in ordinary sentences do not. *필요하다* and *싶다* are adjectives in Korean, although "need" and "want" are verbs in English.
 tip: News is written in the plain style but read aloud in the formal *-습니다* style, which you also hear in announcements, presentations and job interviews.
 vocabulary:
   - 수도 = capital city = sudo
@@ -29,6 +29,8 @@ vocabulary:
   - 일기 = diary = ilgi
   - 사용하다 = to use = sayonghada
   - 문제 = problem = munje
+  - 자동차 = car = jadongcha
+  - 그는 = he (in writing) = geuneun
 examples:
   - <한국 사람들은|Koreans|topic> <설날에|at Lunar New Year|time> <떡국을|rice cake soup|object> <먹는다|eat|verb>. = Koreans eat rice cake soup at Lunar New Year. = hanguk saramdeureun seollare tteokgugeul meongneunda.
   - <지난해|last year|time> <관광객이|tourists|subject> <크게|greatly|detail> <늘었다|increased|verb>. = Tourist numbers rose sharply last year. = jinanhae gwangwanggaegi keuge neureotda.

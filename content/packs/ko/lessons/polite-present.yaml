@@ -52,7 +52,7 @@ exercises:
     choice: 날씨가 ___. = The weather is good. = nalssiga ___.
     answer: 좋아요
     wrong: 좋어요 | 좋이에요
-    why: The stem *좋* (jot) has the vowel o, so it takes *아요* (ayo). An adjective needs no word for "is".
+    why: The stem of *좋다* (jota) has the vowel o, so it takes *아요* (ayo). An adjective needs no word for "is".
   drink:
     choice: 뭐 ___? = What are you drinking? = mwo ___?
     answer: 마셔요
@@ -65,12 +65,12 @@ exercises:
     why: Without *요* (yo) the question is casual, which is rude to a stranger.
   study:
     gap: 동생은 지금 ___. = My younger brother is studying now. (공부하다) = dongsaengeun jigeum ___.
-    answer: 공부해요
+    answer: 공부해요 | 공부를 해요 | 공부하고 있어요
     wrong: 공부하요 | 공부하어요
     why: Every verb in *하다* (hada) changes it to *해요* (haeyo).
   come:
     gap: 기차가 ___. = The train is coming. (오다) = gichaga ___.
-    answer: 와요
+    answer: 와요 | 오고 있어요
     wrong: 오요 | 워요
     why: The stem *오* (o) and the ending *아요* (ayo) merge into *와요* (wayo).
   cheap:
@@ -90,7 +90,7 @@ exercises:
     why: With *내일* (naeil), the present form describes a plan.
   work-today:
     translate: I am working today.
-    answer: (저는/전/제가/) 오늘(/은) (일해요/일을 해요/일합니다). | 오늘(/은) (저는/전/제가/) (일해요/일을 해요/일합니다).
+    answer: (저는/전/저/제가/나는/) 오늘(/은) (일해요/일을 해요/일합니다). | 오늘(/은) (저는/전/저/제가/나는/) (일해요/일을 해요/일합니다).
     wrong: 일하요 | 내일
     why: The time goes before the verb, and *일하다* (ilhada) becomes *일해요* (ilhaeyo).
   kimchi-tasty:

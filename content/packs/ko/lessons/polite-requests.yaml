@@ -11,7 +11,7 @@ note: |
 
   For "please don't", add *지 마세요* (ji maseyo) to any stem: *가지 마세요* (gaji maseyo).
 
-  **Unlike English**, there is no separate word for "please". The politeness is in the ending. Eating and drinking even have a polite word of their own, *드세요* (deuseyo).
+  **Unlike English**, you need no separate word for "please". The politeness is in the ending. Eating and drinking even have a polite word of their own, *드세요* (deuseyo).
 
   **Watch out:** this ending shows respect for the person who does the action, so never use it about yourself. If someone tells you *가세요* (gaseyo), your answer is *네, 가요* (ne, gayo).
 tip: There are two goodbyes. Say *안녕히 가세요* (annyeonghi gaseyo), "go in peace", to someone who is leaving, and *안녕히 계세요* (annyeonghi gyeseyo), "stay in peace", to someone who is staying, such as a shopkeeper.
@@ -61,17 +61,17 @@ exercises:
     why: The ending *세요* (seyo) honours the doer, so it cannot be used for yourself.
   wait:
     gap: 여기에서 ___. = Please wait here. (기다리다) = yeogieseo ___.
-    answer: 기다리세요 | 기다려 주세요
+    answer: 기다리세요 | 기다려 주세요 | 기다려주세요
     wrong: 기다리으세요 | 기다려세요
     why: The stem *기다리* (gidari) ends in a vowel, so add *세요* (seyo) directly.
   do-not-buy:
     gap: 그거는 사지 ___. = Please don't buy that. = geugeoneun saji ___.
-    answer: 마세요
+    answer: 마세요 | 말아요 | 말아 주세요
     wrong: 주세요 | 안
     why: A negative request is the stem with *지* (ji) and then *마세요* (maseyo).
   sit:
     gap: 의자에 ___. = Please sit on the chair. (앉다) = uijae ___.
-    answer: 앉으세요 | 앉아 주세요
+    answer: 앉으세요 | 앉아 주세요 | 앉아주세요
     wrong: 앉세요 | 앉아세요
     why: A stem with a final consonant needs the linking vowel *으* (eu).
   one-coffee:
@@ -91,7 +91,7 @@ exercises:
     why: The noun needs no particle before *주세요* (juseyo).
   come-tomorrow:
     translate: Please come tomorrow.
-    answer: 내일 (오세요/와 주세요).
+    answer: 내일 (오세요/와 주세요). | 내일 와주세요.
     wrong: 와세요 | 오으세요
     why: The ending goes on the bare stem *오* (o).
   do-not-go:

@@ -75,12 +75,12 @@ exercises:
     why: The first verb stays bare even when the action is past.
   on-my-way:
     translate: I'm on my way now. (going, in progress)
-    answer: (저는/전/제가/) 지금 (가고 있어요/가고 있습니다/가는 중이에요). | 지금 (저는/전/제가/) (가고 있어요/가고 있습니다/가는 중이에요).
+    answer: (저는/전/저/제가/나는/) 지금 (가고 있어요/가고 있습니다/가는 중이에요). | 지금 (저는/전/저/제가/나는/) (가고 있어요/가고 있습니다/가는 중이에요).
     wrong: 싶어요 | 갈
     why: The journey has begun, so *가다* takes *-고 있어요*.
   lunch:
     translate: I'm in the middle of eating lunch.
-    answer: (저는/전/제가/) (/지금) 점심(을) (먹고 있어요/먹고 있습니다/먹는 중이에요).
+    answer: (저는/전/저/제가/나는/) (/지금) 점심(을) (먹고 있어요/먹고 있습니다/먹는 중이에요).
     wrong: 먹어 | 없어요
     why: "\"In the middle of\" is exactly what *-고 있어요* stresses."
   what-doing:

@@ -54,7 +54,7 @@ exercises:
     why: This invitation is literally "come to play", and an *ㄹ* stem takes no *으*.
   move:
     gap: 내년에 ___ 해요. = I'm planning to move house next year. (이사하다) = naenyeone ___ haeyo.
-    answer: 이사하려고 | 이사하려 | 이사할까
+    answer: 이사하려고 | 이사하려 | 이사할까 | 이사를 하려고 | 이사하고자
     wrong: 이사하러 | 이사해서
     why: An intention is *-려고* followed by *하다*.
   photo:
@@ -79,11 +79,11 @@ exercises:
     why: Going somewhere for a purpose, as a suggestion, takes *-러*.
   meant:
     translate: I meant to call.
-    answer: (저는/전/제가/) (전화하려고/전화를 하려고) (했어요/했습니다/했는데요).
+    answer: (저는/전/저/제가/나는/) (전화하려고/전화를 하려고) (했어요/했습니다/했는데요).
     wrong: 전화하러 | 갔어요
     why: An intention that came to nothing is *-려고 했어요*.
   family:
     translate: I work for my family's sake.
-    answer: (저는/전/제가/) (/제/우리) 가족을 (위해/위해서/위하여) (일해요/일합니다/일을 해요).
+    answer: (저는/전/제가/) (/제/우리) 가족을 (위해/위해서/위하여) (일해요/일합니다/일을 해요). | 나는 (/내/우리) 가족을 (위해/위해서) 일해요.
     wrong: 가족이 | 가족한테
     why: The people who benefit take *을* and then *위해*.

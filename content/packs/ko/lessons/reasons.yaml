@@ -15,7 +15,7 @@ note: |
 
   When the second half is a request or a suggestion, use *-(으)니까* on the stem instead: *비가 오니까 택시를 타세요*, "It's raining, so take a taxi".
 
-  **Watch out:** never put the past marker before *서*. The last verb sets the time for the whole sentence, so "I was ill, so I rested" is *아파서 쉬었어요*, not *아팠어서*.
+  **Watch out:** careful Korean puts no past marker before *서*, though you may hear one in casual speech. The last verb sets the time for the whole sentence, so "I was ill, so I rested" is *아파서 쉬었어요*, not *아팠어서*.
 vocabulary:
   - 늦다 = to be late = neutda
   - 많다 = to be many = manta
@@ -82,11 +82,11 @@ exercises:
     why: Apologies give their cause with *-어서*, never with *-니까*.
   busy:
     translate: I'm busy, so I can't go.
-    answer: (저는/전/제가/) (바빠서/바쁘니까) (못 가요/갈 수 없어요/가지 못해요).
+    answer: (저는/전/저/제가/나는/) (바빠서/바쁘니까) (못 가요/갈 수 없어요/가지 못해요). | (저는/전/저/제가/나는/) (바빠서/바쁘니까), (못 가요/갈 수 없어요/가지 못해요).
     wrong: 바쁘어서 | 안
     why: The reason is built on *바빠요*, and being prevented is *못*.
   tasty:
     translate: It was tasty, so I ate a lot.
-    answer: 맛있어서 (/저는) 많이 (먹었어요/먹었습니다).
+    answer: 맛있어서 (/저는) 많이 (먹었어요/먹었습니다). | 맛있어서, (/저는) 많이 (먹었어요/먹었습니다).
     wrong: 맛있었어서 | 먹어요
     why: Only *먹었어요* is past, and it covers both halves.

@@ -86,6 +86,6 @@ exercises:
     why: You saw the crowd yourself, and the ending attaches to the stem *많*.
   house:
     translate: It's the house where I used to live.
-    answer: (제가) (/예전에/전에) (살던/살았던) 집(이에요/입니다).
+    answer: (제가) (/예전에/전에) (살던/살았던) 집(이에요/입니다). | (여기가/이게/그게/) (제가/내가) (/예전에/전에) (살던/살았던) 집이에요.
     wrong: 사는 | 사던
     why: "\"Used to\" is *-던*, and *살다* keeps its *ㄹ* before *ㄷ*."

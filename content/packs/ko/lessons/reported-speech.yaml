@@ -4,7 +4,7 @@ note: |
 
   | Original | Ending | Example |
   |---|---|---|
-  | statement, verb | *-(느)ㄴ다고* | *간다고 했어요* |
+  | statement, verb | *-ㄴ다고/는다고* | *간다고 했어요* |
   | statement, adjective or past | *-다고* | *바쁘다고*, *갔다고* |
   | statement, noun | *(이)라고* | *학생이라고* |
   | question | *-냐고* | *가냐고 물었어요* |
@@ -24,6 +24,7 @@ vocabulary:
   - 달라고 = asking to be given = dallago
   - 말라고 = telling not to = mallago
   - 푹 = deeply, thoroughly = puk
+  - 정말 = really = jeongmal
 examples:
   - <유나 씨가|Yuna|subject> <내년에 결혼한다고|that she marries next year|object> <했어요|said|verb>. = Yuna said that she was getting married next year. = yuna ssiga naenyeone gyeolhonhandago haesseoyo.
   - <의사가|the doctor|subject> <푹 쉬라고|to rest well|object> <했어요|said|verb>. = The doctor told me to get plenty of rest. = uisaga puk swirago haesseoyo.
@@ -70,17 +71,17 @@ exercises:
     why: The report comes first, and *듣다* can replace the verb of saying.
   wait:
     order: The teacher told us to wait here.
-    answer: 선생님이 여기에서 기다리라고 하셨어요. | 여기에서 기다리라고 선생님이 하셨어요.
+    answer: 선생님이 여기에서 기다리라고 하셨어요. | 여기에서 기다리라고 선생님이 하셨어요. | 여기에서 선생님이 기다리라고 하셨어요.
     wrong: 기다리자고
     why: An instruction is reported with *-라고*.
   busy:
     translate: Yuna (유나 씨) said that she was busy.
-    answer: 유나 씨(가/는) (바쁘다고 했어요/바쁘다고 말했어요/바쁘다고 그랬어요/바쁘대요/바쁘댔어요).
+    answer: 유나 씨(가/는) (바쁘다고 했어요/바쁘다고 말했어요/바쁘다고 그랬어요/바쁘대요/바쁘댔어요). | 유나 씨(가/는) (바쁘다고/바쁘시다고) 하셨어요.
     wrong: 바쁜다고 | 바쁘라고
     why: She said "I am busy", so the adjective stays in the present with *-다고*.
   come-early:
     translate: Mum told me to come early.
-    answer: (엄마가/엄마는/어머니가/어머니께서) (/저한테/저에게) 일찍 오라고 (했어요/하셨어요/말했어요/그랬어요).
+    answer: (엄마가/엄마는/어머니가) (/저한테/저에게/저보고) 일찍 (오라고 했어요/오라고 말했어요/오라고 그랬어요/오래요/오랬어요). | (엄마가/엄마는/어머니가/어머니께서) (/저한테/저에게/저보고) 일찍 오라고 (하셨어요/말씀하셨어요).
     wrong: 온다고 | 와라고
     why: The command ending goes on the bare stem, giving *오라고*.
   film:

@@ -83,12 +83,12 @@ exercises:
     why: Units go from large to small, two ten-thousands and then five thousands.
   third-floor:
     order: The toilet is on floor 3.
-    answer: 화장실은 삼 층에 있어요. | 삼 층에 화장실은 있어요.
+    answer: 화장실은 삼 층에 있어요.
     wrong: 사
     why: The number goes before *층* (cheung), and the location takes *에* (e).
   how-much:
     translate: How much is this?
-    answer: (이거는/이거/이건/이것은) 얼마(예요/입니까)?
+    answer: (이거는/이거/이건/이것은) 얼마(예요/입니까)? | (이게) 얼마(예요/입니까)?
     wrong: 뭐예요 | 어디예요
     why: The question word *얼마* (eolma) stands where the price will go.
   five-thousand:

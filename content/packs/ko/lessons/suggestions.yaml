@@ -52,7 +52,7 @@ exercises:
     why: You accept with the polite present, since *갈까요* can only ask.
   close:
     gap: 제가 문을 ___? = Shall I close the door? (닫다) = jega muneul ___?
-    answer: 닫을까요
+    answer: 닫을까요 | 닫아 드릴까요 | 닫아 줄까요
     wrong: 닫까요 | 닫을게요
     why: With *제가* the ending makes an offer, and *닫* needs *-을*.
   begin:
@@ -87,6 +87,6 @@ exercises:
     why: The stem *먹* ends in a consonant and needs *-을까요*.
   film:
     translate: Shall we watch a film together?
-    answer: (우리) 같이 영화(를) 볼까요? | (우리) 영화(를) 같이 볼까요?
+    answer: (우리) 같이 영화(를) 볼까요? | (우리) 영화(를) 같이 볼까요? | (우리) 함께 영화(를) 볼까요? | (우리) 영화(를) 함께 볼까요?
     wrong: 봐까요 | 봤어요
     why: Build on the stem *보*, not on the present form *봐요*.

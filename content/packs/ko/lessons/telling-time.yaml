@@ -90,11 +90,11 @@ exercises:
     why: Korean asks "how many o'clock", with *몇* (myeot).
   sleep-eleven:
     translate: I go to sleep at eleven. (number in Hangul)
-    answer: (저는/전/제가/) 열한 시에 (자요/잡니다/잠을 자요).
+    answer: (저는/전/저/제가/나는/) 열한 시에 (자요/잡니다/잠을 자요).
     wrong: 십일 | 시에서
     why: Eleven ends in *하나* (hana), so it is shortened to *열한* (yeolhan) before the counter.
   go-at-one:
     translate: I am going at one o'clock tomorrow. (number in Hangul)
-    answer: (저는/전/제가/) 내일 한 시에 (가요/갑니다/갈 거예요). | 내일 (저는/전/제가/) 한 시에 (가요/갑니다/갈 거예요).
+    answer: (저는/전/저/제가/나는/) 내일 한 시에 (가요/갑니다/갈 거예요). | 내일 (저는/전/저/제가/나는/) 한 시에 (가요/갑니다/갈 거예요).
     wrong: 내일에 | 일
     why: The day comes before the hour, and *내일* (naeil) takes no particle.

@@ -11,7 +11,7 @@ note: |
 
   The forms before *전에* and *후에* are fixed, whatever the tense of the sentence. Nouns need no ending at all: *방학 때*, *식사 전에*, *수업 후에*.
 
-  Only *때* can follow a past marker, which shows that the action was complete. *한국에 갈 때* can mean on the way to Korea, while *한국에 갔을 때* means once you were there.
+  In these time clauses, only *때* can follow a past marker, which shows that the action was complete. *한국에 갈 때* can mean on the way to Korea, while *한국에 갔을 때* means once you were there.
 
   **Watch out:** *-(으)면서* is for one person doing two things at once. When two people are involved, use *-는 동안*: *아이가 자는 동안 일했어요*, "I worked while the child slept".
 vocabulary:
@@ -51,12 +51,12 @@ exercises:
     why: Two different people act, so *-면서* is not possible.
   listening:
     gap: 음악을 ___ 공부해요. = I study while listening to music. (듣다) = eumageul ___ gongbuhaeyo.
-    answer: 들으면서 | 들으며
+    answer: 들으면서 | 들으며 | 듣는 동안
     wrong: 듣으면서 | 듣면서
     why: One person does both things, and *듣* becomes *들* before *으*.
   graduate:
     gap: ___ 후에 한국에서 일할 거예요. = I'm going to work in Korea after graduating. (졸업하다) = ___ hue hangugeseo ilhal geoyeyo.
-    answer: 졸업한 | 졸업
+    answer: 졸업한 | 졸업 | 졸업을 한 | 졸업하고 난
     wrong: 졸업할 | 졸업하기
     why: A vowel stem takes *-ㄴ* before *후에*.
   cold:
@@ -76,16 +76,16 @@ exercises:
     why: You had already arrived, so the past marker comes before *때*.
   call:
     translate: Please call before you come.
-    answer: (오기/오시기) 전에 (전화하세요/전화해 주세요/전화 주세요).
+    answer: (오기/오시기) 전에 (전화하세요/전화해 주세요/전화 주세요). | (오기/오시기) 전에, (전화하세요/전화해 주세요/전화해주세요/전화 주세요).
     wrong: 온 | 후에
     why: "\"Before\" is the stem with *-기 전에*."
   shower:
     translate: I showered after exercising.
-    answer: (저는/전/제가/) (운동한 후에/운동을 한 후에/운동한 다음에/운동한 뒤에/운동 후에/운동하고 나서/운동하고) (샤워했어요/샤워를 했어요).
+    answer: (저는/전/저/제가/나는/) (운동한 후에/운동을 한 후에/운동한 다음에/운동한 뒤에/운동 후에/운동하고 나서/운동하고) (샤워했어요/샤워를 했어요). | (운동한 후에/운동을 한 후에/운동한 후/운동한 다음에/운동 후에), (샤워했어요/샤워를 했어요).
     wrong: 운동하기 | 전에
     why: The earlier action takes *-ㄴ 후에* and is named first.
   newspaper:
     translate: I read the newspaper while drinking coffee. (a habit)
-    answer: (저는/전/제가/) 커피(를) (마시면서/마시며) 신문(을) (읽어요/봐요/읽습니다).
+    answer: (저는/전/저/제가/나는/) 커피(를) (마시면서/마시며) 신문(을) (읽어요/봐요/읽습니다). | (저는/전/저/제가/나는/) 커피(를) (마시면서/마시는 동안), 신문(을) (읽어요/봐요).
     wrong: 마시면 | 마신
     why: You do both at once, so the vowel stem takes *-면서*.

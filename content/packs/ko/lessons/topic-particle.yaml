@@ -91,11 +91,11 @@ exercises:
     why: Something near you is *이거* (igeo), which ends in a vowel and takes *는* (neun).
   me-too:
     translate: I am a student too.
-    answer: 저도 학생(이에요/입니다).
+    answer: 저도 학생(이에요/입니다). | 나도 학생이에요.
     wrong: 저는 | 학생예요
     why: With *저도* (jeodo) there is no room for a topic particle.
   friend-teacher:
     translate: My friend is a teacher.
-    answer: (제/저의/) 친구(는/가) 선생님(이에요/입니다).
+    answer: (제/저의/) 친구(는/가) 선생님(이에요/입니다). | 내 친구(는/가) 선생님이에요.
     wrong: 친구은 | 저는
     why: The topic is the whole phrase *제 친구* (je chingu), so the particle goes at its end.

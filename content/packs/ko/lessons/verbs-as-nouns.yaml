@@ -26,6 +26,7 @@ vocabulary:
   - 외국어 = foreign language = oegugeo
   - 발음하다 = to pronounce = bareumhada
   - 눈 = snow = nun
+  - 어때요 = how is it = eottaeyo
 examples:
   - <저는|I|topic> <사진 찍는 걸|taking photos|object> <좋아해요|like|verb>. = I like taking photos. = jeoneun sajin jjingneun geol joahaeyo.
   - <눈이|snow|subject> <오기|coming|object> <시작했어요|began|verb>. = It has started to snow. = nuni ogi sijakaesseoyo.
@@ -62,7 +63,7 @@ exercises:
     why: The stem drops its *ㄹ* before *-는*.
   not-feel-like:
     gap: 오늘은 ___ 싫어요. = I don't feel like cleaning today. (청소하다) = oneureun ___ sireoyo.
-    answer: 청소하기 | 청소하기가
+    answer: 청소하기 | 청소하기가 | 청소를 하기 | 청소하는 게 | 청소하는 것이
     wrong: 청소하는 | 청소하고
     why: Reluctance is the fixed pattern *-기 싫다*.
   languages:
@@ -77,7 +78,7 @@ exercises:
     why: An arrangement uses *-기로* with the past of *하다*.
   cooking:
     translate: I like cooking. (use 는 것)
-    answer: (저는/전/제가/) (요리하는/요리를 하는) (것을/걸/거/거를) (좋아해요/좋아합니다). | (저는/전/제가/) 요리하는 (게/것이) 좋아요.
+    answer: (저는/전/저/제가/나는/) (요리하는/요리를 하는) (것을/걸/거/거를) (좋아해요/좋아합니다). | (저는/전/저/제가/나는/) 요리하는 (게/것이) 좋아요.
     wrong: 요리하다를 | 요리한
     why: The activity is the object of *좋아해요*, so *것* takes *을*.
   rain:

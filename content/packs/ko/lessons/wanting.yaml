@@ -26,6 +26,7 @@ vocabulary:
   - 비빔밥 = bibimbap = bibimbap
   - 싶어요 = want to = sipeoyo
   - 싶었어요 = wanted to = sipeosseoyo
+  - 서울 = Seoul = seoul
 examples:
   - <제주도에|to Jeju Island|place> <가고|go|verb> <싶어요|want to|verb>. = I want to go to Jeju Island. = jejudoe gago sipeoyo.
   - <동생은|as for my sibling|topic> <차를|a car|object> <사고|buy|verb> <싶어 해요|wants to|verb>. = My younger brother wants to buy a car. = dongsaengeun chareul sago sipeo haeyo.
@@ -62,7 +63,7 @@ exercises:
     why: The long negative *-지 않아요* attaches to the stem *싶*.
   travel:
     gap: 친구하고 ___ 싶어요. = I want to travel with a friend. (여행하다) = chinguhago ___ sipeoyo.
-    answer: 여행하고
+    answer: 여행하고 | 여행을 하고
     wrong: 여행해고 | 여행고
     why: The stem *하* stays as it is before *-고*.
   what-do:
@@ -77,12 +78,12 @@ exercises:
     why: The first verb stays bare and *싶었어요* carries the past.
   rest:
     translate: I want to rest.
-    answer: (저는/전/제가/) 쉬고 (싶어요/싶습니다).
+    answer: (저는/전/저/제가/나는/) 쉬고 (싶어요/싶습니다). | (저는/전/저/제가/나는/) 좀 쉬고 싶어요.
     wrong: 쉬어요 | 해요
     why: Your own wish is the stem *쉬* with *-고 싶어요*.
   go-korea:
     translate: I want to go to Korea.
-    answer: (저는/전/제가/) 한국(에/으로/) 가고 (싶어요/싶습니다).
+    answer: (저는/전/저/제가/나는/) 한국(에/으로/) 가고 (싶어요/싶습니다).
     wrong: 한국에서 | 가요
     why: The destination keeps the *에* that *가다* needs.
   what-eat:

@@ -15,7 +15,7 @@ dialogue:
   - partner: <벌써|already|time> <목요일이에요|is Thursday|complement>! <이번 주말에|this weekend|time> <시간|time|subject> <있어요|is there|verb>? = It's Thursday already! Are you free this weekend? = beolsseo mogyoirieyo! ibeon jumare sigan isseoyo?
   - learner: <토요일은|Saturday|topic> <바쁘지만|am busy but|verb> <일요일은|Sunday|topic> <괜찮아요|is fine|verb>. = I'm busy on Saturday, but Sunday is fine. = toyoireun bappeujiman iryoireun gwaenchanayo.
   - partner: <잘됐어요|that's great|expression>. <뭐|what|question> <하고 싶어요|want to do|verb>? = Great. What do you want to do? = jaldwaesseoyo. mwo hago sipeoyo?
-  - learner: <같이|together|detail> <북한산에|to Bukhansan|place> <갈까요|shall we go|verb>? = Shall we go to Bukhansan together? = gachi bukansane galkkayo?
+  - learner: <같이|together|detail> <북한산에|to Bukhansan|place> <갈까요|shall we go|verb>? = Shall we go to Bukhansan together? = gachi bukhansane galkkayo?
     goal: suggest-activity
   - partner: <좋아요|good|expression>! <늦게|late|time> <가면|if we go|verb> <사람이|people|subject> <많을 거예요|will be many|verb>. = Sounds good! It'll be crowded if we go late. = joayo! neutge gamyeon sarami maneul geoyeyo.
   - learner: <그럼|then|connector> <아침 여덟 시는|eight in the morning|topic> <어때요|how is|question>? = Then how about eight in the morning? = geureom achim yeodeol sineun eottaeyo?

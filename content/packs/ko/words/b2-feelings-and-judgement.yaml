@@ -93,5 +93,5 @@ words:
     lesson: causatives
   ttaraseo:
     conjunction: 따라서 = therefore = ttaraseo
-    example: <자원은|resources|topic> <부족하다|are scarce|verb>. <따라서|therefore|connector> <아껴 써야 한다|must be used sparingly|verb>. = Resources are scarce. We must therefore use them sparingly. = jawoneun bujokada. ttaraseo akkyeo sseoya handa.
+    example: <자원이|resources|subject> <부족하다|are scarce|verb>. <따라서|therefore|connector> <아껴 써야 한다|must be used sparingly|verb>. = Resources are scarce. We must therefore use them sparingly. = jawoni bujokada. ttaraseo akkyeo sseoya handa.
     lesson: plain-style
