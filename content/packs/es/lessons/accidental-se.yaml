@@ -79,5 +79,5 @@ exercises:
     why: The milk is the subject and takes the article *la*.
   forgot-passport:
     translate: Did you forget the passport? (to a friend, with se)
-    answer: ¿Se te (olvidó/ha olvidado) el pasaporte?
+    answer: ¿Se te (olvidó/ha olvidado) (el/tu) pasaporte?
     why: The friend is *te*, and the verb agrees with the passport.

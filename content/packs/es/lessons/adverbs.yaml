@@ -12,7 +12,7 @@ note: |
 
   The most common adverbs have no *-mente*: *bien* (well), *mal* (badly), *despacio* (slowly) and *rápido* (fast). Keep *bien* and *mal* for actions, and *bueno* and *malo* for nouns.
 
-  When two of these adverbs are joined by *y*, only the last one keeps *-mente*: *Habla lenta y claramente*, "She speaks slowly and clearly".
+  When two adverbs in *-mente* are joined by *y*, normally only the last one keeps the ending: *Habla lenta y claramente*, "She speaks slowly and clearly".
 
   **Watch out:** *actualmente* means "currently". For "actually", say *en realidad*.
 vocabulary:
@@ -82,5 +82,5 @@ exercises:
     why: The adverb *bien* stays the same with a plural subject.
   normally-eat:
     translate: Normally we eat at home.
-    answer: Normalmente (/nosotros/nosotras) comemos en (casa/la casa). | (Nosotros/Nosotras) normalmente comemos en casa. | Comemos (normalmente en casa/en casa normalmente).
+    answer: Normalmente (/nosotros/nosotras) comemos en (casa/la casa). | (Nosotros/Nosotras) normalmente comemos en casa. | Comemos (normalmente en casa/en casa normalmente). | Normalmente, (/nosotros/nosotras) comemos en (casa/la casa).
     why: The adjective *normal* adds *-mente* directly, and the adverb usually opens the sentence.

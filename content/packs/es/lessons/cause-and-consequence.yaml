@@ -72,7 +72,7 @@ exercises:
     why: The cause is plain to both of you, so *ya que* takes the indicative.
   hungry-so-ate:
     translate: I was hungry, so I ate.
-    answer: (/Yo) tenía hambre, (así que/por eso/y por eso/entonces/de modo que/por lo que) comí.
+    answer: (/Yo) tenía hambre, (así que/por eso/y por eso/entonces/de modo que/por lo que/por lo tanto/así es que) comí.
     why: The link *así que* introduces the result, an event in the preterite.
   since-raining:
     translate: Since it was raining, we didn't go out.

@@ -64,7 +64,7 @@ exercises:
     why: With the subjunctive, *aunque* means "even if" without any *si*.
   even-if-knew:
     order: I wouldn't tell you even if I knew it.
-    answer: No te lo diría aunque lo supiera. | Aunque lo supiera no te lo diría.
+    answer: No te lo diría aunque lo supiera. | Aunque lo supiera no te lo diría. | No te diría aunque lo supiera. | Aunque lo supiera no te diría.
     wrong: sabía
     why: You do not know it, so the obstacle is unreal and takes *supiera*.
   go-even-rains:

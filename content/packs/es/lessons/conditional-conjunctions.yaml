@@ -25,6 +25,7 @@ vocabulary:
   - cuidar = to look after
   - urgente = urgent
   - la emergencia = the emergency
+  - los dulces = the sweets
 examples:
   - <Comeremos|we will eat|verb> <afuera|outside|place> <a menos que|unless|connector> <llueva|it rains|verb>. = We'll eat outside unless it rains.
   - <Te|to you|recipient> <presto|I lend|verb> <el carro|the car|object> <siempre y cuando|as long as|connector> <lo|it|object> <cuides|you look after|verb>. = I'll lend you the car as long as you look after it.
@@ -73,13 +74,13 @@ exercises:
     why: The phrase *con tal de que* is followed by the subjunctive.
   not-go-unless:
     translate: I won't go unless you come. (to a friend)
-    answer: (/Yo) no (iré/voy/voy a ir) (a menos que/a no ser que/salvo que) (/tú) vengas. | (A menos que/A no ser que) (/tú) vengas, no (iré/voy/voy a ir).
+    answer: (/Yo) no (iré/voy/voy a ir) (a menos que/a menos de que/a no ser que/salvo que) (/tú) vengas. | (A menos que/A menos de que/A no ser que) (/tú) vengas, no (iré/voy/voy a ir).
     why: After "unless", *vienes* becomes *vengas*.
   as-long-cheap:
     translate: I will go as long as it is cheap.
-    answer: (/Yo) (iré/voy/voy a ir) (siempre y cuando/siempre que/con tal de que/mientras) sea barato.
+    answer: (/Yo) (iré/voy/voy a ir) (siempre y cuando/siempre que/con tal de que/con tal que/a condición de que/mientras) sea barato. | (Siempre y cuando/Siempre que/Con tal de que/Mientras) sea barato, (iré/voy/voy a ir).
     why: A requirement takes the subjunctive, so *es* becomes *sea*.
   unless-rains:
     translate: We will walk unless it rains.
-    answer: (/Nosotros/Nosotras) (caminaremos/vamos a caminar) (a menos que/a no ser que/salvo que) llueva. | (A menos que/A no ser que) llueva, (caminaremos/vamos a caminar).
+    answer: (/Nosotros/Nosotras) (caminaremos/vamos a caminar/iremos a pie/iremos caminando) (a menos que/a menos de que/a no ser que/salvo que) llueva. | (A menos que/A menos de que/A no ser que) llueva, (caminaremos/vamos a caminar/iremos a pie/iremos caminando).
     why: The exception takes the subjunctive *llueva*, with no extra *no*.

@@ -71,7 +71,7 @@ exercises:
     why: A wish is *me gustaría* followed by an infinitive.
   would-be-perfect:
     translate: It would be perfect.
-    answer: (Sería/Estaría) (perfecto/perfecta).
+    answer: (Sería/Estaría) (perfecto/perfecta). | Eso (sería/estaría) perfecto.
     why: The verb *ser* is regular, and the accent separates *sería* from *seria*, "serious".
   could-help:
     translate: Could you help me? (to a friend, in the conditional)

@@ -72,7 +72,7 @@ exercises:
     why: The verb agrees with Luis, and *nos* sits between *no* and the verb.
   know-her:
     translate: I know her.
-    answer: (/Yo) la conozco. | La conozco a ella.
+    answer: (/Yo) la conozco. | (/Yo) la conozco a ella.
     why: The object "her" is *la*, placed before *conozco*.
   want-buy-it:
     translate: I want to buy it. (el libro)
@@ -80,5 +80,5 @@ exercises:
     why: Masculine *lo* joins the infinitive or goes before both verbs.
   need-you:
     translate: We need you. (to a friend)
-    answer: (/Nosotros/Nosotras) te necesitamos.
+    answer: (/Nosotros/Nosotras) te necesitamos (/a ti).
     why: The friend is the object, *te*, while the ending shows "we".

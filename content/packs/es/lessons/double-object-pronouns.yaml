@@ -69,7 +69,7 @@ exercises:
     why: The friend is *te*, and *lo* stands for the thing promised.
   sold-it-me:
     translate: She sold it to me. (el carro)
-    answer: (Ella) me lo vendió. | Me lo vendió ella.
+    answer: (Ella) me lo vendió (/a mí). | Me lo vendió ella.
     why: The receiver *me* comes before masculine *lo*.
   gave-it-her:
     translate: I gave it to her. (la llave)

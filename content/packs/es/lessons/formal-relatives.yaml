@@ -61,17 +61,17 @@ exercises:
     why: The phrase *los que* stands for *los zapatos que*.
   friends-travel:
     order: They are the friends I travelled with.
-    answer: Son los amigos con los que viajé.
+    answer: Son los amigos con los que viajé. | Son los amigos con que viajé.
     wrong: cuyos
     why: The preposition leads, followed by the matching article and *que*.
   topic-think:
     order: It is a subject I think about a lot.
-    answer: Es un tema en el que pienso mucho.
+    answer: Es un tema en el que pienso mucho. | Es un tema en que pienso mucho.
     wrong: la
     why: The verb *pensar* takes *en*, and *tema* is masculine.
   company-work-for:
     translate: It is the company I work for.
-    answer: Es la (empresa/compañía) (para/en) la (que/cual) (/yo) trabajo. | Es la (empresa/compañía) donde (/yo) trabajo.
+    answer: Es la (empresa/compañía) (para/en) la (que/cual) (/yo) trabajo. | Es la (empresa/compañía) (donde/en donde/en que) (/yo) trabajo.
     why: Move "for" to the front and add *la que*.
   prefer-the-one:
     translate: I prefer the one we saw yesterday. (la casa)

@@ -69,7 +69,7 @@ exercises:
     why: A firm deduction uses *deber de* with the infinitive.
   probably-home:
     translate: They are probably at home. (guess with the future tense)
-    answer: (Ellos/Ellas/) estarán en (casa/su casa/la casa). | (Probablemente/Seguramente) estarán en casa.
+    answer: (Ellos/Ellas/) estarán en (casa/su casa/la casa). | (Probablemente/Seguramente) estarán en (casa/su casa/la casa).
     why: The form *estarán* already carries the idea of "probably".
   wonder-time:
     translate: I wonder what time it is. (ask with the future tense)

@@ -61,7 +61,7 @@ exercises:
     why: For "had been doing", *llevar* goes into the imperfect.
   how-long:
     order: How long have you been living here?
-    answer: ¿Cuánto tiempo llevas viviendo aquí? | ¿Cuánto tiempo llevas aquí viviendo?
+    answer: ¿Cuánto tiempo llevas viviendo aquí? | ¿Cuánto tiempo llevas aquí viviendo? | ¿Cuánto llevas viviendo aquí?
     wrong: vivido
     why: Ask "how much time do you carry" and add the gerund.
   two-days-no-sleep:
@@ -79,5 +79,5 @@ exercises:
     why: Use present *llevo*, with no word for "for".
   still-live:
     translate: They still live in Lima. (use seguir)
-    answer: (Ellos/Ellas/) siguen viviendo en Lima.
+    answer: (Ellos/Ellas/) (/todavía/aún) siguen viviendo en Lima.
     why: The verb *siguen* supplies "still", and *vivir* becomes a gerund.

@@ -50,7 +50,7 @@ exercises:
     why: One other person takes *le*, even when she is named.
   te-gusta:
     gap: ¿___ gusta el pescado? = Do you like fish? (to a friend)
-    answer: Te
+    answer: Te | A ti te
     why: The word for "to you" with a friend is *te*.
   parents-les:
     gap: A mis padres ___ gusta bailar. = My parents like dancing.
@@ -80,5 +80,5 @@ exercises:
     why: Plural *los gatos* makes the verb *gustan*.
   like-read:
     translate: We like reading.
-    answer: Nos gusta (leer/la lectura). | A (nosotros/nosotras) nos gusta leer.
+    answer: Nos gusta (leer/la lectura). | A (nosotros/nosotras) nos gusta (leer/la lectura).
     why: English "-ing" becomes an infinitive after *gusta*.

@@ -77,5 +77,5 @@ exercises:
     why: You are still here, so use *estamos*, and the day keeps its article.
   lived-two-years:
     translate: I have lived here for two years. (use hace)
-    answer: (/Yo) vivo aquí (desde) hace dos años. | Hace dos años (que) vivo aquí. | Desde hace dos años vivo aquí.
+    answer: (/Yo) vivo aquí (desde) hace (dos/2) años. | Hace (dos/2) años (que) vivo aquí. | Desde hace (dos/2) años vivo aquí. | (/Yo) he vivido aquí desde hace (dos/2) años.
     why: A situation that continues takes the present with *desde hace*.

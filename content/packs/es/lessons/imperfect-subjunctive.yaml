@@ -55,7 +55,7 @@ exercises:
     why: The preterite *fueron* gives *fueras*.
   baby-slept:
     gap: Apagué la luz para que el bebé ___. = I turned off the light so that the baby would sleep. (dormir)
-    answer: durmiera | durmiese | se durmiera | se durmiese
+    answer: durmiera | durmiese | se durmiera | se durmiese | pudiera dormir | pudiese dormir
     why: The *u* of *durmieron* carries over.
   there-were:
     gap: Dudaba que ___ boletos. = I doubted that there were any tickets. (haber)
@@ -77,7 +77,7 @@ exercises:
     why: The preterite *vinieron* gives *vinieras*.
   didnt-think-easy:
     translate: I didn't think it was easy. (use the subjunctive)
-    answer: (/Yo) no (creía/creí/pensaba/pensé) que (fuera/fuese) fácil.
+    answer: (/Yo) no (creía/creí/pensaba/pensé) que (fuera/fuese/estuviera/estuviese) fácil.
     why: Present *no creo que sea* moves back to *no creía que fuera*.
   necessary-wait:
     translate: It was necessary for us to wait. (use que)

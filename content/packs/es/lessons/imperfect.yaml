@@ -77,11 +77,11 @@ exercises:
     why: The verb still agrees with the thing liked, singular *el pescado*.
   lived-mexico:
     translate: I used to live in Mexico.
-    answer: (/Yo) (/antes) vivía en México. | Antes yo vivía en México. | (/Yo) solía vivir en México.
+    answer: (/Yo) (/antes) vivía en México. | Antes yo vivía en México. | (/Yo) solía vivir en México. | Antes (/yo) solía vivir en México. | (/Yo) vivía en México antes.
     why: The ending *-ía* expresses "used to".
   were-friends:
     translate: We used to be friends.
-    answer: (/Antes) (/nosotros) éramos amigos. | (/Antes) (/nosotras) éramos amigas.
+    answer: (/Antes) (/nosotros) (éramos/solíamos ser) amigos. | (/Antes) (/nosotras) (éramos/solíamos ser) amigas.
     why: The "we" form of *ser* is *éramos*, with an accent.
   sang-every-day:
     translate: She used to sing every day.

@@ -10,7 +10,7 @@ note: |
 
   Most such phrases are judgements: *es necesario*, *es mejor*, *es normal*, *es raro*, *es una lástima*. So are *hace falta*, "it is necessary", and *más vale*, "had better". They are a tactful way to give advice, since they sound less personal than a command.
 
-  Only a handful vouch for a fact and so keep the indicative: *es verdad*, *es cierto*, *es obvio* and *está claro*.
+  Those that vouch for a fact keep the indicative, such as *es verdad*, *es cierto*, *es obvio* and *está claro*.
 
   **Watch out:** English says "It is important **for you to** rest". The natural Spanish is not a word-for-word copy with *para ti*, but a clause: *que descanses*.
 vocabulary:

@@ -24,6 +24,7 @@ vocabulary:
   - la iglesia = the church
   - el maíz = the maize, the corn
   - la palabra = the word
+  - la tortilla = the tortilla
 examples:
   - <Aquí|here|place> <no|not|negation> <se aceptan|are accepted|verb> <tarjetas|cards|subject>. = Cards are not accepted here.
   - ¿<Cómo|how|question> <se llega|does one arrive|verb> <al centro|to the centre|place>? = How do you get to the centre?

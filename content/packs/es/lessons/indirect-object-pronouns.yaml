@@ -24,6 +24,7 @@ vocabulary:
   - la carta = the letter
   - la cuenta = the bill
   - el cuento = the story
+  - señor = sir
 examples:
   - <Le|to her|recipient> <mando|I send|verb> <flores|flowers|object> <a mi madre|to my mother|recipient>. = I send my mother flowers.
   - ¿<Nos|to us|recipient> <trae|do you bring|verb> <la cuenta|the bill|object>? = Could you bring us the bill?

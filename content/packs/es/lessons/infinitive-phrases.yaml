@@ -74,7 +74,7 @@ exercises:
     why: The phrase *acabamos de* replaces both "have" and "just".
   stopped-smoking:
     translate: I stopped smoking.
-    answer: (/Yo) (dejé/paré) de fumar.
+    answer: (/Yo) (dejé/paré/he dejado) de fumar.
     why: Stopping is an event, so *dejar* is preterite, followed by *de*.
   usually-home:
     translate: I usually eat at home. (use soler)

@@ -76,7 +76,7 @@ exercises:
     why: The verb *devolver* follows *volver*.
   seen-film:
     translate: Have you seen this film? (to a friend, with haber)
-    answer: ¿(/Tú) has visto esta película?
+    answer: ¿(/Tú) (/ya) has visto esta película?
     why: The participle of *ver* is *visto*.
   written-book:
     translate: I have written a book. (use haber)

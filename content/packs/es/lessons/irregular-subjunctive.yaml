@@ -1,6 +1,6 @@
 title: Irregular subjunctives and good wishes
 note: |
-  Six verbs have a *yo* form that does not end in *-o*, so the usual recipe fails. Learn their subjunctives by heart; the other persons add *-s*, *-mos* and *-n* as usual.
+  Six verbs have a *yo* form that does not end in *-o*, so the usual recipe fails. Learn their subjunctives by heart; the other persons add *-s*, *-mos* and *-n* as usual, though *estemos*, *des*, *demos* and *den* lose the accent.
 
   | Verb | Yo, él, ella | Tú |
   |---|---|---|

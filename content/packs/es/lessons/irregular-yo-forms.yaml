@@ -1,6 +1,6 @@
 title: Verbs with an irregular yo form
 note: |
-  Several everyday verbs are irregular only when you talk about yourself. The other persons follow the usual pattern: *hago*, but *haces, hace, hacemos, hacen*.
+  In the present, several everyday verbs are irregular only when you talk about yourself. The other persons follow the usual pattern: *hago*, but *haces, hace, hacemos, hacen*.
 
   | Verb | Yo | Tú |
   |---|---|---|
@@ -58,7 +58,7 @@ exercises:
     why: The verb *poner* adds a *g* before the *yo* ending.
   traigo:
     gap: Yo ___ el pastel. = I'm bringing the cake. (traer)
-    answer: traigo
+    answer: traigo | voy a traer
     why: The *yo* form of *traer* adds *-igo* to the stem *tra-*.
   dicen:
     gap: ¿Qué ___ tus padres? = What do your parents say? (decir)
@@ -80,7 +80,7 @@ exercises:
     why: For "I", *decir* changes both its vowel and its consonant, giving *digo*.
   come-tomorrow:
     translate: I am coming tomorrow. (use venir)
-    answer: (/Yo) (vengo/voy a venir) mañana. | Mañana (vengo/voy a venir).
+    answer: (/Yo) (vengo/voy a venir) mañana. | Mañana (/yo) (vengo/voy a venir).
     why: The *yo* form of *venir* has a *g* and no stem change.
   make-bed:
     translate: I make the bed.

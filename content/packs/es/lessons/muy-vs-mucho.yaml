@@ -70,7 +70,7 @@ exercises:
     why: The noun *dinero* is masculine singular and takes *mucho*.
   very-hungry:
     translate: I am very hungry.
-    answer: (/Yo) tengo (mucha/muchísima) hambre.
+    answer: (/Yo) tengo (mucha/muchísima) hambre. | (/Yo) estoy muy (hambriento/hambrienta).
     why: Hunger is a feminine noun in Spanish, so it takes *mucha*.
   very-kind:
     translate: She is very kind.

@@ -38,7 +38,7 @@ exercises:
     choice: Nobody lives here.
     answer: Nadie vive aquí.
     wrong: Nadie no vive aquí. | Vive nadie aquí.
-    why: Exactly one negative word must come before the verb.
+    why: Before the verb, *nadie* takes no *no*. After the verb it would need one, as in *No vive nadie aquí*.
   me-neither:
     choice: Ana no fuma y yo ___. = Ana doesn't smoke and neither do I.
     answer: tampoco

@@ -80,5 +80,5 @@ exercises:
     why: Attach *lo* to *hagamos* and mark the stress with an accent.
   not-wait:
     translate: Let's not wait.
-    answer: No (/nos) esperemos.
-    why: A negative suggestion has to use the subjunctive.
+    answer: No (/nos) esperemos. | No hay que esperar.
+    why: For "let's not", put *no* before the subjunctive *esperemos*.

@@ -8,7 +8,7 @@ note: |
   | *hay que* | anyone has to | *Hay que reservar.* |
   | *deber* | duty or firm advice | *Debes descansar.* |
 
-  *Tener* and *deber* change for the person. *Hay que* has no subject and never does, which makes it a tactful way to say what needs doing without saying who should do it.
+  *Tener* and *deber* change for the person. *Hay que* has no subject, so it is the same for everyone, which makes it a tactful way to say what needs doing without saying who should do it.
 
   In the past, *tuve que* means that you had to do something and did it: *Tuve que esperar*.
 
@@ -77,5 +77,5 @@ exercises:
     why: Change *tener* to *tenemos* and keep *que*.
   one-must-wait:
     translate: One has to wait.
-    answer: (Hay que/Uno tiene que/Se tiene que) esperar.
+    answer: (Hay que/Uno tiene que/Se tiene que/Uno debe/Se debe) esperar.
     why: With no particular person in mind, use *hay que*.

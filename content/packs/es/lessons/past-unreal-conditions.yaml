@@ -68,11 +68,11 @@ exercises:
     why: A past condition has a present result here, so *sería* is a simple conditional.
   known-come:
     translate: If I had known, I would have come.
-    answer: Si (/yo) (lo/) (hubiera/hubiese) sabido, (habría/hubiera) venido. | (Habría/Hubiera) venido si (lo/) (hubiera/hubiese) sabido. | De (haberlo/haber) sabido, (habría/hubiera) venido.
+    answer: Si (/yo) (lo/) (hubiera/hubiese) sabido, (/yo) (habría/hubiera/hubiese) venido. | (Habría/Hubiera) venido si (lo/) (hubiera/hubiese) sabido. | De (haberlo/haber) sabido, (/yo) (habría/hubiera/hubiese) venido.
     why: Use *hubiera sabido* for the condition and *habría venido* for the result.
   rained-not-gone:
     translate: If it had rained, we wouldn't have gone.
-    answer: Si (hubiera/hubiese) llovido, no (habríamos/hubiéramos) ido. | No (habríamos/hubiéramos) ido si (hubiera/hubiese) llovido. | De haber llovido, no (habríamos/hubiéramos) ido.
+    answer: Si (hubiera/hubiese) llovido, (/nosotros/nosotras) no (habríamos/hubiéramos/hubiésemos) ido. | No (habríamos/hubiéramos/hubiésemos) ido si (hubiera/hubiese) llovido. | De haber llovido, (/nosotros/nosotras) no (habríamos/hubiéramos/hubiésemos) ido.
     why: It did not rain, so the condition is *hubiera llovido*.
   slept-not-tired:
     translate: If I had slept, I wouldn't be tired.

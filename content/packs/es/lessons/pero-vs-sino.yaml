@@ -48,8 +48,8 @@ exercises:
     wrong: sino | sino que
     why: This is a condition, "if not", written as two words.
   not-only:
-    gap: No solo canta, ___ también baila. = She not only sings but also dances.
-    answer: sino que | sino
+    gap: No solo canta, ___ también baila. = She not only sings but also dances. (two words)
+    answer: sino que
     why: The phrase *no solo* is answered by *sino*, with *que* before a conjugated verb.
   tired-happy:
     gap: Estoy cansada, ___ feliz. = I am tired but happy.

@@ -76,7 +76,7 @@ exercises:
   thanks-present:
     translate: Thank you for the present.
     answer: (/Muchas) gracias por el regalo.
-    why: The word *gracias* is always followed by *por*.
+    why: The present is the cause of your thanks, so it follows *por*.
   coffee-for-ana:
     translate: The coffee is for Ana.
     answer: El café es para Ana.

@@ -78,7 +78,7 @@ exercises:
     why: The stem *trabaj-* takes *-o* for "I".
   speak-spanish:
     translate: Do you speak Spanish? (to a friend)
-    answer: ¿(/Tú) hablas español? | ¿Hablas tú español?
+    answer: ¿(/Tú) hablas (español/castellano)? | ¿Hablas tú (español/castellano)?
     why: A friend takes *-as*, and the question marks do the work of "do".
   need-study:
     translate: We need to study.

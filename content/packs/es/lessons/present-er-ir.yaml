@@ -59,7 +59,7 @@ exercises:
     why: Verbs in *-ir* take *-es* with *tú*, just like *-er* verbs.
   leo:
     gap: Yo ___ un libro. = I am reading a book. (leer)
-    answer: leo
+    answer: leo | estoy leyendo
     why: Dropping *-er* leaves *le-*, and "I" adds *-o*.
   abre:
     gap: El museo no ___ hoy. = The museum does not open today. (abrir)

@@ -12,7 +12,7 @@ note: |
   | *nosotros, nosotras* | *hablemos* | *comamos* |
   | *ellos, ellas, ustedes* | *hablen* | *coman* |
 
-  Verbs in *-ir* take the same endings as *comer*. An irregular *yo* form carries through every person: *tenga, tengas, tengamos*; *haga*; *venga*; *conozca*. Familiar stem changes stay too: *pueda*, *quiera*. Spelling protects the sound in *llegue*, *busque* and *empiece*.
+  Verbs in *-ir* take the same endings as *comer*. An irregular *yo* form carries through every person: *tenga, tengas, tengamos*; *haga*; *venga*; *conozca*. Familiar stem changes stay where the stem is stressed: *pueda*, *quiera*, but *podamos*, *queramos*. Spelling protects the sound in *llegue*, *busque* and *empiece*.
 
   **Watch out:** the *yo* form does not end in *-o*. It is the same as the form for *él* and *ella*.
 tip: The word *ojalá* comes from an Arabic phrase meaning "if God wills", a legacy of the centuries when Arabic was spoken in Spain. On its own, *¡Ojalá!* means "I hope so!"
@@ -47,7 +47,7 @@ exercises:
     why: Keep the *ue* of *puedo*, but change the ending to *-a*.
   tarde:
     gap: Espero que el autobús no ___ mucho. = I hope the bus doesn't take long. (tardar)
-    answer: tarde
+    answer: tarde | se tarde
     why: A hope takes the subjunctive, so *tarda* becomes *tarde*.
   tengamos:
     gap: Ojalá ___ suerte. = I hope we are lucky. (tener)

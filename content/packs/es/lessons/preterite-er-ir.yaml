@@ -82,5 +82,5 @@ exercises:
     why: The ending *-iste* does the work of "did you".
   lived-lima:
     translate: She lived in Lima for two years.
-    answer: (Ella) vivió (/por/durante) dos años en Lima. | (Ella) vivió en Lima (/por/durante) dos años.
+    answer: (Ella) vivió (/por/durante) (dos/2) años en Lima. | (Ella) vivió en Lima (/por/durante) (dos/2) años.
     why: A period with an end is a finished event, so use *vivió*.

@@ -72,7 +72,7 @@ exercises:
     why: The irregular stem *tuv-* is used for every person, including "we".
   couldnt-sleep:
     translate: I couldn't sleep last night.
-    answer: (/Yo) no pude dormir anoche. | Anoche (yo) no pude dormir.
+    answer: (/Yo) no (pude/podía) (dormir/dormirme) anoche. | Anoche (yo) no (pude/podía) (dormir/dormirme).
     why: The stem of *poder* is *pud-*, followed here by an infinitive.
   what-did:
     translate: What did you do yesterday? (to a friend)

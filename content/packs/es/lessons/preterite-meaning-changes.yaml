@@ -22,6 +22,7 @@ vocabulary:
   - la esposa = the wife
   - el contrato = the contract
   - la respuesta = the answer
+  - después de = after
 examples:
   - <Conocí|I met|verb> <a mi esposa|my wife|object> <en la universidad|in the university|place>. = I met my wife at university.
   - <Luis|Luis|subject> <no|not|negation> <quiso firmar|was willing to sign|verb> <el contrato|the contract|object>. = Luis refused to sign the contract.

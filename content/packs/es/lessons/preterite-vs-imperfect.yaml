@@ -62,7 +62,7 @@ exercises:
   was-ill:
     order: Luis didn't come because he was ill.
     answer: Luis no vino porque estaba enfermo. | No vino Luis porque estaba enfermo.
-    wrong: fue
+    wrong: era
     why: Not coming is what happened; being ill is the state behind it.
   went-cinema:
     translate: Yesterday I went to the cinema.

@@ -66,16 +66,16 @@ exercises:
     why: A question about time begins with *cuándo*.
   how-mother:
     gap: ¿___ está tu madre? = How is your mother?
-    answer: Cómo
+    answer: Cómo | Qué tal
     why: With *estar*, *cómo* asks how someone is doing.
   where-from:
     order: Where is your teacher from?
-    answer: ¿De dónde es tu maestro?
+    answer: ¿De dónde es tu maestro? | ¿Tu maestro de dónde es?
     wrong: está
     why: The preposition *de* moves to the front with *dónde*.
   what-children-eat:
     order: What do the children eat?
-    answer: ¿Qué comen los niños?
+    answer: ¿Qué comen los niños? | ¿Los niños qué comen?
     wrong: Cuál
     why: The verb comes straight after *qué*, and the subject follows it.
   where-live:

@@ -10,7 +10,7 @@ note: |
 
   Either half can come first. When the *si* clause opens the sentence, a comma follows it. On its own, *si no* means "if not" or "otherwise". Remember that *si* has no accent; *sí* means "yes".
 
-  *Si* also means "whether", and in that sense it can be followed by any time, including the future: *No sé si vendrá*.
+  *Si* also means "whether", and in that sense it can be followed by the future: *No sé si vendrá*.
 
   **Watch out:** even when the condition lies in the future, do not put it in the future tense. It is *si vienes mañana*, never *si vendrás mañana*.
 vocabulary:

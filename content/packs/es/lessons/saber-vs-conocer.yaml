@@ -9,7 +9,7 @@ note: |
   | a person | *conocer* | *Conozco a Ana.* |
   | a place | *conocer* | *Conozco Lima.* |
 
-  Both verbs are irregular only in the *yo* form: *sé, sabes, sabe* and *conozco, conoces, conoce*. A person after *conocer* needs the personal *a*.
+  In the present, both verbs are irregular only in the *yo* form: *sé, sabes, sabe* and *conozco, conoces, conoce*. A person after *conocer* needs the personal *a*.
 
   *Conocer* also means to meet someone, or to visit a place, for the first time: *Quiero conocer a tu familia*.
 

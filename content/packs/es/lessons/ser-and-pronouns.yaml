@@ -14,7 +14,9 @@ note: |
 
   To say where someone is from, use *ser de*: *Soy de Perú*.
 
-  **Watch out:** there is no word for "a" before a job. "I am a student" is *Soy estudiante*. And although *usted* means "you", it takes the same form as "he" and "she".
+  *Nosotras* and *ellas* are for groups of women only. Accents are part of the spelling: to type the *ú* of *tú*, hold down the u on your keyboard.
+
+  **Watch out:** when you simply say what someone does, leave out "a". "I am a student" is *Soy estudiante*. And although *usted* means "you", it takes the same form as "he" and "she".
 tip: In Mexico, say *usted* to shop staff, officials and older people until they invite you to use *tú*. People of your own age at a party will expect *tú* at once.
 vocabulary:
   - estudiante = student

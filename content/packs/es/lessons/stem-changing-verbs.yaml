@@ -77,16 +77,16 @@ exercises:
     why: The *u* of *jugar* becomes *ue* when stressed.
   book-cost:
     order: How much does the book cost?
-    answer: ¿Cuánto cuesta el libro?
+    answer: ¿Cuánto cuesta el libro? | ¿El libro cuánto cuesta?
     wrong: costa
     why: The verb *costar* changes *o* to *ue*, and the book is its subject.
   dont-understand:
     translate: I don't understand.
-    answer: (/Yo) no (entiendo/comprendo).
+    answer: (/Yo) no (/lo) (entiendo/comprendo).
     why: In *entender* it is the second *e*, the stressed one, that becomes *ie*.
   can-pay:
     translate: Can I pay here?
-    answer: ¿Puedo pagar (aquí/acá)? | ¿(Yo puedo/Puedo yo) pagar aquí?
+    answer: ¿Puedo pagar (aquí/acá)? | ¿(Yo puedo/Puedo yo) pagar (aquí/acá)?
     why: The verb *poder* becomes *puedo*, followed by the infinitive.
   want-eat:
     translate: We want to eat.

@@ -71,8 +71,8 @@ exercises:
     why: Spanish asks "of whom", and the verb agrees with the keys.
   book-mine:
     translate: The book is mine.
-    answer: El libro es mío.
-    why: After *ser*, use the long form with no article.
+    answer: El libro es mío. | El libro es el mío.
+    why: After *ser*, the long form needs no article, and it matches masculine *libro*.
   keys-yours:
     translate: The keys are yours. (to a friend)
     answer: Las llaves son tuyas.

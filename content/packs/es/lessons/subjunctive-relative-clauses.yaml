@@ -54,7 +54,7 @@ exercises:
   place-where:
     gap: Busquemos un lugar donde ___ hablar. = Let's look for a place where we can talk. (poder, we)
     answer: podamos
-    why: Any quiet place will do, so *donde* takes the subjunctive.
+    why: Any such place will do, so *donde* takes the subjunctive.
   hotel-known:
     gap: Estamos en un hotel que ___ alberca. = We are in a hotel that has a pool. (tener)
     answer: tiene

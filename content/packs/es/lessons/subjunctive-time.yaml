@@ -70,7 +70,7 @@ exercises:
     why: The main verb is future, but the verb after *cuando* is subjunctive.
   call-when-arrive:
     translate: Call me when you arrive. (to a friend)
-    answer: (Llámame/Háblame/Márcame) cuando llegues. | Cuando llegues, (llámame/háblame/márcame).
+    answer: (Llámame/Háblame/Márcame) (cuando llegues/cuando tú llegues/al llegar). | Cuando llegues, (llámame/háblame/márcame).
     why: The arrival is still to come, so use *llegues*.
   come-when-can:
     translate: Come when you can. (to a friend)

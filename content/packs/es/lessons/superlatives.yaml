@@ -11,7 +11,7 @@ note: |
 
   *Mejor* and *peor* normally come before the noun.
 
-  To say "extremely" without comparing, drop the adjective's last vowel and add *-ísimo*, which agrees as usual: *caro, carísimo*; *fácil, facilísima*. A *c* becomes *qu* to keep its sound: *rico, riquísimo*.
+  To say "extremely" without comparing, add *-ísimo*, which replaces any final vowel and agrees as usual: *caro, carísimo*; *fácil, facilísimo*. A *c* becomes *qu* to keep its sound: *rico, riquísimo*.
 
   **Watch out:** English says "the biggest **in** the world", but Spanish names the group with *de*: *el más grande del mundo*.
 tip: Cooks expect enthusiasm. At a Mexican table *está bien* sounds lukewarm; *está riquísimo* is the compliment your host is hoping for.
@@ -80,5 +80,5 @@ exercises:
     why: The possessive replaces the article, and *mejor* has no feminine form.
   tallest-family:
     translate: Luis is the tallest in the family.
-    answer: Luis es el más alto (de/en) la familia.
+    answer: Luis es el más alto (de/en) (la/su) familia.
     why: With no noun, *el más alto* stands alone, and the group normally takes *de*.

@@ -64,7 +64,7 @@ exercises:
     why: A quarter is *cuarto*; do not confuse it with *cuatro*, "four".
   train-time:
     order: What time does the train arrive?
-    answer: ¿A qué hora llega el tren?
+    answer: ¿A qué hora llega el tren? | ¿El tren a qué hora llega?
     wrong: es
     why: You are asking "at what hour", so the question begins with *a*.
   eat-at-two:
@@ -82,5 +82,5 @@ exercises:
     why: Hours after one take *son las*, and "o'clock" needs no word.
   today-monday:
     translate: Today is Monday.
-    answer: Hoy es lunes.
+    answer: Hoy es lunes. | Es lunes hoy.
     why: When you name today's day, the article is left out.

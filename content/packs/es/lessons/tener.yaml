@@ -78,7 +78,7 @@ exercises:
     why: The verb agrees with the one house, not with the two bathrooms.
   i-hungry:
     translate: I am hungry.
-    answer: (/Yo) tengo hambre.
+    answer: (/Yo) tengo hambre. | (/Yo) estoy (hambriento/hambrienta).
     why: The word *hambre* means "hunger", so you have it.
   she-fifteen:
     translate: She is fifteen years old.

@@ -75,5 +75,5 @@ exercises:
     why: The condition is subjunctive and the result conditional, both with an accent.
   buy-if-cheaper:
     translate: I would buy it if it were cheaper. (el reloj)
-    answer: (/Yo) lo compraría si (fuera/fuese/estuviera) más barato. | Si (fuera/fuese/estuviera) más barato, (/yo) lo compraría.
+    answer: (/Yo) lo compraría si (fuera/fuese/estuviera/estuviese) más barato. | Si (fuera/fuese/estuviera/estuviese) más barato, (/yo) lo compraría.
     why: The watch is not cheaper, so *es* becomes *fuera*.

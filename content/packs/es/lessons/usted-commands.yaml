@@ -23,7 +23,6 @@ vocabulary:
   - hasta = until, as far as
   - tocar = to touch
   - señora = madam
-  - señor = sir
 examples:
   - <Siga|continue|verb> <derecho|straight|detail> <hasta la esquina|as far as the corner|place>. = Go straight on to the corner.
   - <No|not|negation> <se preocupe|worry yourself|verb>, <señora|madam|expression>. = Don't worry, madam.

@@ -74,11 +74,11 @@ exercises:
     why: Literally, the museums do not interest you.
   head-hurts:
     translate: My head hurts.
-    answer: (/A mí) me duele la cabeza. | Tengo dolor de cabeza.
+    answer: (/A mí) me duele la cabeza. | Tengo dolor de cabeza. | La cabeza me duele.
     why: The pronoun *me* shows whose head it is, so *cabeza* takes *la*.
   love-tacos:
     translate: I love tacos. (use encantar)
-    answer: (/A mí) me encantan los tacos.
+    answer: (/A mí) me encantan los tacos. | Los tacos me encantan.
     why: Plural *los tacos* makes the verb *encantan*.
   noise-bothers:
     translate: The noise bothers us.

@@ -76,7 +76,7 @@ exercises:
     why: Nerves are a passing state, so use the preterite of *ponerse*.
   became-friends:
     translate: We became friends.
-    answer: (/Nosotros) nos (hicimos/volvimos) amigos. | (/Nosotras) nos (hicimos/volvimos) amigas.
+    answer: (/Nosotros) nos (hicimos/volvimos) amigos. | (/Nosotras) nos (hicimos/volvimos) amigas. | (Nos convertimos en/Llegamos a ser) (amigos/amigas).
     why: Friendship grows gradually, so the usual verb is *hacerse*.
   dont-get-sad:
     translate: Don't get sad. (to a friend)

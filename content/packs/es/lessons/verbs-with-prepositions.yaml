@@ -1,6 +1,6 @@
 title: Verbs and their prepositions
 note: |
-  Many verbs come with a fixed preposition, and it is rarely the one that English would suggest. Learn the pair as a single word.
+  Many verbs come with a fixed preposition, and it is often not the one that English would suggest. Learn the pair as a single word.
 
   | Preposition | Verbs | English |
   |---|---|---|
@@ -15,13 +15,13 @@ note: |
 
   **Watch out:** the mismatch also runs the other way. *Buscar*, *esperar* and *pedir* need no word for "for", and *mirar* needs none for "at".
 vocabulary:
-  - pensar en = to think about
+  - pensar en = to think about (e to ie)
   - confiar en = to trust
-  - soñar con = to dream of
+  - soñar con = to dream of (o to ue)
   - casarse con = to marry
-  - contar con = to count on
+  - contar con = to count on (o to ue)
   - depender de = to depend on
-  - acordarse de = to remember
+  - acordarse de = to remember (o to ue)
   - enamorarse de = to fall in love with
   - tratar de = to try to
   - acostumbrarse a = to get used to

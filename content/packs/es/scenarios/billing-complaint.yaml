@@ -10,11 +10,11 @@ phrases:
   - <Me|to me|recipient> <cobraron|you charged|verb> <de más|in excess|detail>. = You overcharged me.
   - <Me|to me|recipient> <aseguraron|they assured|verb> <que lo corregirían|that they would correct it|object>. = I was assured it would be corrected.
   - <Preferiría|I would prefer|verb> <que me devolvieran el dinero|that you returned the money to me|object>. = I'd prefer a refund.
-  - <Cancelaré|I will cancel|verb> <a menos que|unless|connector> <lo|it|object> <resuelvan|you resolve|verb>. = I'll cancel unless you sort it out.
+  - <Daré de baja|I will cancel|verb> <el servicio|the service|object> <a menos que|unless|connector> <lo|it|object> <resuelvan|you resolve|verb>. = I'll cancel the service unless you sort it out.
   - ¿<Podría confirmármelo|could you confirm it to me|verb> <por escrito|in writing|detail>? = Could you confirm that in writing?
 dialogue:
   - partner: <Buenas tardes|good afternoons|expression>, <habla|speaks|verb> <Felipe|Felipe|subject>. ¿<Cuál|which|question> <es|is|verb> <el motivo de su llamada|the reason for your call|subject>? = Good afternoon, Felipe speaking. What are you calling about?
-  - learner: <Me|to me|recipient> <cobraron|you charged|verb> <un paquete cancelado|a cancelled package|object>, <aunque|although|connector> <me|to me|recipient> <aseguraron|you assured|verb> <que no lo harían|that you would not do it|object>. = You charged me for a cancelled package, although I was assured you wouldn't.
+  - learner: <Me|to me|recipient> <cobraron|you charged|verb> <un paquete que di de baja|a package that I cancelled|object>, <aunque|although|connector> <me|to me|recipient> <aseguraron|you assured|verb> <que no lo harían|that you would not do it|object>. = You charged me for a package I cancelled, although I was assured you wouldn't.
     goal: explain-charge
   - partner: <Lamento|I regret|verb> <que haya ocurrido|that it has happened|object>. <Puedo ofrecerle|I can offer you|verb> <un mes de canales de cine gratis|a month of free film channels|object>. = I'm sorry that happened. I can offer you a month of free film channels.
   - learner: <Se lo agradezco|I thank you for it|expression>, <pero|but|connector> <preferiría|I would prefer|verb> <que me devolvieran el dinero|that you returned the money to me|object>. = I appreciate it, but I'd prefer a refund.

@@ -79,7 +79,7 @@ words:
     lesson: stem-changing-verbs
   nunca:
     adverb: nunca = never
-    example: <Nunca|never|time> <bebo|I drink|verb> <refresco|soft drink|object>. = I never have soft drinks.
+    example: <Nunca|never|negation> <bebo|I drink|verb> <refresco|soft drink|object>. = I never have soft drinks.
     lesson: present-er-ir
   temprano:
     adverb: temprano = early

@@ -31,7 +31,7 @@ words:
     lesson: tu-commands
   casi:
     adverb: casi = almost
-    example: <Casi nunca|almost never|time> <veo|I watch|verb> <la tele|the TV|object>. = I hardly ever watch TV.
+    example: <Casi nunca|almost never|negation> <veo|I watch|verb> <la tele|the TV|object>. = I hardly ever watch TV.
     lesson: negative-words
   tampoco:
     adverb: tampoco = neither, not either

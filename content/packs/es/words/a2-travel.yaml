@@ -10,7 +10,7 @@ words:
   viajar:
     verb: viajar = to travel
     forms: { I: viajo, I (preterite): viajé, he or she (preterite): viajó }
-    example: <Nunca|never|time> <he viajado|I have travelled|verb> <en barco|in boat|detail>. = I've never travelled by boat.
+    example: <Nunca|never|negation> <he viajado|I have travelled|verb> <en barco|in boat|detail>. = I've never travelled by boat.
     lesson: present-perfect
   avion:
     noun: avión = plane

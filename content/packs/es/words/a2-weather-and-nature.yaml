@@ -32,7 +32,7 @@ words:
     article: la
     forms: { plural: nieves }
     note: In Mexico, *una nieve* is also a sorbet.
-    example: <Mis hijos|my children|subject> <nunca|never|time> <han visto|have seen|verb> <la nieve|the snow|object>. = My children have never seen snow.
+    example: <Mis hijos|my children|subject> <nunca|never|negation> <han visto|have seen|verb> <la nieve|the snow|object>. = My children have never seen snow.
     lesson: irregular-participles
   calor:
     noun: calor = heat

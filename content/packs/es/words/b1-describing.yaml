@@ -4,7 +4,7 @@ words:
     adjective: listo = ready, clever
     forms: { feminine: lista, plural: listos }
     note: With *ser* it means "clever", and with *estar*, "ready".
-    example: <Mi hijo|my son|subject> <es|is|verb> <muy listo|very clever|complement>, <pero|but|connector> <nunca|never|time> <está|he is|verb> <listo|ready|complement> <a tiempo|on time|time>. = My son is very clever, but he's never ready on time.
+    example: <Mi hijo|my son|subject> <es|is|verb> <muy listo|very clever|complement>, <pero|but|connector> <nunca|never|negation> <está|he is|verb> <listo|ready|complement> <a tiempo|on time|time>. = My son is very clever, but he's never ready on time.
     lesson: adjectives-that-change-meaning
   aburrido:
     adjective: aburrido = boring, bored

@@ -41,7 +41,7 @@ words:
     gender: f
     article: la
     forms: { plural: fronteras }
-    example: <Nunca|never|time> <había cruzado|I had crossed|verb> <una frontera|a border|object> <a pie|on foot|detail>. = I had never crossed a border on foot.
+    example: <Nunca|never|negation> <había cruzado|I had crossed|verb> <una frontera|a border|object> <a pie|on foot|detail>. = I had never crossed a border on foot.
     lesson: pluperfect
   carretera:
     noun: carretera = main road, highway
@@ -139,7 +139,7 @@ words:
     gender: f
     article: la
     forms: { plural: razones }
-    note: To be right is *tener razón*, with no article.
+    note: To be right is *tener razón*, usually with no article.
     example: <Es|it is|verb> <posible|possible|complement> <que|that|connector> <tengas|you have|verb> <razón|reason|object>. = You may be right.
     lesson: impersonal-expressions
   duda:
