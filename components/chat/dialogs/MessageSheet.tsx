@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+
+import { Label } from '@/components/common/Label';
+import { Row } from '@/components/common/Row';
+import { DividedCard } from '@/components/common/Section';
+import { Sheet } from '@/components/common/Sheet';
+import { VStack } from '@/components/common/Stack';
+import { TargetText } from '@/components/common/TargetText';
+import { PhraseEditor } from '@/components/phrasebook/PhraseEditor';
+import { useCopy } from '@/hooks/use-copy';
+import { useAddPhrase } from '@/hooks/use-phrasebook';
+import { useSpeechControls } from '@/hooks/use-speech';
+import { useThread } from '@/hooks/use-thread';
+import { applyCorrection } from '@/rules/chat-reply';
+import type { ChatMessage } from '@/types/chat';
+
+export function MessageSheet({
+  message,
+  onClose,
+}: {
+  message: ChatMessage;
+  onClose: () => void;
+}): ReactNode {
+  const messages = useThread((state) => state.messages);
+  const addPhrase = useAddPhrase();
+  const copyText = useCopy();
+  const { play } = useSpeechControls();
+  const [isEditing, setIsEditing] = useState(false);
+
+  // A correction is stored on the reply that follows the learner's message.
+  const correction = messages[messages.findIndex(({ id }) => id === message.id) + 1]?.correction;
+  const text = applyCorrection(message.text, correction);
+
+  if (isEditing) {
+    return (
+      <PhraseEditor
+        title="Save to phrasebook"
+        initialFields={{ phrase: text, meaning: message.translation }}
+        onSave={addPhrase}
+        onClose={onClose}
+      />
+    );
+  }
+
+  function copyMessage(): void {
+    void copyText(text);
+    onClose();
+  }
+
+  function playMessage(): void {
+    play(message.id, text);
+    onClose();
+  }
+
+  return (
+    <Sheet title="This message" onClose={onClose}>
+      <VStack>
+        {correction && (
+          <Label variant="caption" color="help">
+            As corrected
+          </Label>
+        )}
+        <TargetText text={text} />
+      </VStack>
+      <DividedCard>
+        <Row
+          icon="bookmark-plus-outline"
+          hue="teal"
+          title="Save to phrasebook"
+          onPress={() => setIsEditing(true)}
+        />
+        <Row icon="content-copy" hue="blue" title="Copy" trailing={false} onPress={copyMessage} />
+        <Row icon="volume-high" title="Play" trailing={false} onPress={playMessage} />
+      </DividedCard>
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { OpenSheet } from '@/components/chat/dialogs/ChatSheet';
+import { Label } from '@/components/common/Label';
+import { VStack } from '@/components/common/Stack';
+import { SPACING } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useThread } from '@/hooks/use-thread';
+import type { ChatMessage } from '@/types/chat';
+import type { Scenario } from '@/types/pack';
+
+import { LearnerMessage, type MessageProps } from './LearnerMessage';
+import { PartnerMessage } from './PartnerMessage';
+
+const PAGE_MESSAGE_COUNT = 40;
+/** Within this distance of the latest message, the thread follows new text. */
+const FOLLOW_DISTANCE = 48;
+
+export interface ThreadHandle {
+  scrollToLatest(): void;
+}
+
+interface Props {
+  ref: Ref<ThreadHandle>;
+  scenario: Scenario;
+  onOpenSheet: OpenSheet;
+}
+
+const ThreadRow = memo(function ThreadRow(props: MessageProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {props.message.role === 'learner' ? (
+        <LearnerMessage {...props} />
+      ) : (
+        <PartnerMessage {...props} />
+      )}
+    </View>
+  );
+});
+
+function ThreadIntro({ scenario }: { scenario: Scenario }): ReactNode {
+  return (
+    <VStack gap="sm" style={styles.intro}>
+      <Label variant="small" isCentered>
+        {scenario.setting}
+      </Label>
+      <Label color="mutedText" isCentered style={styles.disclosure}>
+        {`${scenario.partner.name} is an AI and can be wrong. Your messages go to a model provider for the reply and are not stored by Verbena’s server.`}
+      </Label>
+    </VStack>
+  );
+}
+
+/** An inverted list: offset 0 is the latest message, so it follows new text and the keyboard by itself. */
+export function Thread({ ref, scenario, onOpenSheet }: Props): ReactNode {
+  const listRef = useRef<FlatList<ChatMessage>>(null);
+  const messages = useThread((state) => state.messages);
+  const hasEarlierMessages = useThread((state) => state.hasEarlierMessages);
+  const [loadEarlierMessages] = useAsyncAction(useThread((state) => state.loadEarlierMessages));
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  useImperativeHandle(ref, () => ({
+    scrollToLatest: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+  }));
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="thread"
+      inverted
+      data={[...messages].reverse()}
+      keyExtractor={(message) => message.id}
+      renderItem={({ item }) => (
+        <ThreadRow message={item} partnerName={scenario.partner.name} onOpenSheet={onOpenSheet} />
+      )}
+      ListFooterComponent={hasEarlierMessages ? null : <ThreadIntro scenario={scenario} />}
+      onEndReached={hasEarlierMessages ? () => loadEarlierMessages(PAGE_MESSAGE_COUNT) : undefined}
+      onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
+      // Row 0 grows while a reply streams, so the anchor is an older row.
+      maintainVisibleContentPosition={isScrolledUp ? { minIndexForVisible: 1 } : undefined}
+      initialNumToRender={10}
+      windowSize={5}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.md },
+  row: { paddingTop: SPACING.sm },
+  intro: { padding: SPACING.md },
+  disclosure: { fontSize: 12, lineHeight: 17 },
+});

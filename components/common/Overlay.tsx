@@ -1,0 +1,79 @@
+import { useEffect, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+const SLIDE_DISTANCE = 60;
+
+interface Props {
+  label: string;
+  placement: 'center' | 'bottom';
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The scrim and entrance behind dialogs and sheets. Reanimated skips the motion under "reduce motion". */
+export function Overlay({ label, placement, onClose, style, children }: Props): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const isCentered = placement === 'center';
+  const entrance = useSharedValue(0);
+  useEffect(() => {
+    entrance.set(
+      withSpring(1, { duration: MOTION_DURATION_MS, dampingRatio: isCentered ? 0.7 : 1 }),
+    );
+  }, [entrance, isCentered]);
+  const entranceStyle = useAnimatedStyle(() => ({
+    transform: [
+      isCentered
+        ? { scale: 0.9 + 0.1 * entrance.get() }
+        : { translateY: (1 - entrance.get()) * SLIDE_DISTANCE },
+    ],
+  }));
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          {
+            backgroundColor: palette.scrim,
+            justifyContent: isCentered ? 'center' : 'flex-end',
+            paddingTop: insets.top + SPACING.xl,
+          },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+        <Animated.View
+          style={[styles.panel, { backgroundColor: palette.card }, style, entranceStyle]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center' },
+  dismissArea: { position: 'absolute', inset: 0, outlineWidth: 0 },
+  panel: { flexShrink: 1, overflow: 'hidden' },
+});

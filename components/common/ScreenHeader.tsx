@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { goBack } from '@/utils/navigation';
+
+import { IconAction } from './IconAction';
+import { Label } from './Label';
+import { HStack, VStack } from './Stack';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+}
+
+/** The header is pinned, so its text scales less than the content's. */
+const MAX_FONT_SCALE = 1.4;
+
+export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactNode {
+  return (
+    <HStack gap="xs" style={styles.header}>
+      <IconAction icon="arrow-left" label="Back" color="text" onPress={goBack} />
+      <VStack fills>
+        <Label
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </Label>
+        {subtitle !== undefined && (
+          <Label
+            variant="small"
+            color="mutedText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {subtitle}
+          </Label>
+        )}
+      </VStack>
+      <HStack>{actions}</HStack>
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({ header: { minHeight: 56, padding: SPACING.xs } });

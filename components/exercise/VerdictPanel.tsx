@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Label } from '@/components/common/Label';
+import { RichText } from '@/components/common/RichText';
+import { HStack, VStack } from '@/components/common/Stack';
+import { TextDifference } from '@/components/common/TextDifference';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useLanguage } from '@/hooks/use-course';
+import { createStyleHook, usePalette } from '@/hooks/use-palette';
+import { useScreenReaderAnnouncement } from '@/hooks/use-screen-reader';
+import { differsOnlyInAccents } from '@/rules/answers';
+import { findClosestAnswer } from '@/rules/text-diff';
+import type { Exercise } from '@/types/pack';
+import type { Verdict } from '@/types/progress';
+
+const MAX_HEIGHT_FRACTION = 0.42;
+
+interface Props {
+  exercise: Exercise;
+  answer: string;
+  verdict: Verdict;
+}
+
+export function VerdictPanel({
+  exercise,
+  answer,
+  verdict: { isCorrect, xpEarned },
+}: Props): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { code } = useLanguage();
+  const { height } = useWindowDimensions();
+  const color = isCorrect ? 'success' : 'error';
+  const wrongTitle = differsOnlyInAccents(answer, exercise.answers, code)
+    ? 'Not quite: check the accents'
+    : 'Not quite';
+  const title = isCorrect ? 'Correct' : wrongTitle;
+  const expectedAnswer = findClosestAnswer(answer, exercise.answers, code);
+  useScreenReaderAnnouncement(isCorrect ? title : `${title}. The answer is ${expectedAnswer}`);
+
+  return (
+    <ScrollView
+      role="alert"
+      tabIndex={0}
+      style={[
+        styles.panel,
+        isCorrect ? styles.correct : styles.wrong,
+        { maxHeight: height * MAX_HEIGHT_FRACTION },
+      ]}
+      contentContainerStyle={styles.content}
+    >
+      <HStack gap="sm">
+        <Icon name={isCorrect ? 'check-circle' : 'close-circle'} size={24} color={palette[color]} />
+        <VStack fills>
+          <Label variant="title" color={color}>
+            {title}
+          </Label>
+        </VStack>
+        {xpEarned > 0 && <Label variant="strong" color={color}>{`+${xpEarned} XP`}</Label>}
+      </HStack>
+      {!isCorrect && (
+        <TextDifference
+          before={answer}
+          after={expectedAnswer}
+          beforeLabel="Your answer"
+          afterLabel="Right answer"
+        />
+      )}
+      <RichText>{exercise.explanation}</RichText>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  panel: { borderRadius: RADIUS.card, borderWidth: 1 },
+  correct: { borderColor: palette.success, backgroundColor: palette.successSoft },
+  wrong: { borderColor: palette.error, backgroundColor: palette.errorSoft },
+  content: { gap: SPACING.sm, padding: SPACING.lg },
+}));

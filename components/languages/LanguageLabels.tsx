@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { Badge, type BadgeProps } from '@/components/common/Badge';
+import { IconDisc } from '@/components/common/IconDisc';
+import type { Hue } from '@/constants/theme';
+import { LANGUAGES } from '@/content/languages';
+import { useOwnership } from '@/hooks/use-purchases';
+import { getOwnershipState } from '@/rules/access';
+import type { Language } from '@/types/language';
+import type { OwnershipState } from '@/types/purchase';
+import { formatPrice } from '@/utils/format';
+
+const EMBLEM_HUES: Hue[] = ['orange', 'blue', 'rose', 'amber', 'green', 'pink', 'indigo', 'teal'];
+
+export function LanguageEmblem({
+  language,
+  size,
+}: {
+  language: Language;
+  size?: number;
+}): ReactNode {
+  return (
+    <IconDisc
+      letter={language.emblem}
+      hue={EMBLEM_HUES[LANGUAGES.indexOf(language) % EMBLEM_HUES.length]}
+      size={size}
+      isRound
+    />
+  );
+}
+
+export function OwnershipBadge({ language }: { language: Language }): ReactNode {
+  const badges: Record<OwnershipState, BadgeProps> = {
+    free: { label: 'Free', hue: 'green' },
+    owned: { label: 'Owned', hue: 'purple', icon: 'check' },
+    pending: { label: 'Pending', hue: 'amber', icon: 'clock-outline' },
+    locked: { label: `Locked · ${formatPrice(language.priceCents ?? 0)}`, hue: 'slate' },
+  };
+  return <Badge {...badges[getOwnershipState(language, useOwnership())]} />;
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { DividedCard, Section } from '@/components/common/Section';
+import { LANGUAGES } from '@/content/languages';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useChooseLanguage } from '@/hooks/use-course';
+import { usePreference } from '@/hooks/use-preference';
+import { useOwnership } from '@/hooks/use-purchases';
+import { isUnlocked } from '@/rules/access';
+import type { Language } from '@/types/language';
+import { goHome } from '@/utils/navigation';
+
+import { LanguageEmblem, OwnershipBadge } from './LanguageLabels';
+import { RestoreRow } from './RestoreRow';
+
+function LanguageRow({ language }: { language: Language }): ReactNode {
+  const [activeCode] = usePreference('activeLanguageCode');
+  const hasFullAccess = isUnlocked(language, useOwnership());
+  const chooseLanguage = useChooseLanguage();
+  const [switchLanguage] = useAsyncAction(async () => {
+    await chooseLanguage(language.code);
+    goHome();
+  });
+  const notes = [
+    language.nativeName,
+    language.code === activeCode && 'Active',
+    !hasFullAccess && 'Preview',
+  ];
+  return (
+    <Row
+      leading={<LanguageEmblem language={language} />}
+      title={language.englishName}
+      subtitle={notes.filter(Boolean).join(' · ')}
+      trailing={<OwnershipBadge language={language} />}
+      onPress={hasFullAccess ? switchLanguage : () => router.navigate(`/purchase/${language.code}`)}
+    />
+  );
+}
+
+function LanguageGroup({ title, languages }: { title: string; languages: Language[] }): ReactNode {
+  if (languages.length === 0) return null;
+  return (
+    <Section title={title}>
+      <DividedCard>
+        {languages.map((language) => (
+          <LanguageRow key={language.code} language={language} />
+        ))}
+      </DividedCard>
+    </Section>
+  );
+}
+
+export function LanguagesScreen(): ReactNode {
+  const ownership = useOwnership();
+  return (
+    <Screen title="Languages">
+      <LanguageGroup
+        title="Yours"
+        languages={LANGUAGES.filter((language) => isUnlocked(language, ownership))}
+      />
+      <LanguageGroup
+        title="Buy once, keep for good"
+        languages={LANGUAGES.filter((language) => !isUnlocked(language, ownership))}
+      />
+      <Card isFlush>
+        <RestoreRow />
+      </Card>
+    </Screen>
+  );
+}

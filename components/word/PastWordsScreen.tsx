@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Label } from '@/components/common/Label';
+import { MessageScreen } from '@/components/common/MessageScreen';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { SearchableList } from '@/components/common/SearchableList';
+import { TargetText } from '@/components/common/TargetText';
+import { useToday } from '@/hooks/use-activity';
+import { usePack } from '@/hooks/use-course';
+import { useWordHistory } from '@/hooks/use-daily-word';
+import { listPastWords } from '@/rules/daily-word';
+import { findWord } from '@/rules/pack-lookup';
+import { listReadingLines } from '@/rules/reading-aid';
+import { createSearchIndex } from '@/rules/search';
+import type { DailyWord } from '@/types/daily-word';
+import type { Pack } from '@/types/pack';
+import { formatRelativeDate } from '@/utils/dates';
+
+const TITLE = 'Past words';
+
+/** Includes the reading, so that a word in another script can be found from an English keyboard. */
+function getSearchText(pack: Pack, { wordId, word, meaning }: DailyWord): string {
+  const reading = findWord(pack, wordId)?.reading ?? '';
+  return [word, meaning, ...listReadingLines(word, reading, pack.languageCode)].join(' ');
+}
+
+export function PastWordsScreen(): ReactNode {
+  const pack = usePack();
+  const today = useToday();
+  const entries = listPastWords(useWordHistory(), today);
+  if (entries.length === 0) {
+    return (
+      <MessageScreen
+        screenTitle={TITLE}
+        icon="history"
+        title="No past words yet"
+        message="Today’s word will be here tomorrow."
+      />
+    );
+  }
+  return (
+    <Screen title={TITLE} hasOwnScrolling>
+      <SearchableList
+        searchLabel="Search past words"
+        index={createSearchIndex((entry: DailyWord) => getSearchText(pack, entry))}
+        items={entries}
+        getKey={(entry) => entry.date}
+        renderItem={({ date, word, meaning }) => (
+          <Row
+            title={<TargetText text={word} isBold style={styles.word} />}
+            subtitle={meaning}
+            trailing={
+              <Label variant="small" color="mutedText">
+                {formatRelativeDate(date, today)}
+              </Label>
+            }
+            onPress={() => router.navigate(`/word/${date}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ word: { alignSelf: 'flex-start' } });

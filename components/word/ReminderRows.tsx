@@ -1,0 +1,58 @@
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { DividedCard } from '@/components/common/Section';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useReminder } from '@/hooks/use-reminder';
+
+const TimePicker = lazy(() => import('./TimePicker'));
+
+export function ReminderRows(): ReactNode {
+  const reminder = useReminder();
+  const [setEnabled] = useAsyncAction(reminder.setEnabled);
+  const [setTime] = useAsyncAction(reminder.setTime);
+  const [openSystemSettings] = useAsyncAction(reminder.openSystemSettings);
+  const [isPickingTime, setIsPickingTime] = useState(false);
+  return (
+    <>
+      <DividedCard>
+        <SwitchRow
+          icon="bell-outline"
+          hue="amber"
+          title="Daily reminder"
+          subtitle="One notification a day, at most"
+          isOn={reminder.isEnabled}
+          onChange={setEnabled}
+        />
+        <Row
+          icon="clock-outline"
+          hue="blue"
+          title="Reminder time"
+          subtitle={reminder.time}
+          onPress={() => setIsPickingTime(true)}
+        />
+      </DividedCard>
+      {reminder.problem === 'denied' && (
+        <Notice
+          tone="warning"
+          message="Reminders are off in system settings"
+          action={{ label: 'Open settings', onPress: openSystemSettings }}
+        />
+      )}
+      {reminder.problem === 'unavailable' && (
+        <Notice tone="warning" message="Reminders work only in the installed phone app." />
+      )}
+      {isPickingTime && (
+        <Suspense>
+          <TimePicker
+            time={reminder.time}
+            onPick={setTime}
+            onClose={() => setIsPickingTime(false)}
+          />
+        </Suspense>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { PartRole } from '@/types/pack';
+
+import type { Hue } from './theme';
+
+export const PART_ROLE_STYLES: Record<PartRole, { label: string; hue: Hue }> = {
+  subject: { label: 'Subject', hue: 'blue' },
+  topic: { label: 'Topic', hue: 'indigo' },
+  verb: { label: 'Verb', hue: 'rose' },
+  object: { label: 'Object', hue: 'green' },
+  recipient: { label: 'To whom', hue: 'olive' },
+  complement: { label: 'Description', hue: 'purple' },
+  time: { label: 'Time', hue: 'amber' },
+  place: { label: 'Place', hue: 'teal' },
+  detail: { label: 'Detail', hue: 'sky' },
+  question: { label: 'Question', hue: 'fuchsia' },
+  negation: { label: 'Negation', hue: 'orange' },
+  connector: { label: 'Connector', hue: 'slate' },
+  particle: { label: 'Particle', hue: 'stone' },
+  expression: { label: 'Phrase', hue: 'pink' },
+};
