@@ -1,5 +1,6 @@
-import type { Conversation } from '@/types/chat';
-import type { ResponseOf } from '@/types/contract';
+import type { ChatMessage, Conversation } from '@/types/chat';
+import type { Correction, ResponseOf } from '@/types/contract';
+import type { GlossedText, Scenario } from '@/types/pack';
 import type { Course, LanguageProgress } from '@/types/progress';
 
 import { adjustCorrectionCount, markScenarioFinished } from './course-progress';
@@ -23,4 +24,21 @@ export function applyReply(
       ? markScenarioFinished(countedProgress, conversation.scenarioId)
       : countedProgress,
   };
+}
+
+/** A learner's whole message with `correction` applied. */
+export function applyCorrection(text: string, correction: Correction | undefined): string {
+  if (!correction) return text;
+  const { original, corrected } = correction;
+  return text.includes(original) ? text.replace(original, () => corrected) : corrected;
+}
+
+/** The latest reply's suggestions. The pack supplies them for the opening line, with no call. */
+export function listSuggestions(
+  scenario: Scenario,
+  messages: readonly ChatMessage[],
+): GlossedText[] {
+  const latestReply = messages.findLast((message) => message.role === 'partner');
+  if (latestReply?.suggestions) return latestReply.suggestions;
+  return latestReply?.text === scenario.dialogue[0]?.text ? scenario.dialogue.slice(1, 2) : [];
 }

@@ -13,7 +13,6 @@ const RECALL_DISTRACTOR_COUNT = 2;
 
 export interface RecallQuestion {
   word: Word;
-  shownOn: LocalDate;
   meanings: string[];
 }
 
@@ -66,7 +65,7 @@ export function createRecallQuestion(
   const seed = `recall/${pack.languageCode}/${today}`;
   const [entry] = shuffleWithSeed(listPastWords(history, today).slice(0, RECALL_WINDOW_SIZE), seed);
   const word = findWord(pack, entry?.wordId);
-  if (!entry || !word) return null;
+  if (!word) return null;
 
   const senses = listSenses(word);
   const otherWords = shuffleWithSeed(pack.words, seed).filter(
@@ -80,5 +79,5 @@ export function createRecallQuestion(
     [word.meaning, ...distractors.slice(0, RECALL_DISTRACTOR_COUNT)],
     seed,
   );
-  return { word, shownOn: entry.date, meanings };
+  return { word, meanings };
 }

@@ -1,4 +1,4 @@
-import type { LanguageCode } from '@/types/language';
+import { LEVELS, type LanguageCode, type Level } from '@/types/language';
 import type { Lesson, Pack, Scenario, Sentence, Word } from '@/types/pack';
 
 type OptionalId = string | null | undefined;
@@ -39,4 +39,12 @@ export function findSentence(pack: Pack, text: string): Sentence | undefined {
 export function formatHeadword({ article, word }: Word): string {
   if (!article) return word;
   return /['’]$/.test(article) ? article + word : `${article} ${word}`;
+}
+
+/** The scenarios at and below `level`, highest level first. */
+export function listScenariosUpTo(pack: Pack, level: Level): Scenario[] {
+  const levels = LEVELS.slice(0, LEVELS.indexOf(level) + 1).reverse();
+  return levels.flatMap((scenarioLevel) =>
+    pack.scenarios.filter((scenario) => scenario.level === scenarioLevel),
+  );
 }

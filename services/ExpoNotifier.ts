@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { isRunningInExpoGo } from 'expo';
 import type * as ExpoNotifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { runInBackground } from '@/utils/async';
 import { parseTime, type LocalTime } from '@/utils/dates';
@@ -99,6 +99,8 @@ export function createExpoNotifier(): Notifier {
     async cancel() {
       await (await loadModule())?.cancelAllScheduledNotificationsAsync();
     },
+
+    openSystemSettings: () => Linking.openSettings(),
 
     onTap(listener) {
       const subscribing = listenForTaps(listener);

@@ -10,6 +10,8 @@ export interface Notifier {
   /** Replaces the schedule with one reminder a day at the wall-clock `time`. */
   schedule(time: LocalTime, options?: { skipToday: boolean }): Promise<void>;
   cancel(): Promise<void>;
+  /** Opens the system page where the learner can allow notifications. */
+  openSystemSettings(): Promise<void>;
   /** Reports taps, including the one that launched the app. Returns a function that unsubscribes. */
   onTap(listener: () => void): () => void;
 }

@@ -16,13 +16,15 @@ export async function readProfileSnapshot(
 ): Promise<ProfileSnapshot> {
   const languages: Record<LanguageCode, LanguageSnapshot> = {};
   for (const code of languageCodes) {
-    languages[code] = {
-      progress: (await profile.openProgress(code).read()) ?? null,
+    const progress = (await profile.openProgress(code).read()) ?? null;
+    const lists = {
       cards: await profile.openCards(code).load(),
       lessonResults: await profile.openLessonResults(code).load(),
       phrases: await profile.openPhrases(code).load(),
       dailyWords: await profile.openDailyWords(code).load(),
     };
+    const hasData = progress !== null || Object.values(lists).some((list) => list.length > 0);
+    if (hasData) languages[code] = { progress, ...lists };
   }
   // Parsing drops the record ids, which the snapshot leaves out.
   return profileSnapshotSchema.parse({

@@ -8,11 +8,12 @@ import { toLocalDate, toLocalTime, type LocalTime } from '@/utils/dates';
 import type { SettingsStore } from './settings-store';
 import type { StoreContext } from './store-context';
 
-interface ReminderState {
+export interface ReminderState {
   /** Why the reminder is off against the learner's wish. */
   problem: Exclude<ReminderPermission, 'granted'> | null;
   setEnabled(isEnabled: boolean): Promise<void>;
   setTime(time: LocalTime): Promise<void>;
+  openSystemSettings(): Promise<void>;
   /** Re-arms the reminder for the current time zone, or turns it off if permission was withdrawn. */
   syncWithSystem(): Promise<void>;
 }
@@ -53,6 +54,8 @@ export function createReminderStore(
       }),
 
     setTime: (time) => enqueueTask(() => applyChange({ time })),
+
+    openSystemSettings: () => notifier.openSystemSettings(),
 
     syncWithSystem: () =>
       enqueueTask(async () => {

@@ -4,18 +4,19 @@ import type { Services } from '@/services/Services';
 import type { AppStorage } from '@/storage/open-storage';
 import { RESTORE_CODE_LENGTH, type Identity } from '@/types/purchase';
 import { runInBackground } from '@/utils/async';
+import { createLazyMap, type LazyMap } from '@/utils/lazy-map';
 
 import { loadActivityStore, type ActivityStore } from './activity-store';
 import { createCallBackend } from './call-backend';
 import { loadConversationStore, type ConversationStore } from './conversation-store';
 import { loadCourseStore, type CourseStore } from './course-store';
-import { createLazyMap, type LazyMap } from './lazy-map';
 import { loadPhraseStore, type PhraseStore } from './phrase-store';
 import { loadPurchaseStore, type PurchaseStore } from './purchase-store';
 import { createReminderStore, type ReminderStore } from './reminder-store';
 import { createSaveStore, type SaveStore } from './save-store';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { createSpeechStore, type SpeechStore } from './speech-store';
+import type { StoreContext } from './store-context';
 import { loadThreadStore, type ThreadStore } from './thread-store';
 import { createTodayStore, type TodayStore } from './today-store';
 import { loadWordStore, type WordStore } from './word-store';
@@ -27,9 +28,7 @@ export interface LanguageStores {
 }
 
 /** The stores over one opened storage. An import or a deletion ends the session and opens a new one. */
-export interface Session {
-  services: Services;
-  storage: AppStorage;
+export interface Session extends StoreContext {
   identity: Identity;
   activityStore: ActivityStore;
   purchaseStore: PurchaseStore;
@@ -108,8 +107,7 @@ export async function openSession(services: Services, storage: AppStorage): Prom
   });
 
   return {
-    services,
-    storage,
+    ...context,
     identity,
     activityStore,
     purchaseStore,

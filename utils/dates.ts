@@ -69,3 +69,7 @@ export function parseTime(time: LocalTime): { hour: number; minute: number } {
 export function formatTime(hour: number, minute: number): LocalTime {
   return dayjs.utc(0).hour(hour).minute(minute).format('HH:mm');
 }
+
+export function countMonthsBetween(from: LocalDate, to: LocalDate): number {
+  return dayjs.utc(to).startOf('month').diff(dayjs.utc(from).startOf('month'), 'month');
+}

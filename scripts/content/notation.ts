@@ -14,9 +14,9 @@ export function splitList(value: string | undefined): string[] {
     .filter(Boolean);
 }
 
-/** French sets a space before some marks, which must not break the line. Other languages set none. */
+/** Removes the spaces that an empty group leaves at punctuation. French keeps one before ? ! ; and :. */
 function setPunctuationSpacing(text: string, languageCode: LanguageCode): string {
-  const space = languageCode === 'fr' ? '\u00a0' : '';
+  const space = languageCode === 'fr' ? ' ' : '';
   return text.replace(/ (?=[?!;:])/g, space).replace(/ (?=[.,])|(?<=[¿¡]) /g, '');
 }
 
@@ -28,7 +28,7 @@ export function parseGlossedText(value: string, language: Language): GlossedText
     throw new Error(`expected "${expected}", found "${value}"`);
   }
   if (language.readingAid && !reading) throw new Error(`the reading is missing in "${value}"`);
-  return { text: setPunctuationSpacing(text, language.code), meaning, reading };
+  return { text, meaning, reading };
 }
 
 function parsePart([, text = '', gloss = '', roleName]: RegExpMatchArray): SentencePart {

@@ -1,4 +1,4 @@
-import { memoizeLoad } from '@/utils/async';
+import { memoizeLoad } from './async';
 
 /** Values that load on first use, once per key. */
 export interface LazyMap<T> {

@@ -1,0 +1,62 @@
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { buildSync } from 'esbuild';
+import { z } from 'zod';
+
+import { prepareFunctionsBundle } from './bundle-functions';
+import { runExpo } from './expo-cli';
+import { ROOT_DIRECTORY } from './paths';
+
+const APP_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
+const FUNCTIONS_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions/lib');
+const MAX_WEB_ENTRY_GZIP_BYTES = 850_000;
+
+/** Metro's sources start at the project root ("/dev/…"); esbuild's are relative ("../../dev/…"). */
+const UNSHIPPED_SOURCE = /^(\/|(\.\.\/)+)(dev|test)\//;
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function listFiles(directory: string, pattern: RegExp): string[] {
+  const files = readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((file) =>
+    pattern.test(path.basename(file)),
+  );
+  if (files.length === 0) throw new Error(`No file in ${directory} matches ${pattern}`);
+  return files.map((file) => path.join(directory, file));
+}
+
+function checkSources(outputDirectory: string): void {
+  for (const file of listFiles(outputDirectory, /\.(js|hbc)\.map$/)) {
+    const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
+    const unshippedSource = sources.find((source) => UNSHIPPED_SOURCE.test(source));
+    if (unshippedSource) throw new Error(`${file} holds the source ${unshippedSource}`);
+  }
+  console.log(
+    `Built ${path.relative(ROOT_DIRECTORY, outputDirectory)}/, with no source from dev/ or test/.`,
+  );
+}
+
+function checkWebEntrySize(): void {
+  const html = readFileSync(path.join(APP_OUTPUT_DIRECTORY, 'index.html'), 'utf8');
+  const scripts = Array.from(html.matchAll(/<script src="([^"]+)"/g), ([, source = '']) =>
+    readFileSync(path.join(APP_OUTPUT_DIRECTORY, source)),
+  );
+  const byteCount = gzipSync(Buffer.concat(scripts)).length;
+  if (byteCount > MAX_WEB_ENTRY_GZIP_BYTES) {
+    throw new Error(
+      `The web entry is ${byteCount} bytes gzipped; the limit is ${MAX_WEB_ENTRY_GZIP_BYTES}`,
+    );
+  }
+  console.log(`The web entry is ${Math.round(byteCount / 1000)} KB gzipped.`);
+}
+
+rmSync(FUNCTIONS_OUTPUT_DIRECTORY, { recursive: true, force: true });
+buildSync(prepareFunctionsBundle('functions/index.ts', FUNCTIONS_OUTPUT_DIRECTORY));
+checkSources(FUNCTIONS_OUTPUT_DIRECTORY);
+
+if (!process.argv.includes('--functions-only')) {
+  // Metro's cache would keep the EXPO_PUBLIC_ values of an earlier build.
+  runExpo(['export', '--platform', 'all', '--source-maps', '--clear']);
+  checkSources(APP_OUTPUT_DIRECTORY);
+  checkWebEntrySize();
+}
