@@ -21,7 +21,7 @@ vocabulary:
   - 把 = brings the object before the verb = bǎ
   - 换 = to change = huàn
   - 成 = into, to become = chéng
-  - 美元 = US dollar = Měiyuán
+  - 美元 = US dollar = měiyuán
   - 人民币 = renminbi = rénmínbì
   - 打开 = to open = dǎkāi
   - 行李 = luggage = xíngli
@@ -51,7 +51,7 @@ exercises:
     wrong: 在桌子上放 | 放了在桌子上
     why: The table is where the keys end up, so it follows *放在*.
   change-money:
-    gap: 我想把美元换___人民币。 = I'd like to change dollars into renminbi. = Wǒ xiǎng bǎ Měiyuán huàn___ rénmínbì.
+    gap: 我想把美元换___人民币。 = I'd like to change dollars into renminbi. = Wǒ xiǎng bǎ měiyuán huàn___ rénmínbì.
     answer: 成 | 为
     wrong: 在 | 给
     why: Turning one thing into another takes *成*.
@@ -72,12 +72,12 @@ exercises:
     why: The object follows *把*, and the direction *出来* is the outcome.
   not-here:
     order: Don't put the luggage here.
-    answer: 别 把 行李 放 在 这儿。
+    answer: 别 把 行李 放 在 这儿。 | 别 把 行李 放 这儿。 | 行李 别 放 (在) 这儿。
     wrong: 不
     why: The prohibition *别* comes before *把*.
   open-window:
     translate: Please open the window. (use bǎ)
-    answer: 请 把 (窗户/窗) (打开/开开/开一下/打开一下)。 | 请 (你/您) 把 (窗户/窗) 打开。
+    answer: 请 把 (窗户/窗) (打开/开开/开一下/打开一下)。 | 请 (你/您) 把 (窗户/窗) 打开。 | 请 (你/您/) 把 窗子 打开。
     wrong: 关
     why: The verb *打开* already contains its result, so it can end the sentence.
   finished-dumplings:

@@ -7,7 +7,7 @@ note: |
   | *因为* (yīnwèi) | *所以* (suǒyǐ) | because, so |
   | *虽然* (suīrán) | *但是* (dànshì) | although, but |
 
-  *因为下雨了，所以我没去* is literally "Because it rained, so I didn't go". The reason normally comes first. You can drop either *因为* or *所以* when the link is clear, and a subject shared by both halves is said only once.
+  *因为下雨了，所以我没去* is literally "Because it rained, so I didn't go". The reason normally comes first. You can drop either *因为* or *所以* when the link is clear, and a subject shared by both halves need only be said once.
 
   Ask for a reason with *为什么* (wèishénme), usually after the subject: *你为什么学中文？* The answer begins with *因为*.
 
@@ -69,17 +69,17 @@ exercises:
     why: The question word *为什么* precedes the negative and needs no *吗*.
   spicy-but-tasty:
     order: Although it's spicy, it's tasty.
-    answer: 虽然 很 辣， 但是 很 好吃。
+    answer: 虽然 (很) 辣， 但是 (很) 好吃。
     wrong: 所以
     why: Each half has its own linking word, *虽然* and then *但是*.
   why-study:
     translate: Why do you study Chinese?
-    answer: (你/您/你们) 为什么 (学/学习/要学) (中文/汉语)？ | 为什么 (你/您/你们) (学/学习/要学) (中文/汉语)？
+    answer: (你/您/你们) 为什么 (学/学习/要学) (中文/汉语)？ | 为什么 (你/您/你们) (学/学习/要学) (中文/汉语)？ | (你/您/你们) 为什么 要 学习 (中文/汉语)？
     wrong: 因为 | 吗
     why: The usual place for *为什么* is between the subject and the verb.
   busy-not-going:
     translate: Because I'm busy, I'm not going.
-    answer: 因为 我 (很) 忙， (所以) (我) 不 去 (了)。 | 我 (因为) (很) 忙， 所以 (我) 不 去 (了)。
+    answer: 因为 我 (很) 忙， (所以) (我) 不 去 (了)。 | 我 (因为) (很) 忙， 所以 (我) 不 去 (了)。 | 我 不 去 (了)， 因为 我 (很) 忙。
     wrong: 但是
     why: The reason comes first with *因为*, and the result follows with *所以*.
   small-but-good:

@@ -9,7 +9,7 @@ note: |
   | *我不去* | *我不去了* | I'm not going after all |
   | *我没有钱* | *我没有钱了* | I have no money left |
 
-  An adjective with this *了* loses its *很*. The word *已经* (yǐjīng), already, usually brings *了* with it.
+  An adjective with this *了* usually loses its *很*. The word *已经* (yǐjīng), already, usually brings *了* with it.
 
   For a change that is just about to happen, put *快* (kuài) or *快要* before the verb: *快下雨了*, "It's about to rain".
 
@@ -70,14 +70,14 @@ exercises:
     why: The coming event sits between *快* and *了*.
   already-sixty:
     order: My dad is already sixty.
-    answer: 我 爸爸 已经 六 十 岁 了。
+    answer: 我 爸爸 已经 六 十 岁 了。 | 我 爸爸 已经 六 十 了。
     wrong: 很
     why: Reaching an age is a change, so the sentence ends with *了*.
   got-hungry:
-    translate: I've got hungry.
-    answer: 我 饿 了。 | 我 (现在/已经/肚子) 饿 了。
+    translate: I'm hungry now. (I wasn't before)
+    answer: 我 饿 了。 | 我 (现在/已经/肚子) 饿 了。 | 现在 我 饿 了。
     wrong: 有 | 是
-    why: The final *了* does the work of "have got", with no verb needed.
+    why: The hunger is new, so a final *了* does the work of "now".
   gave-up-alcohol:
     translate: She doesn't drink alcohol any more.
     answer: 她 不 喝 酒 了。 | 她 (现在/已经/再也) 不 喝 酒 了。 | 她 不再 喝 酒 (了)。

@@ -13,7 +13,7 @@ note: |
 
   To offer two different things, join them with *还是* (háishi): *你喝茶还是咖啡？*, "Tea or coffee?"
 
-  **Unlike English**, Mandarin has a second word for "or". In a statement, where either option will do, use *或者* (huòzhě): *茶或者咖啡都可以*, "Tea or coffee is fine". The test is whether somebody has to pick one.
+  **Unlike English**, Mandarin has a second word for "or". In a statement, where either option will do, use *或者* (huòzhě): *茶或者咖啡都可以*, "Tea or coffee is fine". The test is whether you are asking which one.
 
   **Watch out:** both kinds of question are complete as they stand, so never add *吗*. And drop *很* when you double an adjective.
 vocabulary:
@@ -62,9 +62,9 @@ exercises:
     wrong: 或者 | 吗
     why: The question asks which of two days, so it takes *还是*.
   is-yours:
-    order: Is this yours?
+    order: Is this yours? (ask without the particle ma)
     answer: 这 是 不 是 你 的？ | 这 是 你 的 不 是？
-    wrong: 吗
+    wrong: 没
     why: The verb becomes *是不是*, and the rest stays where it was.
   teacher-or-student:
     order: Is she a teacher or a student?
@@ -78,11 +78,11 @@ exercises:
     why: Double the adjective as *辣不辣*, with no *很*.
   cats-or-dogs:
     translate: Do you like cats or dogs? (which one)
-    answer: (你/您) 喜欢 猫 还是 狗？ | (你/您) (是) 喜欢 猫 还是 喜欢 狗？
+    answer: (你/您) 喜欢 猫 还是 狗？ | (你/您) (是) 喜欢 猫 还是 喜欢 狗？ | (你/您) 是 喜欢 猫 还是 狗？
     wrong: 或者 | 吗
     why: A choice between two is asked with *还是* and no *吗*.
   noodles-or-dumplings:
     translate: I'd like to eat noodles or dumplings.
-    answer: 我 (想/想要) 吃 (面条/面) (或者/或) 饺子。
+    answer: 我 (想/想要) 吃 (面条/面) (或者/或) 饺子。 | 我 要 吃 (面条/面) (或者/或) 饺子。
     wrong: 还是
     why: Either would do and nothing is being asked, so use *或者*.

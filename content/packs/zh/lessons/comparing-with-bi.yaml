@@ -73,7 +73,7 @@ exercises:
     why: The small difference *一点儿* comes last.
   phone-dearer:
     order: Your phone is more expensive than mine.
-    answer: 你 的 手机 比 我 的 贵。 | 你 的 比 我 的 手机 贵。
+    answer: 你 的 手机 比 我 的 贵。 | 你 的 比 我 的 手机 贵。 | 你 手机 比 我 的 贵。
     wrong: 很
     why: The second phone shrinks to *我的*, and *贵* needs no word for "more".
   busier:

@@ -75,7 +75,7 @@ exercises:
     why: The amount is given, so *了* (le) goes straight after *喝* (hē).
   gone-hospital:
     translate: Dad has gone to the hospital.
-    answer: (爸爸/我爸爸/我爸) 去 医院 了。 | (爸爸/我爸爸/我爸) 去 了 医院。
+    answer: (爸爸/我爸爸/我爸) 去 医院 了。 | (爸爸/我爸爸/我爸) 去 了 医院。 | (爸爸/我爸爸/我的爸爸/我爸) (已经) (去医院了/去了医院)。
     wrong: 有
     why: News of what has happened usually ends with *了* (le).
   was-cold:

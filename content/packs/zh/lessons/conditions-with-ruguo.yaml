@@ -52,7 +52,7 @@ exercises:
     why: The "if" that follows its clause is *的话*.
   will-be-happy:
     gap: 如果你来，妈妈___很高兴。 = If you come, Mum will be happy. = Rúguǒ nǐ lái, māma ___ hěn gāoxìng.
-    answer: 会 | 就会 | 一定会
+    answer: 会 | 就会 | 一定会 | 肯定会 | 将会
     wrong: 想 | 是
     why: A predicted result takes *会*.
   were-you:
@@ -62,12 +62,12 @@ exercises:
     why: An imaginary condition uses the ordinary verb *是*.
   like-buy:
     order: If you like it, then buy it.
-    answer: 如果 你 喜欢， 就 买 吧。 | 你 如果 喜欢， 就 买 吧。 | 如果 喜欢， 你 就 买 吧。
+    answer: 如果 你 喜欢， 就 买 吧。 | 你 如果 喜欢， 就 买 吧。 | 如果 喜欢， 你 就 买 吧。 | (如果) (你) 喜欢， 就 买 (吧)。
     wrong: 所以
     why: The condition comes first, and *就* leads into the advice.
   time-help:
     order: If I have time, I'll help you.
-    answer: 要是 有 时间， 我 就 帮 你。 | 要是 我 有 时间， 就 帮 你。 | 我 要是 有 时间， 就 帮 你。
+    answer: 要是 有 时间， 我 就 帮 你。 | 要是 我 有 时间， 就 帮 你。 | 我 要是 有 时间， 就 帮 你。 | 有 时间， 我 就 帮 你。 | 我 有 时间， 就 帮 你。
     wrong: 不然
     why: The shared subject is said once, and *就* stands just before *帮*.
   rain-taxi:
@@ -77,7 +77,7 @@ exercises:
     why: In the result, *就* goes between *我们* and the verb.
   busy-dont-come:
     translate: If you're busy, don't come.
-    answer: (如果/要是) (你/您) (忙/很忙) (的话)， 就 (别/不要/不用) 来 (了)。 | (你/您) (如果/要是/) (忙/很忙) (的话)， 就 (别/不要/不用) 来 (了)。
+    answer: (如果/要是) (你/您) (忙/很忙) (的话)， 就 (别/不要/不用) 来 (了)。 | (你/您) (如果/要是/) (忙/很忙) (的话)， 就 (别/不要/不用) 来 (了)。 | (如果/要是) (你/您) (忙/很忙) (的话)， (别/不要/不用) 来 (了)。 | (如果/要是) (你) (忙/很忙) (的话)， (你) 就 (别/不要/不用) 来 (了)。
     wrong: 没
     why: The result is an instruction, so *就* is followed by *别*.
   whether-home:

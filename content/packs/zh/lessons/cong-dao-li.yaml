@@ -69,12 +69,12 @@ exercises:
     why: The phrase *离这儿* stands before the adjective.
   nine-to-five:
     order: I work from nine to five.
-    answer: 我 从 九 点 到 五 点 工作。 | 我 从 九 点 工作 到 五 点。
+    answer: 我 从 九 点 到 五 点 工作。 | 我 从 九 点 工作 到 五 点。 | 从 九 点 到 五 点 我 工作。 | 我 九 点 到 五 点 工作。
     wrong: 离
     why: The period opens with *从* before the verb and ends with *到*.
   hospital-near:
     translate: The hospital is close to my home.
-    answer: 医院 离 我 家 (很) 近。 | 我 家 离 医院 (很) 近。 | 医院 在 我 家 附近。
+    answer: 医院 离 我 家 (很) 近。 | 我 家 离 医院 (很) 近。 | 医院 在 我 家 附近。 | 医院 离 我 的 家 很 近。 | 我 的 家 离 医院 很 近。
     wrong: 从
     why: The two places stand on either side of *离*, with *很近* last.
   beijing-to-shanghai:

@@ -73,12 +73,12 @@ exercises:
     why: The manner *跑* comes first, then the path *出*, then *去*.
   walked-in:
     order: She walked into the room. (where you are)
-    answer: 她 走 进 房间 来 了。 | 她 走 进 了 房间 来。
+    answer: 她 走 进 房间 来 了。 | 她 走 进 了 房间 来。 | 她 走 进 了 房间。 | 她 走 进 房间 了。
     wrong: 去
     why: The place *房间* goes before the final *来*.
   when-back:
     translate: When are you coming back?
-    answer: (你/您/你们) (什么时候/几点) 回 来？
+    answer: (你/您/你们) (什么时候/几点) 回 来？ | (你/您/你们) 什么时候 会 回来？
     wrong: 去 | 吗
     why: The return is towards the speaker, so it is *回来*.
   gone-out:

@@ -1,6 +1,6 @@
 title: "Two words for two: 二 and 两"
 note: |
-  Mandarin has two words for "two". Use *两* (liǎng) for **how many**, which means before a measure word. Use *二* (èr) for **the number itself**, in counting, in labels and inside bigger numbers.
+  Mandarin has two words for "two". Use *两* (liǎng) for **how many**, which means before a measure word. Use *二* (èr) for **the number itself**, in counting, in labels and in the tens and units of bigger numbers.
 
   | Use | Example | English |
   |---|---|---|

@@ -66,12 +66,12 @@ exercises:
     why: The word *也* completes the frame just before the negative.
   even-mum:
     order: Even Mum doesn't believe me.
-    answer: 连 妈妈 都 不 相信 我。
+    answer: 连 妈妈 都 不 相信 我。 | 妈妈 都 不 相信 我。
     wrong: 就
     why: The surprising one is the subject, so *连* opens the sentence.
   her-name:
     order: I don't even know her name.
-    answer: 我 连 她 的 名字 都 不 知道。 | 连 她 的 名字 我 都 不 知道。
+    answer: 我 连 她 的 名字 都 不 知道。 | 连 她 的 名字 我 都 不 知道。 | 我 连 她 名字 都 不 知道。 | 她 的 名字 我 都 不 知道。
     wrong: 没
     why: The whole object *她的名字* moves forward with *连*.
   children-know:
@@ -86,6 +86,6 @@ exercises:
     why: The meal moves before the verb, and *没* follows *都*.
   never-beijing:
     translate: He hasn't even been to Beijing.
-    answer: 他 (连/甚至连/) 北京 (都/也) (没/没有) 去 过。 | 连 北京 他 (都/也) (没/没有) 去 过。
+    answer: 他 (连/甚至连/) 北京 (都/也) (没/没有) 去 过。 | 连 北京 他 (都/也) (没/没有) 去 过。 | 他 连 北京 (都/也) 还 (没/没有) 去 过。
     wrong: 了
     why: The obvious destination follows *连*, leaving *没去过* at the end.

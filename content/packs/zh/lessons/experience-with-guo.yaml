@@ -79,11 +79,11 @@ exercises:
     why: For "never", put *没* before the verb and *过* after it.
   been-twice:
     translate: She has been twice.
-    answer: 她 (去/来) 过 两 次。 | 她 去 过 两 次 了。
+    answer: 她 (去/来) 过 两 次。 | 她 去 过 两 次 了。 | 她 (去/来) 过 两 (回/趟)。
     wrong: 二
     why: The count follows *去过*, and *次* takes *两* like any measure word.
   had-duck:
     translate: We have had roast duck before.
-    answer: 我们 (以前) 吃 过 烤鸭。 | (以前/之前) 我们 吃 过 烤鸭。 | 我们 之前 吃 过 烤鸭。
+    answer: 我们 (以前) 吃 过 烤鸭。 | (以前/之前) 我们 吃 过 烤鸭。 | 我们 之前 吃 过 烤鸭。 | 我们 曾经 吃 过 烤鸭。
     wrong: 有
     why: Having food is *吃*, and *过* makes it an experience.

@@ -64,7 +64,7 @@ exercises:
     why: Here *给* is the main verb, followed by the receiver and then the thing.
   go-with-you:
     order: I'd like to go with you.
-    answer: 我 想 跟 你 一起 去。
+    answer: 我 想 跟 你 一起 去。 | 我 想 跟 你 去。
     wrong: 对
     why: The wish *想* comes first, then *跟你一起*, then the verb.
   send-photos:
@@ -74,7 +74,7 @@ exercises:
     why: You receive the photos, so the phrase is *给你*.
   cook-for-you:
     translate: I'll cook for you.
-    answer: 我 (给/为) (你/您/你们) (做饭/做菜)。 | 我 (来/会) (给/为) (你/您/你们) (做饭/做菜)。
+    answer: 我 (给/为) (你/您/你们) (做饭/做菜)。 | 我 (来/会) (给/为) (你/您/你们) (做饭/做菜)。 | 我 (来/会/) (做饭/做菜) 给 (你/您/你们) 吃。
     wrong: 对
     why: The person who benefits follows *给*, before the verb.
   interested-music:
@@ -84,6 +84,6 @@ exercises:
     why: The subject of interest sits between *对* and *感兴趣*.
   call-me:
     translate: Please call me.
-    answer: 请 给 我 打电话。 | 请 (你/您) 给 我 打电话。 | 请 (打电话/打) 给 我。 | 请 给 我 打 个 电话。
+    answer: 请 给 我 打电话。 | 请 (你/您) 给 我 打电话。 | 请 (打电话/打) 给 我。 | 请 给 我 打 个 电话。 | 请 (你/您) 给 我 打 个 电话。
     wrong: 对
     why: The verb *打电话* already has its object, so the person needs *给*.

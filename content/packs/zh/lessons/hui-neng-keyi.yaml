@@ -85,6 +85,6 @@ exercises:
     why: Ask about the skill with *会* (huì) and end with *吗* (ma).
   may-go-home:
     translate: May we go home?
-    answer: 我们 (可以/能) 回家 吗？ | 我们 (可以/能) 回家 了 吗？
+    answer: 我们 (可以/能) 回家 吗？ | 我们 (可以/能) 回家 了 吗？ | 我们 (可不可以/能不能) 回家？
     wrong: 会
     why: This asks for permission, so *会* (huì) will not do.

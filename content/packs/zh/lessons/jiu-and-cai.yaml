@@ -78,7 +78,7 @@ exercises:
     why: An early past event takes *就* before the verb and *了* after it.
   finish-at-nine:
     translate: I didn't finish work until nine.
-    answer: 我 (九/9) (点/点钟) 才 下班。 | 我 (到/直到/晚上) 九 点 才 下班。 | (直到) 九 点 我 才 下班。
+    answer: 我 (九/9) (点/点钟) 才 下班。 | 我 (到/直到/晚上) 九 点 才 下班。 | (直到) 九 点 我 才 下班。 | 我 (到/直到/晚上) 9 点 才 下班。
     wrong: 没 | 了
     why: With *才* there is neither a negative nor *了*.
   only-seven:

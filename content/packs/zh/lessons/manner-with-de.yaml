@@ -74,12 +74,12 @@ exercises:
     why: The phrase *比我* may stand before the adjective or the verb, and *很* drops out.
   sing-well:
     translate: You sing very well.
-    answer: (你/您/你们) 唱 得 (很/非常/真) (好/好听)。 | (你/您) (唱歌/歌) 唱 得 (很/非常/真) (好/好听)。
+    answer: (你/您/你们) 唱 得 (很/非常/真) (好/好听)。 | (你/您) (唱歌/歌) 唱 得 (很/非常/真) (好/好听)。 | (你/您) 唱歌 (很/非常/真) 好听。
     wrong: 的
     why: Praise for an action follows the verb and *得*.
   slept-badly:
     translate: I didn't sleep well.
-    answer: 我 睡 得 (不/不太) 好。 | 我 (没/没有) 睡 好。
+    answer: 我 睡 得 (不/不太) 好。 | 我 (没/没有) 睡 好。 | 我 睡觉 睡 得 (不/不太) 好。
     wrong: 的
     why: You did sleep, so the negative describes how, after *得*.
   speaks-too-fast:

@@ -59,7 +59,7 @@ exercises:
     why: Thirty is three tens, *三十* (sānshí).
   nineteen:
     gap: 李明十九___。 = Li Ming is nineteen years old. = Lǐ Míng shíjiǔ ___.
-    answer: 岁
+    answer: 岁 | 岁了
     wrong: 大 | 百
     why: The one word *岁* (suì) means "years old".
   fifty-two:
@@ -69,7 +69,7 @@ exercises:
     why: The tens must be spoken, giving five, *十* (shí), two.
   forty-five:
     order: Mum is forty-five.
-    answer: 妈妈 四 十 五 岁。
+    answer: 妈妈 四 十 五 岁。 | 妈妈 四 十 五。
     wrong: 很
     why: Four before *十* (shí) makes forty, and the five after it is added.
   friend-age:
@@ -79,12 +79,12 @@ exercises:
     why: The question word *多大* (duō dà) stands where the age will go.
   i-twenty:
     translate: I am twenty years old.
-    answer: 我 二 十 岁。 | 我 (二十/20) 岁 (了)。
+    answer: 我 二 十 岁。 | 我 (二十/20) 岁 (了)。 | 我 今年 (二十/20) 岁 (了)。
     wrong: 很 | 百
     why: Twenty is two tens, *二十* (èrshí), and no verb is needed.
   she-seventeen:
     translate: She is seventeen years old.
-    answer: 她 十 七 岁。 | 她 (十七/17) 岁 (了)。
+    answer: 她 十 七 岁。 | 她 (十七/17) 岁 (了)。 | 她 今年 (十七/17) 岁 (了)。
     wrong: 九 | 一
     why: The teens begin with a bare *十* (shí).
   one-hundred:

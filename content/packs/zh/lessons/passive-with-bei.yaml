@@ -67,7 +67,7 @@ exercises:
     why: The doer comes first here, so the sentence needs *把* and not *被*.
   car-borrowed:
     order: My car has been borrowed by a friend.
-    answer: 我 的 车 被 朋友 借 走 了。 | 车 被 我 的 朋友 借 走 了。
+    answer: 我 的 车 被 朋友 借 走 了。 | 车 被 我 的 朋友 借 走 了。 | 我 (的) 车 被 朋友 借 (走) 了。 | 车 被 我 朋友 借 走 了。
     wrong: 是
     why: The car leads, followed by *被朋友* and the outcome *借走了*.
   not-stolen:
@@ -82,7 +82,7 @@ exercises:
     why: The thief is unknown, so *被* stands directly before the verb.
   cake-dog:
     translate: The cake was eaten by the dog.
-    answer: 蛋糕 (被/让/叫) 狗 (吃/吃掉/吃完/给吃) 了。
+    answer: 蛋糕 (被/让/叫) 狗 (吃/吃掉/吃完/给吃) 了。 | 蛋糕 (被/让/叫) 狗 给 (吃掉/吃完) 了。
     wrong: 把
     why: The dog comes between *被* and the verb, and *了* completes it.
   seen-by-teacher:

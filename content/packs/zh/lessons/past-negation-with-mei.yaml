@@ -63,7 +63,7 @@ exercises:
     why: Knowing is a state, so *知道* keeps *不* in the past.
   homework:
     order: I haven't done my homework yet.
-    answer: 我 还 没 做 作业。 | 作业 我 还 没 做。 | 我 作业 还 没 做。
+    answer: 我 还 没 做 作业。 | 作业 我 还 没 做。 | 我 作业 还 没 做。 | 作业 还 没 做。
     wrong: 了
     why: The homework is undone, so *还没* precedes the verb and there is no *了*.
   not-come:

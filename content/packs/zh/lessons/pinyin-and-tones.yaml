@@ -77,7 +77,7 @@ exercises:
     why: The verb *卖* (mài) stands in the middle, and *马* (mǎ) needs no plural ending.
   tea:
     translate: tea
-    answer: 茶
+    answer: 茶 | 茶叶
     wrong: 马 | 买
     why: Tea is *茶* (chá), said with the rising second tone.
   i-sell-tea:

@@ -52,7 +52,7 @@ exercises:
     why: After j, q, x and y, a written u is really ü.
   go:
     gap: 妈妈___中国。 = Mum is going to China. = Māma ___ Zhōngguó.
-    answer: 去
+    answer: 去 | 要去
     wrong: 吃 | 洗
     why: Going is *去* (qù), and the place follows with no word for "to".
   drink:
@@ -62,7 +62,7 @@ exercises:
     why: Drinking is *喝* (hē), which sounds like British "her", not "he".
   vegetables:
     gap: 我买___。 = I buy vegetables. = Wǒ mǎi ___.
-    answer: 菜 | 蔬菜
+    answer: 菜 | 蔬菜 | 青菜
     wrong: 茶 | 吃
     why: The look-alikes differ in sound. Vegetables are *菜* (cài) with "ts", and tea is *茶* (chá).
   wash-vegetables:

@@ -86,6 +86,6 @@ exercises:
     why: Say "this is your cat" with *你的* (nǐ de), then add *吗* (ma).
   my-mum:
     translate: My mum is a teacher.
-    answer: (我/我的) (妈妈/妈) 是 老师。 | (我/我的) (妈妈/妈) 是 (一个/个/一名/一位) 老师。
+    answer: 我 妈妈 是 老师。 | (我妈妈/我的妈妈/我妈) 是 (一个/个/一名/一位/) 老师。
     wrong: 很
     why: Family members usually follow the pronoun directly, as in *我妈妈* (wǒ māma).

@@ -66,12 +66,12 @@ exercises:
     why: The pair *回来* is split by *不*, never by *没*.
   cannot-find:
     order: I can't find my passport.
-    answer: 我 找 不 到 我 的 护照。 | 我 的 护照 我 找 不 到。
+    answer: 我 找 不 到 我 的 护照。 | 我 的 护照 我 找 不 到。 | 我 找 不 到 (我) 护照。 | 我 的 护照 找 不 到。
     wrong: 没
     why: The object follows the whole unit *找不到*.
   can-hear:
     order: Can you hear?
-    answer: 你 听 得 见 吗？
+    answer: 你 听 得 见 吗？ | 听 得 见 吗？
     wrong: 的
     why: The positive form puts *得* inside *听见*.
   cannot-sleep:
@@ -86,6 +86,6 @@ exercises:
     why: A book is understood by reading, so the verb is *看不懂*.
   cannot-afford-car:
     translate: He can't afford a car.
-    answer: 他 买 不 起 (车/汽车/一辆车)。
+    answer: 他 买 不 起 (车/汽车/一辆车)。 | 他 买 不 起 一 辆 汽车。
     wrong: 到 | 能
     why: Affording is expressed by *起* after *买不*.

@@ -72,7 +72,7 @@ exercises:
     why: The marker *在* precedes *看*, and the question word stays with the object.
   what-doing:
     translate: What are you doing?
-    answer: (你/您/你们) (在/正在) (做/干) 什么 (呢)？ | (你/您/你们) (做/干) 什么 呢？
+    answer: (你/您/你们) (在/正在) (做/干) 什么 (呢)？ | (你/您/你们) (做/干) 什么 呢？ | (你/你们) 在 (干嘛/干吗) (呢)？ | (你/你们) (干嘛/干吗) 呢？
     wrong: 是 | 吗
     why: The question is about this moment, so *在* comes before *做*.
   we-eating:

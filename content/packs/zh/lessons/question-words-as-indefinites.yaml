@@ -12,7 +12,7 @@ note: |
 
   In the last two rows the same question word appears twice. The first leaves the choice open, and the second points back to it. *就* often links the halves.
 
-  An unstressed question word can also mean a vague "some": *我想喝点儿什么*, "I'd like something to drink". This is the one case where it can share a question with *吗*: *你有什么问题吗？*, "Do you have any questions?"
+  An unstressed question word can also mean a vague "some": *我想喝点儿什么*, "I'd like something to drink". Since it no longer asks anything, it can share a question with *吗*: *你有什么问题吗？*, "Do you have any questions?"
 
   **Watch out:** "I bought nothing at all" is *我什么都没买*. The English order, *我没买什么*, means "I didn't buy much".
 tip: Asked what they would like to eat, Chinese guests often say *随便* (suíbiàn) or *什么都行*, "anything is fine". The host is expected to order for the whole table, after asking whether there is anything they avoid.
@@ -62,7 +62,7 @@ exercises:
     why: The second *谁* stands for the person picked out by the first.
   buy-whatever:
     order: Buy whatever you want to buy.
-    answer: 你 想 买 什么 就 买 什么。 | 想 买 什么 你 就 买 什么。
+    answer: (你) 想 买 什么 (就) 买 什么。 | 想 买 什么 你 就 买 什么。
     wrong: 吗
     why: Each half has *买什么*, and *就* links them.
   know-nobody:

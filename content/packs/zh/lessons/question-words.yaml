@@ -51,7 +51,7 @@ exercises:
     why: Here *谁* (shéi) comes first because it is the subject.
   how-fish:
     gap: 鱼___？ = How is the fish? = Yú ___?
-    answer: 怎么样 | 怎样
+    answer: 怎么样 | 怎样 | 如何
     wrong: 什么 | 哪儿
     why: To ask for an opinion, put *怎么样* (zěnmeyàng) straight after the thing.
   what-tea:
@@ -61,7 +61,7 @@ exercises:
     why: The word *什么* (shénme) stands where "green" would stand in the answer.
   her-name:
     order: What is her name?
-    answer: 她 叫 什么 名字？
+    answer: 她 叫 什么 名字？ | 她 (名字) 叫 什么？
     wrong: 吗
     why: The name would follow *叫* (jiào), so "what name" goes there.
   likes-whom:

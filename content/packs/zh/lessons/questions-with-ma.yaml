@@ -70,7 +70,7 @@ exercises:
     why: The subject stays first, and *吗* (ma) closes the question.
   you-busy:
     translate: Are you busy?
-    answer: (你/您/你们) 忙 吗？ | (你/您) 很 忙 吗？ | (你/您) 忙 不 忙？
+    answer: (你/您/你们) 忙 吗？ | (你/您) 很 忙 吗？ | (你/您) 忙 不 忙？ | 你们 (很忙吗/忙不忙)？
     wrong: 是 | 呢
     why: An adjective needs no *是* (shì) in a question either.
   he-coffee:
@@ -80,6 +80,6 @@ exercises:
     why: The particle *吗* (ma) goes after the object, at the very end.
   tired-and-you:
     translate: I am tired. And you?
-    answer: 我 很 累， (你/您/你们) 呢？ | 我 累 了， (你/您) 呢？
+    answer: 我 很 累， (你/您/你们) 呢？ | 我 累 了， (你/您) 呢？ | 我 (很累/累了)。 (你/您/你们) 呢？
     wrong: 吗
     why: Handing the question back takes *呢* (ne).

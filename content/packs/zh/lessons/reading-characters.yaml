@@ -80,7 +80,7 @@ exercises:
     why: Both verbs have a mouth, but *喝* (hē) is for liquids.
   you-buy-tea:
     translate: You buy tea.
-    answer: (你/您) 买 (茶/茶叶)。
+    answer: (你/您) 买 (茶/茶叶)。 | 你们 买 (茶/茶叶)。
     wrong: 他
     why: The word *你* (nǐ), you, shares its person radical with *他* (tā), so check the right side.
   i-drink-soup:

@@ -10,7 +10,7 @@ note: |
   | the verb twice | have a go | *你试试*, Give it a try |
   | *别* (bié) before the verb | don't | *别走*, Don't go |
 
-  *不要* means the same as *别*. Adding *了* asks someone to stop what they are doing: *别说了*, "Say no more". Warnings take it too, as in *别忘了*, "Don't forget".
+  *不要* means the same as *别*. Adding *了* asks someone to stop what they are doing: *别说了*, "Stop talking". Warnings take it too, as in *别忘了*, "Don't forget".
 
   **Unlike English** "please", *请* never comes at the end, and friends use it little. They soften requests with *一下* or *吧* instead.
 
@@ -65,7 +65,7 @@ exercises:
     why: A polite offer to a guest begins with *请*.
   lets-rest:
     order: Let's rest for a moment.
-    answer: 我们 休息 一下 吧。
+    answer: 我们 休息 一下 吧。 | 休息 一下 吧。 | 我们 休息 一下。
     wrong: 别
     why: The word *一下* follows the verb, and *吧* ends the sentence.
   dont-forget:
@@ -75,7 +75,7 @@ exercises:
     why: The reminder *别忘了* is followed by the thing to be done.
   lets-taxi:
     translate: Let's take a taxi.
-    answer: (我们/咱们/) (打车/坐出租车/打车去) 吧。
+    answer: (我们/咱们/) (打车/坐出租车/打车去) 吧。 | (我们/咱们/) (打个车/打的/坐出租车去) 吧。
     wrong: 吗
     why: The English "let's" is *我们* at the start and *吧* at the end.
   dont-drink:
@@ -85,6 +85,6 @@ exercises:
     why: An order needs *别*, since *不喝酒* only states a habit.
   wait-here:
     translate: Please wait here for a moment.
-    answer: 请 在 (这儿/这里) (等/稍等) (一下/一会儿)。 | 请 (你/您) 在 (这儿/这里) (等/稍等) (一下/一会儿)。
+    answer: 请 在 (这儿/这里) (等/稍等) (一下/一会儿)。 | 请 (你/您) 在 (这儿/这里) (等/稍等) (一下/一会儿)。 | 请 (你/您/) 在 (这儿/这里) (稍等/等等/等一等)。
     wrong: 别
     why: The place precedes *等*, and *一下* follows it.

@@ -47,7 +47,7 @@ exercises:
     why: Asking who does not know implies that there is no such person.
   disbelief:
     gap: ___你忘了吗？ = Don't tell me you've forgotten! = ___ nǐ wàng le ma?
-    answer: 难道
+    answer: 难道 | 难不成 | 莫非
     wrong: 何必 | 哪儿
     why: Disbelief is opened by *难道* and closed by *吗*.
   how-could:
@@ -77,7 +77,7 @@ exercises:
     why: The question *怎么可能* is a strong way to say that it is impossible.
   you-doctor:
     translate: Aren't you a doctor?
-    answer: (你/您) 不 是 医生 吗？ | (你难道/难道你) 不 是 医生 (吗)？
+    answer: (你/您) 不 是 医生 吗？ | (你难道/难道你) 不 是 医生 (吗)？ | (你/您) 不 是 (大夫/个医生/一个医生/一名医生) 吗？
     wrong: 呢 | 没
     why: The frame shares its *是* with the statement, so it is said only once.
   dont-know:

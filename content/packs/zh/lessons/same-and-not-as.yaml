@@ -56,7 +56,7 @@ exercises:
     why: The word *一样* is an adjective, so its negative is *不一样*.
   not-so-cold:
     gap: 今天没有昨天___冷。 = Today isn't so cold as yesterday. = Jīntiān méiyǒu zuótiān ___ lěng.
-    answer: 那么 | 那样
+    answer: 那么 | 那样 | 这么
     wrong: 很 | 更
     why: In this pattern "so" is *那么*, and *很* is not allowed.
   same-age:
@@ -71,7 +71,7 @@ exercises:
     why: Name both people first, then say *一样忙*.
   not-as-hard:
     order: English is not as hard as Chinese.
-    answer: 英语 没有 中文 那么 难。
+    answer: 英语 没有 中文 那么 难。 | 英语 没有 中文 难。
     wrong: 很
     why: The standard follows *没有*, and *那么难* closes the sentence.
   same-as-that:
@@ -87,5 +87,5 @@ exercises:
   not-as-cold:
     translate: Shanghai is not as cold as Beijing.
     answer: 上海 (没有/没/不如) 北京 (那么/这么/) 冷。
-    wrong: 比
+    wrong: 很
     why: The milder city is the subject, and the colder one follows *没有*.

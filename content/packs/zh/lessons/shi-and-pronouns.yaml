@@ -70,7 +70,7 @@ exercises:
     why: The pronoun takes *们* (men), while the noun stays unchanged.
   they-are:
     gap: 他们___医生。 = They are doctors. = Tāmen ___ yīshēng.
-    answer: 是
+    answer: 是 | 都是
     wrong: 叫 | 们
     why: The verb *是* (shì) does not change for a plural subject.
   anna-british:
@@ -90,11 +90,11 @@ exercises:
     why: Three words are enough, since the job after *是* (shì) needs no article.
   we-students:
     translate: We are students.
-    answer: 我们 是 学生。
+    answer: (我们/咱们) (是/都是) 学生。
     wrong: 你们
     why: The pronoun *我们* (wǒmen) already shows the plural.
   he-called:
     translate: He is called Li Ming.
-    answer: 他 叫 李明。
+    answer: 他 叫 李明。 | 他 的 名字 (叫/是) 李明。
     wrong: 是
     why: English has "is called", but *叫* (jiào) takes no *是* (shì).

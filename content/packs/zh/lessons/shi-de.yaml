@@ -63,17 +63,17 @@ exercises:
     why: The means is asked with *怎么*, placed before the verb.
   met-last-year:
     order: It was last year that we met.
-    answer: 我们 是 去年 认识 的。
+    answer: 我们 是 去年 认识 的。 | 我们 去年 认识 的。
     wrong: 了
     why: The time follows *是*, and *的* closes the frame.
   drove:
     order: She came by car.
-    answer: 她 是 开车 来 的。
+    answer: 她 是 开车 来 的。 | 她 开车 来 的。
     wrong: 过
     why: The means, *开车*, precedes *来* inside the frame.
   arrived-yesterday:
     translate: It was yesterday that he arrived.
-    answer: 他 (是) 昨天 (到/来) 的。
+    answer: 他 (是) 昨天 (到/来) 的。 | 他 是 昨天 到达 的。
     wrong: 了
     why: The focus is the day, so *是* goes before *昨天* and *的* ends the sentence.
   where-bought:

@@ -70,17 +70,17 @@ exercises:
     why: Taking something is *拿*, and keeping hold of it is *拿着*.
   wearing-red:
     order: She is wearing a red top.
-    answer: 她 穿 着 一 件 红 衣服。
+    answer: 她 穿 着 一 件 红 衣服。 | 她 穿 着 (件) 红 衣服。 | 她 穿 一 件 红 衣服。
     wrong: 得
     why: What someone has on follows *穿着*.
   book-on-table:
     order: There is a book lying on the table.
-    answer: 桌子 上 放 着 一 本 书。
+    answer: 桌子 上 放 着 一 本 书。 | 桌子 上 放 着 本 书。
     wrong: 是
     why: The place opens the sentence, and the new thing comes after *放着*.
   light-on:
     translate: The light is still on.
-    answer: 灯 还 (开/亮) 着 (呢)。
+    answer: 灯 还 (开/亮) 着 (呢)。 | 灯 还 是 (开/亮) 着 的。
     wrong: 在 | 上
     why: A light that has been left on is *开着*, with *还* before the verb.
   eats-standing:
@@ -90,6 +90,6 @@ exercises:
     why: The posture *站着* precedes the main verb.
   door-closed:
     translate: The door is closed. (it has been all day)
-    answer: 门 关 着。 | 门 关 着 呢。 | 门 是 关 着 的。 | 门 一直 关 着。
+    answer: 门 关 着。 | 门 关 着 呢。 | 门 是 关 着 的。 | 门 一直 关 着。 | 门 一直 关 着 呢。
     wrong: 在 | 很
     why: A lasting state is *关着*, whereas *关了* reports the moment of closing.

@@ -21,6 +21,7 @@ vocabulary:
   - 明天 = tomorrow = míngtiān
   - 早上 = early morning = zǎoshang
   - 晚上 = evening = wǎnshang
+  - 星期 = week = xīngqī
   - 星期一 = Monday = xīngqīyī
   - 星期六 = Saturday = xīngqīliù
   - 点 = o'clock = diǎn
@@ -89,6 +90,6 @@ exercises:
     why: The time *七点* (qī diǎn) goes before *起床* (qǐchuáng).
   beijing-monday:
     translate: He is going to Beijing on Monday.
-    answer: 他 (星期一/周一) (去/要去) 北京。 | (星期一/周一) 他 (去/要去) 北京。
+    answer: 他 (星期一/周一) (去/要去) 北京。 | (星期一/周一) 他 (去/要去) 北京。 | 他 礼拜一 (去/要去) 北京。 | 他 (星期一/周一) 会 去 北京。
     wrong: 星期六
     why: The day goes before *去* (qù), while the destination follows it.

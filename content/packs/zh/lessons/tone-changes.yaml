@@ -9,9 +9,9 @@ note: |
   | *一* (yī), one, rises before a fourth tone | *一半*, half | yíbàn |
   | *一* falls before the other tones | *一起*, together | yìqǐ |
 
-  In counting, dates and phone numbers, *一* (yī) does not follow these rules.
+  In counting, dates and phone numbers, and when it means "first", *一* (yī) does not follow these rules.
 
-  Dictionaries give the original tones, and so do the word lists in this course. Whole sentences show the changes to *不* and *一*. The third-tone change is never written, so you must make it yourself.
+  Dictionaries give the original tones, and so do the word lists, options and tiles in this course. Example sentences show the changes to *不* and *一*. The third-tone change is never written, so you must make it yourself.
 
   Now practise on the everyday courtesies: *谢谢* (xièxie), thank you; *不客气* (bú kèqi), you're welcome; and *再见* (zàijiàn), goodbye. To an elder or a customer, say *您好* (nín hǎo).
 

@@ -6,7 +6,7 @@ note: |
   |---|---|---|
   | *请勿* (qǐng wù) | *请不要* | please do not |
   | *已* (yǐ) | *已经* | already |
-  | *未* (wèi) | *还没* | not yet |
+  | *未* (wèi) | *没*, *还没* | did not, not yet |
   | *将* (jiāng) | *会*, *要* | will |
   | *无法* (wúfǎ) | *没办法* | cannot |
   | *是否* (shìfǒu) | *是不是* | whether |
@@ -33,6 +33,7 @@ vocabulary:
   - 拍照 = to take photos = pāizhào
   - 会议 = meeting = huìyì
   - 航班 = flight = hángbān
+  - 到达 = to arrive at (formal) = dàodá
   - 取消 = to cancel = qǔxiāo
   - 联系 = to contact = liánxì
   - 参加 = to attend = cānjiā
@@ -68,7 +69,7 @@ exercises:
     wrong: 把 | 于
     why: The party responsible for something is introduced by *由*.
   will-arrive:
-    gap: 航班___于十点到北京。 = The flight will reach Beijing at ten. (formal) = Hángbān ___ yú shí diǎn dào Běijīng.
+    gap: 航班___于十点到达北京。 = The flight will reach Beijing at ten. (formal) = Hángbān ___ yú shí diǎn dàodá Běijīng.
     answer: 将 | 将会
     wrong: 已 | 未
     why: A scheduled event is announced with *将*.
@@ -79,7 +80,7 @@ exercises:
     why: The formal *于* means *在* and can follow the verb.
   should-you:
     gap: ___需要帮助，请联系我们。 = Should you need help, please contact us. (formal) = ___ xūyào bāngzhù, qǐng liánxì wǒmen.
-    answer: 如 | 若 | 如果
+    answer: 如 | 若 | 如果 | (如/若/如果) 您
     wrong: 将 | 勿
     why: Notices shorten *如果* to *如*.
   unable-attend:
@@ -89,7 +90,7 @@ exercises:
     why: The word *无法* stands before the verb, as *不能* would.
   contact-school:
     order: Please contact the school.
-    answer: 请 与 学校 联系。
+    answer: 请 与 学校 联系。 | 请 联系 学校。
     wrong: 于
     why: Like *跟*, the phrase with *与* comes before the verb.
   no-photos:

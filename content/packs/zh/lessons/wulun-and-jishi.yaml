@@ -76,7 +76,7 @@ exercises:
     why: The price was known, so the pair is *尽管* and *还是*.
   even-if-rain:
     translate: Even if it rains, I'll go.
-    answer: (即使/哪怕/就算/即便) 下雨， 我 也 (要/会/) 去。
+    answer: (即使/哪怕/就算/即便) 下雨， 我 也 (要/会/) 去。 | (即使/哪怕/就算/即便) 下雨， 我 (还是/都) (要/会) 去。
     wrong: 不管 | 就
     why: Rain is a single possibility, so it takes *即使*, with *也* before the verb.
   wherever-you-go:
@@ -86,6 +86,6 @@ exercises:
     why: The question word *哪儿* goes with *无论*, and the outcome takes *都*.
   however-tired:
     translate: No matter how tired he is, he exercises.
-    answer: (无论/不管/不论) (多/多么/有多) 累， 他 都 (会/要/坚持/) (锻炼/运动)。 | (无论/不管/不论) 他 (多/多么/有多) 累， (他) 都 (会/要/坚持/) (锻炼/运动)。 | 他 (无论/不管/不论) 多 累， 都 (会/要/坚持/) (锻炼/运动)。
+    answer: (无论/不管/不论) (多/多么/有多) 累， 他 都 (会/要/坚持/) (锻炼/运动)。 | (无论/不管/不论) 他 (多/多么/有多) 累， (他) 都 (会/要/坚持/) (锻炼/运动)。 | 他 (无论/不管/不论) 多 累， 都 (会/要/坚持/) (锻炼/运动)。 | (无论/不管/不论) (他) 有 多么 累， 他 都 (会/要/坚持/) (锻炼/运动)。
     wrong: 很 | 即使
     why: The "how" of degree is *多* before the adjective.

@@ -10,7 +10,7 @@ note: |
 
   To say that you don't want to do something, use *不想* (bù xiǎng). To turn down a thing, use *不要* (bú yào). Before a verb, *不要* is usually heard as the command "don't!".
 
-  **Watch out:** directly before a noun, *想* means "to miss". *我想你* (wǒ xiǎng nǐ) is "I miss you", so "I'd like coffee" needs a verb: *我想喝咖啡* (wǒ xiǎng hē kāfēi).
+  **Watch out:** directly before a noun, *想* means "to miss" or "to think about". *我想你* (wǒ xiǎng nǐ) is "I miss you", so "I'd like coffee" needs a verb: *我想喝咖啡* (wǒ xiǎng hē kāfēi).
 tip: Ordering with a plain *我要* (wǒ yào), "I want", is not rude in China. Pointing at the menu and saying *我要这个* (wǒ yào zhège) is just what locals do.
 vocabulary:
   - 想 = would like to, to miss, to think = xiǎng

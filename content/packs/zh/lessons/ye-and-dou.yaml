@@ -82,4 +82,4 @@ exercises:
     translate: He is not going either.
     answer: 他 也 不 去。 | 他 也 不 去 了。
     wrong: 都
-    why: The word *也* (yě) always comes before *不* (bù).
+    why: For "not either", *也* (yě) comes before *不* (bù).

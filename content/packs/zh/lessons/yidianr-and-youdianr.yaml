@@ -73,7 +73,7 @@ exercises:
     why: The whole frame *一点儿也不* stands before *饿*.
   little-chinese:
     translate: I can speak a little Chinese.
-    answer: 我 (会/能) (说/讲) (一点儿/一点/一点点/一些) (中文/汉语)。 | 我 会 (一点儿/一点) (中文/汉语)。
+    answer: 我 (会/能) (说/讲) (一点儿/一点/一点点/一些) (中文/汉语)。 | 我 会 (一点儿/一点) (中文/汉语)。 | 我 会 (说/讲/) (点儿/点/一点点) (中文/汉语)。
     wrong: 有点儿
     why: This is an amount of the language, so *一点儿* goes before the noun.
   bit-expensive:
@@ -83,6 +83,6 @@ exercises:
     why: The price is unwelcome, so *有点儿* takes the place of *很*.
   bit-bigger:
     translate: This one is a little bigger.
-    answer: 这个 大 (一点儿/一点/一些/点儿)。 | 这个 (更/稍微) 大 (一点儿/一点/一些)。
+    answer: 这个 大 (一点儿/一点/一些/点儿)。 | 这个 (更/稍微) 大 (一点儿/一点/一些)。 | 这个 (更/稍微/) 大 (点儿/点/一点点)。
     wrong: 有点儿
     why: A neutral comparison is *大一点儿*, whereas *有点儿大* would mean too big.

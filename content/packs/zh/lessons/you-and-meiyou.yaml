@@ -64,7 +64,7 @@ exercises:
     why: For "there is no", the place is followed by *没有* (méiyǒu).
   have-green-tea:
     order: Do you have green tea? (to the staff)
-    answer: 你们 有 绿茶 吗？ | 绿茶 你们 有 吗？
+    answer: 你们 有 绿茶 吗？ | 绿茶 你们 有 吗？ | 有 绿茶 吗？
     wrong: 不
     why: The statement with *有* (yǒu) becomes a question with *吗* (ma).
   no-fish-here:

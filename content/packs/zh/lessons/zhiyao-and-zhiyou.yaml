@@ -66,7 +66,7 @@ exercises:
     why: The second clause tells what happens without the help, so it opens with *否则*.
   only-this-way:
     order: Only in this way can the problem be solved.
-    answer: 只有 这样 才 能 解决 问题。 | 只有 这样 问题 才 能 解决。 | 问题 只有 这样 才 能 解决。
+    answer: 只有 这样 才 能 解决 问题。 | 只有 这样 问题 才 能 解决。 | 问题 只有 这样 才 能 解决。 | 这样 才 能 解决 问题。
     wrong: 就
     why: The one method follows *只有*, and *才* precedes *能*.
   no-rain:
@@ -76,7 +76,7 @@ exercises:
     why: The sufficient condition comes first, and *就* follows *我们*.
   work-hard:
     translate: As long as you work hard, you can succeed.
-    answer: 只要 (你) 努力， 就 (能/可以/会) 成功。 | 你 只要 努力， 就 (能/可以/会) 成功。 | 只要 (你) 努力， 你 就 (能/可以/会) 成功。
+    answer: 只要 (你) 努力， 就 (能/可以/会) 成功。 | 你 只要 努力， 就 (能/可以/会) 成功。 | 只要 (你) 努力， 你 就 (能/可以/会) 成功。 | 只要 (你) 努力 工作， (你) 就 (能/可以/会) 成功。
     wrong: 只有 | 才
     why: Effort is presented as enough, so the pair is *只要* and *就*.
   only-you:
@@ -86,6 +86,6 @@ exercises:
     why: Nobody else will do, so the person follows *只有*.
   unless-you-go:
     translate: Unless you go, I won't go.
-    answer: 除非 (你/您) (去/也去)， (否则/不然/要不然) 我 (不/不会/就不/也不) 去。 | 除非 (你/您) 去， 我 才 (会) 去。
+    answer: 除非 (你/您) (去/也去)， (否则/不然/要不然) 我 (不/不会/就不/也不) 去。 | 除非 (你/您) 去， 我 才 (会) 去。 | 除非 (你/您) 去， (否则/不然/要不然) 我 就 不会 去。
     wrong: 只要
     why: English needs no second linking word, but Mandarin adds *否则*.

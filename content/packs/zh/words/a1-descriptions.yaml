@@ -18,7 +18,7 @@ words:
   duo:
     adjective: 多 = many, much = duō
     forms: { opposite: 少 (shǎo) }
-    note: Before a noun it needs *很*, as in *很多人* (hěn duō rén).
+    note: Before a noun it needs a word such as *很*, as in *很多人* (hěn duō rén).
     example: <她|she|subject><有|has|verb><很多朋友|very many friends|object>。 = She has lots of friends. = Tā yǒu hěn duō péngyou.
     lesson: you-and-meiyou
   shao:

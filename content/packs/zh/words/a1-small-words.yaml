@@ -117,7 +117,7 @@ words:
     lesson: er-and-liang
   liang:
     numeral: 两 = two (of something) = liǎng
-    note: Use it before measure words. In counting and in larger numbers, two is *二* (èr).
+    note: Use it before measure words. In counting and in numbers such as 12 and 20, two is *二* (èr).
     example: <我们|we|subject><两点|two o'clock|time><见|meet|verb>。 = See you at two. = Wǒmen liǎng diǎn jiàn.
     lesson: er-and-liang
   bai:

@@ -8,7 +8,7 @@ words:
   xiangmu:
     noun: 项目 = project = xiàngmù
     forms: { measure word: 个 (gè) }
-    example: <这个项目|this project|topic><由她|by her|subject><负责|is managed|verb>。 = She is in charge of this project. = Zhège xiàngmù yóu tā fùzé.
+    example: <这个项目|this project|subject><由她|by her|detail><负责|is managed|verb>。 = She is in charge of this project. = Zhège xiàngmù yóu tā fùzé.
     lesson: written-register
   xiaolv:
     noun: 效率 = efficiency = xiàolǜ
