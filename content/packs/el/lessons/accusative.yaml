@@ -82,12 +82,12 @@ exercises:
     why: The sea is the object, and before *θ* (th) the article is the short *τη* (ti).
   i-want-coffee:
     translate: I want a coffee.
-    answer: (/Εγώ) θέλω (έναν/ένα) καφέ. | (Έναν/Ένα) καφέ (/εγώ) θέλω.
+    answer: (/Εγώ) θέλω (έναν/ένα) καφέ. | (Έναν/Ένα) καφέ θέλω. | (Εγώ) θέλω καφέ.
     wrong: ένας | καφές
     why: Both words of *ένας καφές* (énas kafés) change when it is the object.
   i-waiting-for-my-friend:
     translate: I am waiting for my friend. (a man)
-    answer: (/Εγώ) περιμένω (τον/το) φίλο μου. | (Τον/Το) φίλο μου (/εγώ) περιμένω.
+    answer: (/Εγώ) περιμένω (τον/το) φίλο μου. | (Τον/Το) φίλο μου περιμένω.
     wrong: ο | φίλος
     why: The friend is the object, *τον φίλο* (ton fílo), and *μου* (mou) stays the same.
   i-have-bag:

@@ -53,7 +53,7 @@ exercises:
     why: The sea is feminine, and after a vowel the feminine ending is *-α* (-a).
   nikos-good-friend:
     gap: Ο Νίκος είναι ___ φίλος. = Nikos is a good friend. = O Níkos eínai ___ fílos.
-    answer: καλός
+    answer: καλός | ένας καλός
     wrong: καλή | καλό
     why: The adjective matches the masculine noun *φίλος* (fílos).
   soup-cold:
@@ -68,12 +68,12 @@ exercises:
     why: Despite its last letter, *πρόβλημα* (próvlima) is neuter.
   athens-big-city:
     order: Athens is a big city.
-    answer: Η Αθήνα είναι μια μεγάλη πόλη. | Είναι μια μεγάλη πόλη η Αθήνα.
+    answer: Η Αθήνα είναι μια μεγάλη πόλη. | Είναι μια μεγάλη πόλη η Αθήνα. | Η Αθήνα είναι μεγάλη πόλη. | Είναι μεγάλη πόλη η Αθήνα.
     wrong: μεγάλο
     why: Feminine *μεγάλη* (megáli) stands between *μια* (mia) and the noun.
   it-lovely-house:
     order: It is a lovely house.
-    answer: Είναι ένα ωραίο σπίτι.
+    answer: Είναι ένα ωραίο σπίτι. | Είναι ωραίο σπίτι. | Ωραίο σπίτι είναι.
     wrong: ωραία
     why: Both *ένα* (éna) and *ωραίο* (oraío) are neuter, to match *σπίτι* (spíti).
   water-cold:

@@ -62,7 +62,7 @@ exercises:
     why: An unlimited amount is *όσο κι αν*.
   house-small-however-we-like:
     gap: Το σπίτι είναι μικρό. ___, μας αρέσει. = The house is small. However, we like it. = To spíti eínai mikró. ___, mas arései.
-    answer: Ωστόσο | Όμως | Εντούτοις | Παρ' όλα αυτά | Πάντως
+    answer: Ωστόσο | Όμως | Εντούτοις | Παρ' όλα αυτά | Πάντως | Παρόλα αυτά
     wrong: Παρά | Παρόλο
     why: A new, contrasting sentence begins with *ωστόσο* or *όμως*.
   we-danced-despite-rain:

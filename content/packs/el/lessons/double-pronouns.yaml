@@ -7,9 +7,9 @@ note: |
   | past | *Μου το έδωσε.* | He gave it to me. |
   | negative future | *Δεν θα της τα στείλω.* | I won't send them to her. |
   | after *να* | *Θέλω να σας τη δείξω.* | I want to show it to you. |
-  | command | *Φέρε μου το.* | Bring it to me. |
+  | command | *Φέρε μού το.* | Bring it to me. |
 
-  The pair stays next to the verb, so *δεν, θα, να* and *μην* all come before it. After a friendly command, the order can also be reversed: *Φέρε το μου*.
+  The pair stays next to the verb, so *δεν, θα, να* and *μην* all come before it. After a friendly command, the order can also be reversed: *Φέρε τό μου*. After a two-syllable command like this, the first pronoun takes a stress mark.
 
   **Watch out:** English says just "I told you", but Greek usually includes the "it": *Σου το είπα*. The second pronoun still takes the gender of its noun.
 vocabulary:
@@ -69,17 +69,17 @@ exercises:
     wrong: σε
     why: Both pronouns go between *να* and their verb.
   i-gave-it-her:
-    translate: I gave it to her. (it is το βιβλίο)
+    translate: I gave it to her. (about το βιβλίο)
     answer: (/Εγώ) της το έδωσα.
     wrong: την
     why: The receiver *της* comes first, then *το*.
   he-sent-them-me:
-    translate: He sent them to me. (them is τα εισιτήρια)
-    answer: (/Αυτός) μου τα έστειλε.
+    translate: He sent them to me. (about τα εισιτήρια)
+    answer: (/Αυτός/Εκείνος) μου τα έστειλε. | (Αυτός/Εκείνος) μού τα έστειλε.
     wrong: με | τους
     why: The tickets are neuter plural, and *τα* follows *μου*.
   i-will-bring-it-you:
-    translate: I will bring it to you. (polite, it is το νερό)
+    translate: I will bring it to you. (polite, about το νερό)
     answer: (/Εγώ) θα σας το φέρω.
     wrong: σου
     why: The pair *σας το* sits between *θα* and the verb.

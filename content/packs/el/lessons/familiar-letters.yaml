@@ -91,7 +91,7 @@ exercises:
     wrong: νερό
     why: In *το μετρό* (to metró), the r is written *ρ*.
   rice-with-cheese:
-    translate: rice with cheese
+    translate: rice with cheese (say "rízi me tirí")
     answer: ρύζι με τυρί
     wrong: ζάχαρη
     why: In *ρύζι* (rýzi) and *τυρί* (tyrí), both *υ* and *ι* sound like the i in "ski".

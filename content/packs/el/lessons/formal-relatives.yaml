@@ -21,7 +21,6 @@ vocabulary:
   - λόγος = reason = lógos
   - θέμα = topic, matter = théma
   - συγγραφέας = author = syngraféas
-  - για = for, about = gia
   - γιος = son = gios
 examples:
   - <Αυτή|this|subject> <είναι|is|verb> <η εταιρεία|the company|complement> <στην οποία|in the which|connector> <δουλεύω|I work|verb>. = This is the company where I work. = Aftí eínai i etaireía stin opoía doulévo.
@@ -65,12 +64,12 @@ exercises:
   house-in-which-we-used:
     order: the house in which we used to live
     answer: το σπίτι στο οποίο μέναμε
-    wrong: που
+    wrong: οποία
     why: The preposition *σε* joins the article to give *στο οποίο*.
   i-know-woman-you-talking:
     order: I know the woman you are talking about.
     answer: Ξέρω τη γυναίκα για την οποία μιλάς.
-    wrong: που
+    wrong: οποίο
     why: The preposition *για* moves to the front of the clause.
   village-from-which-i-left:
     translate: the village from which I left
@@ -79,7 +78,7 @@ exercises:
     why: Neuter *χωριό* takes *το οποίο* after *από*.
   friend-with-whom-i-work:
     translate: the friend with whom I work (a man)
-    answer: ο φίλος με τον (οποίο/οποίον) (δουλεύω/εργάζομαι/συνεργάζομαι)
+    answer: ο φίλος με τον (οποίο/οποίον) (δουλεύω/εργάζομαι/συνεργάζομαι) | ο φίλος που (δουλεύω/εργάζομαι/συνεργάζομαι) μαζί του
     wrong: οποίος
     why: The friend is in the subject form, but the pronoun is accusative after *με*.
   taverna-in-which-we-ate:

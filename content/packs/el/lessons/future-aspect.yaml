@@ -67,7 +67,7 @@ exercises:
     wrong: είμαι
     why: The work is in progress all day, so it is *θα δουλεύω*.
   anna-will-come-tonight:
-    order: Anna will come tonight.
+    order: Anna will come tonight. (use θα)
     answer: Η Άννα θα έρθει απόψε. | Θα έρθει απόψε η Άννα. | Απόψε θα έρθει η Άννα. | Θα έρθει η Άννα απόψε. | Απόψε η Άννα θα έρθει.
     wrong: έρχεται
     why: One arrival takes the simple form *έρθει*.
@@ -83,6 +83,6 @@ exercises:
     why: A single payment takes the simple stem.
   we-will-speak-every-day:
     translate: We will speak every day.
-    answer: (/Εμείς) θα (μιλάμε/μιλούμε) κάθε μέρα. | Κάθε μέρα (/εμείς) θα (μιλάμε/μιλούμε).
+    answer: (/Εμείς) θα (μιλάμε/μιλούμε) κάθε (μέρα/ημέρα). | Κάθε (μέρα/ημέρα) (/εμείς) θα (μιλάμε/μιλούμε).
     wrong: μιλήσουμε
     why: Daily conversations are repeated, so keep the present form.

@@ -10,7 +10,7 @@ note: |
   | *το σχολείο* | *του σχολείου* | *των σχολείων* |
   | *το παιδί* | *του παιδιού* | *των παιδιών* |
 
-  Masculine nouns in *-ας* and *-ης* drop the *-ς*, while feminine nouns add one. Neuter nouns in *-ι* move the stress to the ending *-ιού*. Every plural ends in *-ων*.
+  Masculine nouns in *-ας* and *-ης* drop the *-ς*, while feminine nouns add one. Neuter nouns in *-ι* move the stress to the ending *-ιού*. Every genitive plural ends in *-ων*.
 
   **Unlike English**, both nouns keep their article.
 

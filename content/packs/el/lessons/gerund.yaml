@@ -67,22 +67,22 @@ exercises:
     wrong: ήμουν
     why: The subject of *βγαίνοντας* is the same "I" as that of *είδα*.
   he-left-without-word-closing:
-    order: He left without a word, closing the door.
+    order: He left without speaking, closing the door.
     answer: Έφυγε χωρίς να μιλήσει, κλείνοντας την πόρτα. | Κλείνοντας την πόρτα, έφυγε χωρίς να μιλήσει. | Έφυγε κλείνοντας την πόρτα, χωρίς να μιλήσει. | Χωρίς να μιλήσει, έφυγε κλείνοντας την πόρτα.
     wrong: μιλώντας
-    why: The accompanying action is *κλείνοντας*, but *χωρίς* always takes *να*.
+    why: The accompanying action is *κλείνοντας*, but a verb after *χωρίς* takes *να*.
   she-left-laughing:
     translate: She left laughing.
-    answer: (/Αυτή) έφυγε γελώντας. | Γελώντας (/αυτή) έφυγε.
+    answer: (/Αυτή/Εκείνη) έφυγε γελώντας. | Γελώντας έφυγε.
     wrong: γελάει
     why: The verb *γελάω* gives *γελώντας*, which describes how she left.
   i-learn-by-reading:
     translate: I learn by reading.
-    answer: (/Εγώ) μαθαίνω διαβάζοντας. | Διαβάζοντας (/εγώ) μαθαίνω.
+    answer: (/Εγώ) μαθαίνω διαβάζοντας. | Διαβάζοντας (/εγώ) μαθαίνω. | (Εγώ) μαθαίνω με το διάβασμα.
     wrong: από | διαβάζω
     why: The form *διαβάζοντας* includes the meaning of "by".
   we-were-walking-singing:
     translate: We were walking, singing.
-    answer: (/Εμείς) (περπατούσαμε/περπατάγαμε) τραγουδώντας. | Τραγουδώντας (/εμείς) (περπατούσαμε/περπατάγαμε). | Περπατούσαμε, τραγουδώντας.
+    answer: (/Εμείς) (περπατούσαμε/περπατάγαμε) τραγουδώντας. | Τραγουδώντας (/εμείς) (περπατούσαμε/περπατάγαμε). | (Εμείς) (περπατούσαμε/περπατάγαμε), τραγουδώντας. | (Εμείς) (περπατούσαμε/περπατάγαμε) και (τραγουδούσαμε/τραγουδάγαμε).
     wrong: ήμασταν
     why: The main action is an imperfect, and only the accompanying one takes *-ώντας*.

@@ -74,7 +74,7 @@ exercises:
     why: The stem of *θα μιλήσω* plus *-τε* gives *μιλήστε*.
   come-here:
     translate: Come here! (to a friend)
-    answer: Έλα εδώ!
+    answer: Έλα εδώ! | Έλα (δω/'δώ/'δω)!
     wrong: ελάτε | έρθει
     why: The friendly command of *έρχομαι* is the irregular *έλα*.
   tell-me-truth:
@@ -84,6 +84,6 @@ exercises:
     why: The irregular *πες* comes first, then *μου*.
   open-the-door:
     translate: Open the door. (polite)
-    answer: Ανοίξτε την πόρτα. | Ανοίξτε την πόρτα, (σας) παρακαλώ.
+    answer: Ανοίξτε την πόρτα. | Ανοίξτε την πόρτα, (σας) παρακαλώ. | (Σας) παρακαλώ, ανοίξτε την πόρτα.
     wrong: άνοιξε
     why: The polite form keeps the stress of *θα ανοίξω*.

@@ -10,7 +10,7 @@ note: |
   | *τρώω* | *έτρωγα* | I was eating |
   | *πάω* | *πήγαινα* | I used to go |
 
-  Verbs in *-άω* and *-ώ* take *-ούσα*, always stressed on *ού*. Three common forms are irregular: *είχα*, "I had", *ήθελα*, "I wanted", and *ήξερα*, "I knew".
+  Verbs in *-άω* and *-ώ* take *-ούσα*, always stressed on *ού*. In speech, those in *-άω* also have a form in *-αγα*: *μίλαγα*. Three common forms are irregular: *είχα*, "I had", *ήθελα*, "I wanted", and *ήξερα*, "I knew".
 
   "To be" has just one past: *ήμουν, ήσουν, ήταν, ήμασταν, ήσασταν, ήταν*. Other verbs in *-μαι* are similar: *κοιμόμουν, κοιμόσουν, κοιμόταν*.
 
@@ -63,7 +63,7 @@ exercises:
     why: The past of *έχω* is *είχα*, here in the "we" form.
   my-father-used-drive-taxi:
     gap: Ο πατέρας μου ___ ταξί. = My father used to drive a taxi. = O patéras mou ___ taxí.
-    answer: οδηγούσε
+    answer: οδηγούσε | οδήγαγε
     wrong: οδήγησε | οδηγεί
     why: Verbs in *-ώ* form the imperfect with *-ούσ-*.
   my-grandmother-used-cook-every:
@@ -73,7 +73,7 @@ exercises:
     why: A daily habit keeps the present stem, *μαγείρευε*.
   child-wanted-dog:
     order: The child wanted a dog.
-    answer: Το παιδί ήθελε έναν σκύλο. | Ήθελε έναν σκύλο το παιδί.
+    answer: Το παιδί ήθελε έναν σκύλο. | Ήθελε έναν σκύλο το παιδί. | Το παιδί ήθελε σκύλο.
     wrong: ήταν
     why: The verb *θέλω* adds *ή-* in the imperfect, not *έ-*.
   sea-was-cold:
@@ -83,7 +83,7 @@ exercises:
     why: The past of *είναι* is *ήταν*.
   we-used-live-in-london:
     translate: We used to live in London.
-    answer: (/Εμείς/Παλιά) (μέναμε/ζούσαμε) στο Λονδίνο.
+    answer: (/Εμείς/Παλιά) (μέναμε/ζούσαμε) στο Λονδίνο. | (Εμείς) (παλιά/κάποτε) (μέναμε/ζούσαμε) στο Λονδίνο. | (Εμείς) (μέναμε/ζούσαμε) (παλιά στο Λονδίνο/στο Λονδίνο παλιά).
     wrong: μείναμε
     why: The imperfect *μέναμε* keeps the present stem. *Μείναμε* would be "we stayed".
   i-was-reading-book:

@@ -48,7 +48,7 @@ exercises:
     why: Before a noun, the receiver is marked by *σε* joined to the article.
   anna-bringing-us-gift:
     gap: Η Άννα ___ φέρνει ένα δώρο. = Anna is bringing us a gift. = I Ánna ___ férnei éna dóro.
-    answer: μας
+    answer: μας | μάς
     wrong: εμείς | σας
     why: We receive the gift, and "to us" is *μας*.
   i-telling-you-truth:
@@ -73,16 +73,16 @@ exercises:
     why: She receives the book, so *της* precedes the verb.
   i-bringing-him-water:
     translate: I am bringing him water.
-    answer: (/Εγώ) του (φέρνω/πάω/πηγαίνω) νερό. | Νερό (/εγώ) του (φέρνω/πάω/πηγαίνω).
+    answer: (/Εγώ) του (φέρνω/πάω/πηγαίνω) νερό. | Νερό του (φέρνω/πάω/πηγαίνω).
     wrong: τον
     why: The water is what is brought, and the receiver is *του*.
   why-you-phoning-her:
     translate: Why are you phoning her? (to a friend)
-    answer: Γιατί της (τηλεφωνείς/τηλεφωνάς); | Γιατί την παίρνεις (τηλέφωνο);
+    answer: Γιατί της (τηλεφωνείς/τηλεφωνάς); | Γιατί την παίρνεις (τηλέφωνο); | Εσύ γιατί της (τηλεφωνείς/τηλεφωνάς); | Γιατί της (τηλεφωνείς/τηλεφωνάς) εσύ;
     wrong: αυτή
     why: The verb *τηλεφωνώ* takes the indirect pronoun *της*.
   he-giving-me-keys:
     translate: He is giving me the keys.
-    answer: (/Αυτός) μου δίνει τα κλειδιά.
+    answer: (/Αυτός/Εκείνος) μου δίνει τα κλειδιά. | (Αυτός/Εκείνος) μού δίνει τα κλειδιά.
     wrong: με
     why: Before the verb, *μου* means "to me". After the noun it would mean "my".

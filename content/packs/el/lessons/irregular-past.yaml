@@ -81,7 +81,7 @@ exercises:
     why: The past "they" form of *έρχομαι* is *ήρθαν*.
   i-went-athens:
     translate: I went to Athens.
-    answer: (/Εγώ) πήγα στην Αθήνα. | Στην Αθήνα (/εγώ) πήγα.
+    answer: (/Εγώ) πήγα στην Αθήνα. | Στην Αθήνα πήγα.
     wrong: πήρα
     why: The past of *πάω* is *πήγα*, with the *γ* of *πηγαίνω*.
   what-did-you-eat:
@@ -91,6 +91,6 @@ exercises:
     why: The past of *τρώω* is *έφαγα*, here with *-ες*.
   we-saw-nikos:
     translate: We saw Nikos.
-    answer: (/Εμείς) είδαμε (τον/το) Νίκο. | (Τον/Το) Νίκο (/εμείς) είδαμε.
+    answer: (/Εμείς) είδαμε (τον/το) Νίκο. | (Τον/Το) Νίκο είδαμε.
     wrong: είπαμε | Νίκος
     why: The form *είδαμε* keeps its *εί-*, and Nikos is the object.

@@ -58,7 +58,7 @@ exercises:
     wrong: δ | μπ
     why: A hard d is written *ντ*. The letter *δ* would be the th of "this".
   soup:
-    gap: σ___πα = soup (say "SOO-pa") = s___pa
+    gap: σ___πα = soup (say "SOO-pa", and include the stress mark) = s___pa
     answer: ού
     wrong: ύ | ό
     why: The oo sound needs the pair *ου*. The stress mark goes on its second letter.
@@ -89,6 +89,6 @@ exercises:
     why: The word for "and" sounds like "keh" but is spelt *και* (kai).
   beer-please:
     translate: Beer, please.
-    answer: (Μπίρα/Μπύρα), παρακαλώ. | Παρακαλώ, (μπίρα/μπύρα).
+    answer: (Μπίρα/Μπύρα), παρακαλώ. | Παρακαλώ, (μπίρα/μπύρα). | (Μια/Μία) (μπίρα/μπύρα), παρακαλώ.
     wrong: σούπα
     why: The b of *μπίρα* (bíra) takes two letters, *μπ*.

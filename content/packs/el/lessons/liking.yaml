@@ -70,16 +70,16 @@ exercises:
     why: The order is *δεν* (den), the person, then the verb.
   i-like-sea:
     translate: I like the sea.
-    answer: (/Εμένα) (μου/μ') αρέσει η θάλασσα. | Η θάλασσα (/εμένα) (μου/μ') αρέσει.
+    answer: (/Εμένα) (μου/μ') αρέσει η θάλασσα. | Η θάλασσα (/εμένα) (μου/μ') αρέσει. | Η θάλασσα μού αρέσει.
     wrong: αρέσω | τη
     why: The sea does the pleasing, so it keeps the subject article *η* (i).
   i-like-olives:
     translate: I like olives.
-    answer: (/Εμένα) (μου/μ') (αρέσουν/αρέσουνε) οι ελιές. | Οι ελιές (/εμένα) (μου/μ') (αρέσουν/αρέσουνε).
+    answer: (/Εμένα) (μου/μ') (αρέσουν/αρέσουνε) οι ελιές. | Οι ελιές (/εμένα) (μου/μ') (αρέσουν/αρέσουνε). | Οι ελιές μού (αρέσουν/αρέσουνε).
     wrong: αρέσει | τις
     why: Olives are plural and need their article, even in a general statement.
   you-like-tea:
     translate: Do you like tea? (to a friend)
-    answer: (/Εσένα) (σου/σ') αρέσει το τσάι; | Το τσάι (/εσένα) (σου/σ') αρέσει;
+    answer: (/Εσένα) (σου/σ') αρέσει το τσάι; | Το τσάι (/εσένα) (σου/σ') αρέσει; | Το τσάι σού αρέσει;
     wrong: εσύ | αρέσουν
     why: A friend is *σου* (sou), and one thing takes *αρέσει* (arései).

@@ -73,7 +73,7 @@ exercises:
     why: An activity that you like is *να* (na) plus a verb in your own person.
   i-want-go-hotel:
     translate: I want to go to the hotel.
-    answer: (/Εγώ) θέλω να πάω στο ξενοδοχείο. | Στο ξενοδοχείο (/εγώ) θέλω να πάω.
+    answer: (/Εγώ) θέλω να πάω στο ξενοδοχείο. | Στο ξενοδοχείο θέλω να πάω.
     wrong: σε | πάει
     why: Link the two "I" forms with *να* (na).
   we-can-wait:
@@ -83,6 +83,6 @@ exercises:
     why: Both verbs take the "we" ending, with *να* (na) between them.
   i-must-be-there:
     translate: I must be there.
-    answer: (/Εγώ) πρέπει να (είμαι/βρίσκομαι) εκεί. | Εκεί (/εγώ) πρέπει να (είμαι/βρίσκομαι).
+    answer: (/Εγώ) πρέπει να (είμαι/βρίσκομαι) εκεί. | Εκεί πρέπει να (είμαι/βρίσκομαι).
     wrong: είναι
     why: The word *πρέπει* (prépei) stays the same, and *είμαι* (eímai) shows the person.

@@ -39,7 +39,7 @@ exercises:
     wrong: πιεις | πιω
     why: The phrase *κάθε πρωί* describes a habit.
   shall-i-close-window:
-    choice: Να ___ το παράθυρο; = Shall I close the window? = Na ___ to paráthyro?
+    choice: Να ___ το παράθυρο; = Shall I close the window? (just this once) = Na ___ to paráthyro?
     answer: κλείσω
     wrong: κλείνω | κλείνεις
     why: You offer to do it once, so *κλείνω* becomes *κλείσω*.
@@ -59,7 +59,7 @@ exercises:
     wrong: χορέψουμε | χορεύω
     why: A skill takes the present stem, here in the "we" form.
   can-you-open-door:
-    order: Can you open the door? (to a friend)
+    order: Can you open the door? (to a friend, this once)
     answer: Μπορείς να ανοίξεις την πόρτα;
     wrong: ανοίγεις
     why: A request for one action takes *ανοίξεις*.

@@ -11,7 +11,7 @@ note: |
 
   **Unlike English**, there is no helper verb like "do", and "to be" follows the same rule as every other verb: *Δεν είμαι γιατρός* (Den eímai giatrós), "I am not a doctor". In a question, a named subject often moves to the end.
 
-  Before some consonants you will also see and hear the shorter *δε* (de).
+  Before consonants such as *θ* (th), *μ* (m) and *δ* (d), you will also see and hear the shorter *δε* (de).
 
   **Watch out:** *όχι* (óchi) is the answer "no", and also "not" in phrases without a verb, such as *όχι τώρα* (óchi tóra), "not now". To negate a verb, use *δεν*.
 tip: Greeks often say no without a word, by raising the eyebrows and tilting the head back, sometimes with a click of the tongue. It is easy to mistake for a nod.
@@ -48,7 +48,7 @@ exercises:
     why: The word *δεν* (den) comes before the verb, even with "to be".
   anna-not-working-today:
     gap: Η Άννα ___ δουλεύει σήμερα. = Anna is not working today. = I Ánna ___ doulévei símera.
-    answer: δεν
+    answer: δεν | δε
     wrong: όχι | είναι
     why: Put *δεν* (den) between the subject and the verb.
   no-i-not-doctor:

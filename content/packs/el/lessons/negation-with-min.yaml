@@ -82,7 +82,7 @@ exercises:
     wrong: δεν | ανησυχείς
     why: The present stem tells someone to stop worrying.
   i-try-not-drink-coffee:
-    translate: I try not to drink coffee.
+    translate: I try not to drink coffee. (as a habit)
     answer: (/Εγώ) προσπαθώ να μην πίνω καφέ.
     wrong: δεν | πιω
     why: After *να* comes *μην*, and a habit takes the present stem.

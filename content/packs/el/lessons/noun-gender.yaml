@@ -73,12 +73,12 @@ exercises:
     why: Masculine *άντρας* (ántras) takes *ένας* (énas), and neuter *παιδί* (paidí) takes *ένα* (éna).
   house-there:
     translate: The house is there.
-    answer: Το σπίτι είναι εκεί. | Εκεί είναι το σπίτι.
+    answer: Το σπίτι είναι εκεί. | Εκεί είναι το σπίτι. | Είναι εκεί το σπίτι.
     wrong: ο | η
     why: The noun *σπίτι* (spíti) ends in *-ι* (-i) and is neuter.
   taverna-here:
     translate: The taverna is here.
-    answer: Η ταβέρνα είναι εδώ. | Εδώ είναι η ταβέρνα.
+    answer: Η ταβέρνα είναι εδώ. | Εδώ είναι η ταβέρνα. | Είναι εδώ η ταβέρνα.
     wrong: το | μια
     why: For "the" before a feminine noun, use *η* (i).
   a-city:

@@ -84,16 +84,16 @@ exercises:
     why: Hours are feminine, so four is *τέσσερις* (tésseris).
   i-want-three-tomatoes:
     translate: I want three tomatoes.
-    answer: (/Εγώ) θέλω τρεις ντομάτες. | Τρεις ντομάτες (/εγώ) θέλω.
+    answer: (/Εγώ) θέλω τρεις ντομάτες. | Τρεις ντομάτες θέλω. | (Εγώ) θέλω τρεις τομάτες.
     wrong: τρία
     why: Tomatoes are feminine, so use *τρεις* (treis).
   i-have-two-keys:
     translate: I have two keys.
-    answer: (/Εγώ) έχω (δύο/δυο) κλειδιά. | (Δύο/Δυο) κλειδιά (/εγώ) έχω.
+    answer: (/Εγώ) έχω (δύο/δυο) κλειδιά. | (Δύο/Δυο) κλειδιά έχω.
     wrong: κλειδί | δέκα
     why: The number *δύο* (dýo) is the same for every gender, and the noun is plural.
   it-costs-three-euros:
     translate: It costs three euros.
-    answer: (Κάνει/Κοστίζει/Έχει) τρία ευρώ. | Τρία ευρώ (κάνει/κοστίζει/έχει).
+    answer: (Κάνει/Κοστίζει/Έχει) τρία ευρώ. | Τρία ευρώ (κάνει/κοστίζει/έχει). | Αυτό (κάνει/κοστίζει/έχει) τρία ευρώ. | (Αυτό) στοιχίζει τρία ευρώ.
     wrong: τρεις
     why: Prices in euros use the neuter *τρία* (tría).

@@ -53,7 +53,7 @@ exercises:
     why: A group of women is *τις*.
   kostas-waiting-for-us:
     gap: Ο Κώστας ___ περιμένει. = Kostas is waiting for us. = O Kóstas ___ periménei.
-    answer: μας
+    answer: μας | μάς
     wrong: εμείς | σας
     why: The object form of *εμείς* is *μας*.
   here-salad-you-want-it:
@@ -73,7 +73,7 @@ exercises:
     why: The verb *ψάχνω* takes a direct object, here *τον*, placed before it.
   i-love-you:
     translate: I love you. (to one person, informal)
-    answer: (/Εγώ) (σε/σ') (αγαπάω/αγαπώ).
+    answer: (/Εγώ) (σε/σ') (αγαπάω/αγαπώ). | (Εγώ) (σ'αγαπάω/σ'αγαπώ).
     wrong: εσύ | σου
     why: The object *σε* goes before the verb.
   i-dont-know-him:

@@ -14,7 +14,7 @@ note: |
 
   Three common verbs go their own way: *έρχομαι* gives *έρθω*, *κάθομαι* gives *καθίσω*, and *γίνομαι*, "become", gives *γίνω*.
 
-  **Watch out:** the endings look active. Only the *θ* or *τ* before them separates *θα σηκωθώ*, "I will get up", from *θα σηκώσω*, "I will lift".
+  **Watch out:** the endings look active. The stress and the *θ* or *τ* before the ending separate *θα σηκωθώ*, "I will get up", from *θα σηκώσω*, "I will lift".
 vocabulary:
   - ξεκουράζομαι = I rest = xekourázomai
   - συναντιέμαι = I meet up = synantiémai
@@ -77,7 +77,7 @@ exercises:
     why: One sleep takes the simple form *κοιμηθώ*.
   where-will-we-meet:
     translate: Where will we meet?
-    answer: Πού θα (συναντηθούμε/βρεθούμε);
+    answer: Πού θα (συναντηθούμε/βρεθούμε); | Εμείς πού θα (συναντηθούμε/βρεθούμε); | Πού θα (συναντηθούμε/βρεθούμε) εμείς;
     wrong: συναντηθήκαμε
     why: Meeting each other once takes the passive stem with *-ούμε*.
   you-must-rest:

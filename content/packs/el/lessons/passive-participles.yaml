@@ -21,6 +21,8 @@ vocabulary:
   - κουρασμένος = tired = kourasménos
   - παντρεμένος = married = pantreménos
   - γραμμένος = written = gramménos
+  - μέσα σε = within = mésa se
+  - στα ελληνικά = in Greek = sta elliniká
   - ξύλο = wood = xýlo
   - γράμμα = letter = grámma
 examples:

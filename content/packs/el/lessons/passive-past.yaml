@@ -10,7 +10,7 @@ note: |
   | *παντρεύομαι* | *παντρεύτηκα* | I got married |
   | *σκέφτομαι* | *σκέφτηκα* | I thought |
 
-  The same ending gives ordinary verbs a true passive. *Έχτισαν το σπίτι* is "They built the house", and *Το σπίτι χτίστηκε* is "The house was built". The doer, if named, follows *από*. In the plural it can also mean "each other": *γνωριστήκαμε*, "we met".
+  The same ending gives ordinary verbs a true passive. *Έχτισαν το σπίτι* is "They built the house", and *Το σπίτι χτίστηκε* is "The house was built". The doer, if named, follows *από*. In the plural, the passive can also mean "each other": *γνωριστήκαμε*, "we met".
 
   **Watch out:** English needs "was" or "got", but Greek uses one word. "I was born" is *γεννήθηκα*, with no *ήμουν*. A few verbs in *-μαι* do not use this ending at all, such as *έρχομαι*, whose past is *ήρθα*.
 vocabulary:
@@ -63,7 +63,7 @@ exercises:
     why: A stem in *ζ* normally gives *-στηκα*.
   book-was-written-by-doctor:
     order: The book was written by a doctor.
-    answer: Το βιβλίο γράφτηκε από έναν γιατρό.
+    answer: Το βιβλίο γράφτηκε από έναν γιατρό. | Το βιβλίο γράφτηκε από γιατρό.
     wrong: ήταν
     why: The passive is the one word *γράφτηκε*, and *από* names the doer.
   we-didnt-need-help:
@@ -73,16 +73,16 @@ exercises:
     why: In the "we" form, the stress moves to *-ήκαμε*.
   did-you-sleep-well:
     translate: Did you sleep well? (to a friend)
-    answer: (/Εσύ) κοιμήθηκες καλά; | Καλά (/εσύ) κοιμήθηκες;
+    answer: (/Εσύ) κοιμήθηκες καλά; | Καλά κοιμήθηκες;
     wrong: κοιμήθηκε
     why: The past *κοιμήθηκα* takes the friendly ending *-ες*.
   she-was-born-in-athens:
     translate: She was born in Athens.
-    answer: (/Αυτή) γεννήθηκε στην Αθήνα. | Στην Αθήνα (/αυτή) γεννήθηκε.
+    answer: (/Αυτή/Εκείνη) γεννήθηκε στην Αθήνα. | Στην Αθήνα γεννήθηκε.
     wrong: ήταν
     why: The form *γεννήθηκε* already includes "was".
   we-got-up-early:
     translate: We got up early.
-    answer: (/Εμείς) (σηκωθήκαμε/ξυπνήσαμε) νωρίς. | Νωρίς (/εμείς) (σηκωθήκαμε/ξυπνήσαμε).
+    answer: (/Εμείς) (σηκωθήκαμε/ξυπνήσαμε) νωρίς. | Νωρίς (σηκωθήκαμε/ξυπνήσαμε).
     wrong: σηκώσαμε
     why: The "we" form of *σηκώθηκα* is *σηκωθήκαμε*.

@@ -45,12 +45,12 @@ exercises:
     why: Three counted calls make a completed whole.
   while-i-was-driving-i:
     gap: Ενώ ___, είδα τον Νίκο. = While I was driving, I saw Nikos. = Enó ___, eída ton Níko.
-    answer: οδηγούσα
+    answer: οδηγούσα | οδήγαγα
     wrong: οδήγησα | οδηγώ
     why: The driving is the background, introduced by *ενώ*.
   it-was-raining-when-we:
     gap: Έβρεχε όταν ___ στο χωριό. = It was raining when we arrived in the village. (φτάνω) = Évreche ótan ___ sto chorió.
-    answer: φτάσαμε
+    answer: φτάσαμε | φθάσαμε
     wrong: φτάναμε | φτάσουμε
     why: The rain is the background, and arriving is the event.
   when-i-was-child-i:
@@ -70,16 +70,16 @@ exercises:
     why: The sleep was in progress, and *ήρθες* interrupted it.
   we-were-eating-when-he:
     translate: We were eating when he phoned.
-    answer: (/Εμείς) τρώγαμε όταν (τηλεφώνησε/πήρε τηλέφωνο/πήρε). | Όταν (τηλεφώνησε/πήρε τηλέφωνο/πήρε) (/εμείς) τρώγαμε. | Όταν τηλεφώνησε, τρώγαμε.
+    answer: (/Εμείς) (τρώγαμε/τρώγαμε,) όταν (/αυτός/εκείνος) (τηλεφώνησε/πήρε τηλέφωνο/πήρε). | Όταν (/αυτός/εκείνος) (τηλεφώνησε/πήρε τηλέφωνο/πήρε), (/εμείς) τρώγαμε.
     wrong: φάγαμε
     why: The meal was under way, so use *τρώγαμε*.
   yesterday-i-lost-my-bag:
     translate: Yesterday I lost my bag.
-    answer: (Χτες/χθες/εχθές/εχτές/Χθες/Εχθές) (/εγώ) έχασα την τσάντα μου. | (Εγώ) έχασα την τσάντα μου (χτες/χθες/εχθές/εχτές).
+    answer: (Χτες/Χθες/Εχθές/Εχτές) (/εγώ) έχασα την τσάντα μου. | (Εγώ) έχασα την τσάντα μου (χτες/χθες/εχθές/εχτές).
     wrong: έχανα
     why: Losing the bag happened once, so it is *έχασα*.
   i-worked-every-day:
     translate: I worked every day. (as a habit)
-    answer: (/Εγώ) δούλευα (κάθε μέρα/καθημερινά). | (Κάθε μέρα/Καθημερινά) (/εγώ) δούλευα.
+    answer: (/Εγώ) δούλευα (κάθε μέρα/κάθε ημέρα/καθημερινά). | (Κάθε μέρα/κάθε ημέρα/Καθημερινά) (/εγώ) δούλευα.
     wrong: δούλεψα
     why: A routine in the past keeps the present stem.

@@ -16,6 +16,7 @@ vocabulary:
   - μακάρι = if only, I wish = makári
   - έπρεπε = should have = éprepe
   - νωρίτερα = earlier = norítera
+  - για = for, about = gia
   - απεργία = strike = apergía
   - δέχομαι = I accept = déchomai
   - πρόταση = proposal, offer = prótasi
@@ -76,11 +77,11 @@ exercises:
     why: For "would have", put *θα* before the past perfect.
   i-wish-we-had-stayed:
     translate: I wish we had stayed.
-    answer: (Μακάρι/Εύχομαι) να (είχαμε μείνει/μέναμε).
+    answer: (Μακάρι/Εύχομαι) να (είχαμε μείνει/μέναμε). | Θα ήθελα να είχαμε μείνει.
     wrong: θα | μείνουμε
     why: The chance has gone, so *μακάρι να* takes a past form.
   if-you-had-come-we:
     translate: If you had come, we would have danced. (to a friend)
-    answer: (Αν/Εάν/Άμα) (είχες έρθει/ερχόσουν), θα (είχαμε χορέψει/χορεύαμε). | Θα (είχαμε χορέψει/χορεύαμε), (αν/εάν/άμα) (είχες έρθει/ερχόσουν).
+    answer: (Αν/Εάν/Άμα) (είχες έρθει/είχες έλθει/ερχόσουν), θα (είχαμε χορέψει/χορεύαμε). | Θα (είχαμε χορέψει/χορεύαμε), (αν/εάν/άμα) (είχες έρθει/είχες έλθει/ερχόσουν).
     wrong: ήρθες
     why: Both halves can take the past perfect, with *θα* only in the result.

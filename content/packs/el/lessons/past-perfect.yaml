@@ -76,7 +76,7 @@ exercises:
     why: Use *είχα* with the fixed form *δει*.
   they-had-not-paid:
     translate: They had not paid.
-    answer: (/Αυτοί/Αυτές) δεν (είχαν/είχανε) πληρώσει.
+    answer: (/Αυτοί/Αυτές/Εκείνοι/Εκείνες) δεν (είχαν/είχανε) πληρώσει.
     wrong: πλήρωσαν
     why: The negative precedes the helper *είχαν*.
   lesson-had-finished:

@@ -96,6 +96,6 @@ exercises:
     why: The noun *παιδί* (paidí) is neuter, so its plural takes *τα* (ta).
   bags-here:
     translate: The bags are here.
-    answer: Οι τσάντες είναι εδώ. | Εδώ είναι οι τσάντες.
+    answer: Οι τσάντες είναι εδώ. | Εδώ είναι οι τσάντες. | Είναι εδώ οι τσάντες.
     wrong: τις | τα
     why: The bags are the subject, so the article is *οι* (oi).

@@ -55,7 +55,7 @@ exercises:
     gap: Η αδερφή ___ είναι γιατρός. = His sister is a doctor. = I aderfí ___ eínai giatrós.
     answer: του
     wrong: της | τους
-    why: The word follows the owner, a man, so it is *του* (tou).
+    why: The word depends on the owner, a man, so it is *του* (tou).
   our-city-lovely:
     gap: Η πόλη ___ είναι ωραία. = Our city is lovely. = I póli ___ eínai oraía.
     answer: μας

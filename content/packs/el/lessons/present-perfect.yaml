@@ -14,12 +14,13 @@ note: |
   Use this tense for experiences and for results that matter now, often with *ήδη*, "already", *ακόμα*, "yet", or *ποτέ*, which means "ever" in a question and "never" with *δεν*. The simple past is often possible too.
 
   **Watch out:** for something that is still going on, Greek uses the present. "I have lived here for two years" is *Μένω εδώ δύο χρόνια*.
-tip: Asked *έχεις δοκιμάσει ούζο;* you may be about to get a glass. It is sipped slowly, usually with water or ice, and always with small plates of food called *μεζέδες*.
+tip: Asked *έχεις δοκιμάσει ούζο;* you may be about to get a glass. It is sipped slowly, usually with water or ice, and traditionally with small plates of food called *μεζέδες*.
 vocabulary:
   - ήδη = already = ídi
   - ακόμα = still, yet = akóma
   - δοκιμάζω = I try, I taste = dokimázo
   - χρόνια = years = chrónia
+  - αυτό το βιβλίο = this book (the article stays) = aftó to vivlío
   - ούζο = ouzo = oúzo
   - Κύπρος = Cyprus = Kýpros
 examples:
@@ -53,7 +54,7 @@ exercises:
     why: The fixed form comes from *θα δει*.
   bus-hasnt-come-yet:
     gap: Το λεωφορείο δεν έχει ___ ακόμα. = The bus hasn't come yet. = To leoforeío den échei ___ akóma.
-    answer: έρθει | έλθει
+    answer: έρθει | έλθει | φτάσει
     wrong: ήρθε | έρχεται
     why: The fixed form of *έρχομαι* is *έρθει*.
   we-have-already-paid:
@@ -83,6 +84,6 @@ exercises:
     why: Only *έχεις* takes the "you" ending.
   they-have-bought-house:
     translate: They have bought a house. (use the perfect)
-    answer: (/Αυτοί/Αυτές) (έχουν/έχουνε) (αγοράσει/πάρει) (ένα) σπίτι.
+    answer: (/Αυτοί/Αυτές/Εκείνοι/Εκείνες) (έχουν/έχουνε) (αγοράσει/πάρει) (ένα) σπίτι.
     wrong: αγοράσουν
     why: The helper is plural, but *αγοράσει* never changes.

@@ -88,7 +88,7 @@ exercises:
     why: The ending of *θέλουμε* (théloume) already says "we".
   i-working-today:
     translate: I am working today.
-    answer: (/Εγώ) (δουλεύω/εργάζομαι) σήμερα. | Σήμερα (/εγώ) (δουλεύω/εργάζομαι).
+    answer: (/Εγώ) (δουλεύω/εργάζομαι) σήμερα. | Σήμερα (/εγώ) (δουλεύω/εργάζομαι). | Εγώ σήμερα (δουλεύω/εργάζομαι).
     wrong: είμαι
     why: The single word *δουλεύω* (doulévo) covers "I am working".
   we-live-here:

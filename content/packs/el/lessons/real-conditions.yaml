@@ -77,11 +77,11 @@ exercises:
     why: The condition has no *θα*, but the result does.
   if-you-want-i-will:
     translate: If you want, I will come. (to a friend)
-    answer: (Αν/Εάν/Άμα) (θέλεις/θες), θα έρθω. | Θα έρθω, (αν/εάν/άμα) (θέλεις/θες).
+    answer: (Αν/Εάν/Άμα) (θέλεις/θες), θα (έρθω/έλθω). | Θα (έρθω/έλθω), (αν/εάν/άμα) (θέλεις/θες).
     wrong: έρχομαι
     why: Wanting is a present state, and coming is one future event.
   if-he-phones-tell-me:
     translate: If he phones, tell me. (to a friend)
-    answer: (Αν/Εάν/Άμα) (τηλεφωνήσει/πάρει τηλέφωνο/πάρει), πες μου (/το). | Πες μου, (αν/εάν/άμα) (τηλεφωνήσει/πάρει τηλέφωνο).
+    answer: (Αν/Εάν/Άμα) (τηλεφωνήσει/πάρει τηλέφωνο/πάρει), πες μου (/το). | Πες μου, (αν/εάν/άμα) (τηλεφωνήσει/πάρει τηλέφωνο). | (Αν/Εάν/Άμα) (αυτός τηλεφωνήσει/τηλεφωνήσει αυτός), πες μου (το).
     wrong: τηλεφωνεί | θα
     why: One possible call takes the simple form, and the result is a command.

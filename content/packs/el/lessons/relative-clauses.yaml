@@ -47,7 +47,7 @@ exercises:
     why: With no noun before it, "whoever" is *όποιος*.
   you-remember-day-we-met:
     gap: Θυμάσαι τη μέρα ___ γνωριστήκαμε; = Do you remember the day we met? = Thymásai ti méra ___ gnoristíkame?
-    answer: που
+    answer: που | όπου | κατά την οποία
     wrong: πότε | πού
     why: After a noun of time, *που* does the work of "when".
   friends-who-live-in-athens:
@@ -67,7 +67,7 @@ exercises:
     why: The clause with *που* follows its noun directly.
   i-know-taverna-has-fish:
     order: I know a taverna that has fish.
-    answer: Ξέρω μια ταβέρνα που έχει ψάρι.
+    answer: Ξέρω μια ταβέρνα που έχει ψάρι. | Ξέρω ταβέρνα που έχει ψάρι.
     wrong: ποια
     why: The same *που* serves for things as for people.
   book-i-reading:

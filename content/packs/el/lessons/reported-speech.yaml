@@ -14,7 +14,7 @@ note: |
 
   Note the pronouns too. You say something *to* someone, *μου είπε*, but you ask someone directly, *με ρώτησε*.
 
-  **Watch out:** English can drop "that" after "say" and "think". In Greek, keep *ότι* or *πως*, and do not replace it with *που*.
+  **Watch out:** English can drop "that" after "say" and "think". Greek normally keeps *ότι* or *πως*, though speech can drop it after *νομίζω*. Do not replace it with *που*.
 tip: Greek print puts speech between angled quotation marks, as in *«Έρχομαι», είπε*. In novels, each line of dialogue often starts with a dash instead.
 vocabulary:
   - ότι = that = óti
@@ -40,7 +40,7 @@ exercises:
     choice: Ο γιατρός μού είπε ___ ξεκουραστώ. = The doctor told me to rest. = O giatrós moú eípe ___ xekourastó.
     answer: να
     wrong: ότι | αν
-    why: An instruction is reported with *να*.
+    why: An instruction is reported with *να*. The mark on *μού* shows that it means "to me", not "my".
   eleni-said-tha-pliroso-which:
     choice: Eleni said «Θα πληρώσω». Which report is right?
     answer: Είπε ότι θα πληρώσει.
@@ -58,7 +58,7 @@ exercises:
     why: The question word keeps its stress mark in a report.
   children-said-they-would-come:
     gap: Τα παιδιά είπαν ότι θα ___ αύριο. = The children said they would come tomorrow. = Ta paidiá eípan óti tha ___ ávrio.
-    answer: (έρθουν/έρθουνε) | έρχονταν | ερχόντουσαν
+    answer: (έρθουν/έρθουνε) | έρχονταν | ερχόντουσαν | έλθουν
     wrong: ήρθαν | έρθουμε
     why: Their words were *θα έρθουμε*, so only the person needs to change.
   she-told-us-leave:
@@ -73,16 +73,16 @@ exercises:
     why: The verb *ρωτάω* takes a direct object, and the tense of the question stays.
   i-think-he-here:
     translate: I think he is here.
-    answer: (/Εγώ) (νομίζω/πιστεύω) (ότι/πως) (/αυτός) είναι εδώ. | Νομίζω είναι εδώ.
+    answer: (/Εγώ) (νομίζω/πιστεύω) (ότι/πως) (/αυτός/εκείνος) είναι εδώ. | Νομίζω είναι εδώ. | Πιστεύω είναι εδώ.
     wrong: που
     why: After *νομίζω*, the link is *ότι* or *πως*.
   he-told-me-wait:
     translate: He told me to wait.
-    answer: (/Αυτός) μου είπε να περιμένω.
+    answer: (/Αυτός/Εκείνος) μου είπε να περιμένω. | (Αυτός/Εκείνος) μού είπε να περιμένω.
     wrong: ότι | με
     why: I am the one waiting, so *να* takes the "I" form.
   she-said-she-doesnt-know:
     translate: She said that she doesn't know.
-    answer: (/Αυτή) είπε (ότι/πως) δεν (/το) (ξέρει/γνωρίζει).
+    answer: (/Αυτή/Εκείνη) είπε (ότι/πως) δεν (/το) (ξέρει/γνωρίζει).
     wrong: μην | να
     why: A statement after *ότι* keeps the negative *δεν*.

@@ -59,7 +59,7 @@ exercises:
     why: London is neuter and keeps its article, so use *στο* (sto).
   he-from-canada:
     gap: Είναι ___ τον Καναδά. = He is from Canada. = Eínai ___ ton Kanadá.
-    answer: από
+    answer: από | απ'
     wrong: σε | στον
     why: Origin is shown by *από* (apó), which stays a separate word.
   i-work-in-taverna:
@@ -79,12 +79,12 @@ exercises:
     why: The subject takes *η* (i), while the place after *από* (apó) takes *την* (tin).
   i-live-in-crete:
     translate: I live in Crete.
-    answer: (/Εγώ) (μένω/ζω) στην Κρήτη. | Στην Κρήτη (/εγώ) (μένω/ζω).
+    answer: (/Εγώ) (μένω/ζω) στην Κρήτη. | Στην Κρήτη (μένω/ζω).
     wrong: σε | στο
     why: Crete is feminine, and *στην* (stin) keeps its last letter before *κ* (k).
   we-from-london:
     translate: We are from London.
-    answer: (/Εμείς) είμαστε (από/απ') το Λονδίνο. | (Από/Απ') το Λονδίνο (/εμείς) είμαστε.
+    answer: (/Εμείς) είμαστε (από/απ') το Λονδίνο. | (Από/Απ') το Λονδίνο είμαστε.
     wrong: στο | την
     why: The city keeps its neuter article after *από* (apó).
   child-in-house:

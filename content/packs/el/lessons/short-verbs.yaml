@@ -95,11 +95,11 @@ exercises:
     why: The "I" form *τρώω* (tróo) has the same vowel twice, once in the stem and once as the ending.
   we-going-hotel:
     translate: We are going to the hotel.
-    answer: (/Εμείς) (πάμε/πηγαίνουμε) στο ξενοδοχείο. | Στο ξενοδοχείο (/εμείς) (πάμε/πηγαίνουμε).
+    answer: (/Εμείς) (πάμε/πηγαίνουμε) στο ξενοδοχείο. | Στο ξενοδοχείο (πάμε/πηγαίνουμε).
     wrong: πάνε | είμαστε
     why: The one word *πάμε* (páme) covers "we are going".
   i-listen-music:
     translate: I listen to music.
-    answer: (/Εγώ) ακούω μουσική. | Μουσική (/εγώ) ακούω.
+    answer: (/Εγώ) ακούω μουσική. | Μουσική ακούω.
     wrong: σε | ακούει
     why: The verb *ακούω* (akoúo) takes a direct object, with no preposition.

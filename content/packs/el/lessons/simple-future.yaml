@@ -10,7 +10,7 @@ note: |
   | *γ, χ* to *ξ* | *ανοίγω* | *θα ανοίξω* |
   | *-άω, -ώ* to *-ήσω* | *μιλάω* | *θα μιλήσω* |
 
-  Some common verbs are irregular: *θα δω* (see), *θα πω* (say), *θα πιω* (drink), *θα φάω* (eat), *θα πάρω* (take), *θα φύγω* (leave), *θα μείνω* (stay) and *θα έρθω* (come). The verbs *είμαι, έχω, κάνω, ξέρω, περιμένω* and *πάω* just add *θα*.
+  Some common verbs are irregular: *θα δω* (see), *θα πω* (say), *θα πιω* (drink), *θα φάω* (eat), *θα πάρω* (take), *θα φύγω* (leave), *θα μείνω* (stay) and *θα έρθω* (come). The first three stress their endings: *θα δεις, θα δει, θα δούμε*. *Θα φάω* goes like *πάω*. The verbs *είμαι, έχω, κάνω, ξέρω, περιμένω* and *πάω* just add *θα*.
 
   **Watch out:** English says "will not", but Greek puts the negative first: *δεν θα φύγω*. Object pronouns go after *θα*.
 vocabulary:
@@ -72,12 +72,12 @@ exercises:
     why: The pronoun goes between *θα* and the irregular *δω*.
   i-will-buy-bread:
     translate: I will buy bread.
-    answer: (/Εγώ) θα (αγοράσω/πάρω) ψωμί. | Ψωμί (/εγώ) θα (αγοράσω/πάρω).
+    answer: (/Εγώ) θα (αγοράσω/πάρω) ψωμί. | Ψωμί θα (αγοράσω/πάρω).
     wrong: αγοράζω
     why: For one purchase, *αγοράζω* becomes *αγοράσω*.
   we-will-take-bus:
     translate: We will take the bus.
-    answer: (/Εμείς) θα πάρουμε το λεωφορείο. | Το λεωφορείο (/εμείς) θα πάρουμε.
+    answer: (/Εμείς) θα πάρουμε το λεωφορείο. | Το λεωφορείο θα πάρουμε.
     wrong: παίρνουμε
     why: The simple future of *παίρνω* is *θα πάρω*.
   i-wont-drink-wine:

@@ -79,11 +79,11 @@ exercises:
     why: The stem of *ανοίξω* takes *-α*, and the stress moves back.
   we-cooked-fish-yesterday:
     translate: We cooked fish yesterday.
-    answer: (/Εμείς) (μαγειρέψαμε/φτιάξαμε) ψάρι (χτες/χθες/εχθές/εχτές). | (Χτες/Χθες/Εχθές/Εχτές) (/εμείς) (μαγειρέψαμε/φτιάξαμε) ψάρι.
+    answer: (/Εμείς) (μαγειρέψαμε/φτιάξαμε) (ψάρι/ψάρια) (χτες/χθες/εχθές/εχτές). | (Χτες/Χθες/Εχθές/Εχτές) (/εμείς) (μαγειρέψαμε/φτιάξαμε) (ψάρι/ψάρια).
     wrong: μαγειρέψουμε
     why: Verbs in *-εύω* have a simple stem in *-εψ-*, here with *-αμε*.
   she-closed-door:
     translate: She closed the door.
-    answer: (/Αυτή) έκλεισε την πόρτα.
+    answer: (/Αυτή/Εκείνη) έκλεισε την πόρτα.
     wrong: κλείσει
     why: The form needs *έ-* to have three syllables.

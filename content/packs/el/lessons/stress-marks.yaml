@@ -14,7 +14,7 @@ note: |
 
   In a vowel pair, the mark sits on the second letter: *εκεί* (ekeí). Words written wholly in capitals have no mark.
 
-  Words of one syllable are normally unmarked. Three take a mark to set them apart from lookalikes: *ή* (í), "or", *πού* (poú), "where?", and *πώς* (pós), "how?".
+  Words of one syllable are normally unmarked. A few take a mark to set them apart from lookalikes, above all *ή* (í), "or", *πού* (poú), "where?", and *πώς* (pós), "how?".
 
   **Watch out:** the Greek question mark looks like an English semicolon. *Πότε;* (Póte?) means "When?". To type a stressed vowel on a phone's Greek keyboard, hold the letter down.
 vocabulary:
@@ -59,12 +59,12 @@ exercises:
     why: With a mark, *ή* (í) is "or". Without one, *η* (i) is "the".
   thank-you-very-much:
     gap: Ευχαριστώ ___. = Thank you very much. = Efcharistó ___.
-    answer: πολύ
+    answer: πολύ | πάρα πολύ
     wrong: πόλη | ποτέ
     why: Stress the end of *πολύ* (polý). With early stress you would be saying "city".
   yes-but-when:
     gap: Ναι, ___ πότε; = Yes, but when? = Nai, ___ póte?
-    answer: αλλά
+    answer: αλλά | μα | όμως
     wrong: άλλα | αλλα
     why: The word for "but" is *αλλά* (allá), stressed on the last syllable.
   here-or-there:

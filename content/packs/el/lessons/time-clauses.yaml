@@ -2,7 +2,7 @@ title: When, before and until
 note: |
   To place one event by another, use *όταν*, "when", *μόλις*, "as soon as", *αφού*, "after", *πριν*, "before", or *μέχρι να*, "until".
 
-  For a single **future** event, these words take the simple form that you use after *θα*, but without *θα*.
+  For a single **future** event, these words take the simple form that you use after *θα*, normally without *θα* itself.
 
   | Time | Greek | English |
   |---|---|---|
@@ -58,14 +58,14 @@ exercises:
     why: The end is still to come, so *μόλις* takes the simple form.
   after-we-ate-we-went:
     gap: Αφού ___, πήγαμε στη θάλασσα. = After we ate, we went to the sea. = Afoú ___, pígame sti thálassa.
-    answer: φάγαμε
+    answer: φάγαμε | είχαμε φάει
     wrong: φάμε | τρώμε
     why: Unlike *πριν*, *αφού* takes a past tense for a past event.
   phone-me-before-you-leave:
     order: Phone me before you leave.
     answer: Τηλεφώνησέ μου πριν φύγεις. | Πριν φύγεις τηλεφώνησέ μου.
     wrong: θα
-    why: After *πριν* comes the simple form, with no *θα*.
+    why: After *πριν* comes the simple form, with no *θα*. The command gains a second stress mark before *μου*, as in *το όνομά μου*.
   i-will-pay-as-soon:
     order: I will pay as soon as I can.
     answer: Θα πληρώσω μόλις μπορέσω. | Μόλις μπορέσω θα πληρώσω.
@@ -78,7 +78,7 @@ exercises:
     why: Even for a habit, *πριν* takes the simple form.
   we-will-leave-when-taxi:
     translate: We will leave when the taxi comes.
-    answer: (/Εμείς) θα φύγουμε (όταν/μόλις) (έρθει/φτάσει) το ταξί. | (Όταν/Μόλις) (έρθει/φτάσει) το ταξί (/εμείς) θα φύγουμε. | (Όταν/Μόλις) έρθει το ταξί, θα φύγουμε. | Θα φύγουμε όταν θα έρθει το ταξί.
+    answer: (/Εμείς) θα (φύγουμε/φύγουμε,) (όταν/μόλις/όταν θα) (έρθει/έλθει/φτάσει) το ταξί. | (Όταν/Μόλις/Όταν θα) (έρθει/έλθει/φτάσει) το ταξί, (/εμείς) θα φύγουμε. | (Εμείς) θα φύγουμε (όταν/μόλις) το ταξί (έρθει/έλθει/φτάσει). | (Όταν/Μόλις) το ταξί (έρθει/έλθει/φτάσει), θα φύγουμε.
     wrong: έρχεται | πότε
     why: The taxi comes once, in the future, so use *έρθει*.
   wait-until-i-finish:

@@ -74,17 +74,17 @@ exercises:
     why: You plus I makes "we", so the verb is *είμαστε* (eímaste).
   he-doctor:
     order: He is a doctor.
-    answer: Αυτός είναι γιατρός. | Είναι γιατρός αυτός. | Γιατρός είναι αυτός.
+    answer: Αυτός είναι γιατρός. | Είναι γιατρός αυτός. | Γιατρός είναι αυτός. | Είναι γιατρός. | Γιατρός είναι.
     wrong: είσαι
     why: After *αυτός* (aftós) comes *είναι* (eínai), then the job with no article.
   we-are-there:
     order: We are there.
-    answer: Εμείς είμαστε εκεί. | Εκεί είμαστε εμείς. | Εμείς εκεί είμαστε.
+    answer: Εμείς είμαστε εκεί. | Εκεί είμαστε εμείς. | Εμείς εκεί είμαστε. | Είμαστε εκεί. | Εκεί είμαστε.
     wrong: είστε
     why: The pronoun *εμείς* (emeís) pairs with *είμαστε* (eímaste).
   i-am-here:
     translate: I am here.
-    answer: (/Εγώ) είμαι εδώ. | Εδώ (/εγώ) είμαι.
+    answer: (/Εγώ) είμαι εδώ. | Εδώ είμαι. | Εγώ εδώ είμαι.
     wrong: είναι
     why: The verb *είμαι* (eímai) already means "I am", so no pronoun is needed.
   you-doctor:
@@ -94,6 +94,6 @@ exercises:
     why: A friend takes *είσαι* (eísai), and the job needs no word for "a".
   she-is-fine:
     translate: She is fine.
-    answer: (Αυτή) είναι καλά. | Καλά είναι.
+    answer: (Αυτή/Εκείνη/) είναι καλά. | Καλά είναι.
     wrong: είμαι
     why: For "she", use *είναι* (eínai). The word *καλά* (kalá) never changes here.

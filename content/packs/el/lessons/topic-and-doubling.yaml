@@ -72,7 +72,7 @@ exercises:
     why: The strong *εμάς* sets the topic, and *μας* stays by the verb.
   as-for-film-i-have:
     translate: As for the film, I have seen it. (start with the object)
-    answer: Την ταινία την (έχω δει/είδα). | Την ταινία, την (έχω δει/είδα).
+    answer: Την ταινία την (έχω δει/είδα). | Την ταινία, την (έχω δει/είδα). | Όσο για την ταινία, την (έχω δει/είδα).
     wrong: το | η
     why: The topic is in the accusative and is repeated by *την*.
   i-ate-everything:
@@ -82,6 +82,6 @@ exercises:
     why: The pronoun *τα* accompanies *όλα*.
   as-for-keys-nikos-has:
     translate: As for the keys, Nikos has them. (start with the object)
-    answer: Τα κλειδιά τα έχει ο Νίκος. | Τα κλειδιά, τα έχει ο Νίκος. | Τα κλειδιά, ο Νίκος τα έχει.
+    answer: Τα κλειδιά τα έχει ο Νίκος. | Τα κλειδιά, τα έχει ο Νίκος. | Τα κλειδιά, ο Νίκος τα έχει. | Όσο για τα κλειδιά, τα έχει ο Νίκος.
     wrong: τον
     why: The known keys come first with *τα*, and the news, Nikos, comes last.

@@ -72,7 +72,7 @@ exercises:
     why: Only *θέλαμε* is imperfect. The verb after *να* keeps its usual form.
   i-would-like-salad:
     translate: I would like a salad.
-    answer: (/Εγώ) θα ήθελα (μια/μία) σαλάτα. | (Μια/Μία) σαλάτα (/εγώ) θα ήθελα.
+    answer: (/Εγώ) θα ήθελα (μια/μία) σαλάτα. | (Μια/Μία) σαλάτα θα ήθελα. | (Εγώ) θα ήθελα σαλάτα.
     wrong: θέλω
     why: The polite "would like" is *θα ήθελα*.
   if-i-had-car-i:

@@ -87,12 +87,12 @@ exercises:
     why: The form for "she" is *οδηγεί* (odigeí), stressed on the ending.
   i-am-thirsty:
     translate: I am thirsty.
-    answer: (/Εγώ) (διψάω/διψώ).
+    answer: (/Εγώ) (διψάω/διψώ). | (Εγώ) είμαι (διψασμένος/διψασμένη).
     wrong: είμαι | διψάει
     why: The single verb *διψάω* (dipsáo) says it all.
   we-speak-greek:
     translate: We speak Greek.
-    answer: (/Εμείς) (μιλάμε/μιλούμε) ελληνικά. | Ελληνικά (/εμείς) (μιλάμε/μιλούμε).
+    answer: (/Εμείς) (μιλάμε/μιλούμε) ελληνικά. | Ελληνικά (μιλάμε/μιλούμε).
     wrong: μιλάνε
     why: The "we" form is *μιλάμε* (miláme), and the language needs no article here.
   i-dont-drive:

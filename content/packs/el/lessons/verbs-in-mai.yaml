@@ -73,7 +73,7 @@ exercises:
     why: He gets himself up, so the verb is *σηκώνεται*.
   we-need-taxi:
     order: We need a taxi.
-    answer: Χρειαζόμαστε ένα ταξί. | Ένα ταξί χρειαζόμαστε.
+    answer: Χρειαζόμαστε ένα ταξί. | Ένα ταξί χρειαζόμαστε. | Χρειαζόμαστε ταξί.
     wrong: χρειάζονται
     why: Despite its ending, *χρειαζόμαστε* takes an ordinary object.
   i-coming-now:

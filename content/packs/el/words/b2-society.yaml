@@ -54,7 +54,7 @@ words:
     gender: m
     article: ο
     forms: { plural: πολιτισμοί }
-    note: Nothing to do with politics, which is *πολιτική*.
+    note: It does not mean "politics", which is *πολιτική*.
     example: <Ταξιδεύοντας|travelling|detail> <γνωρίζεις|you get to know|verb> <άλλους πολιτισμούς|other cultures|object>. = By travelling you get to know other cultures. = Taxidévontas gnorízeis állous politismoús.
     lesson: gerund
   erevna:
