@@ -83,5 +83,5 @@ exercises:
     why: After *ohne*, *wir* takes its object form *uns*.
   walk-park:
     translate: I am walking through the park.
-    answer: Ich (gehe/laufe/spaziere) durch den Park.
+    answer: Ich (gehe/laufe/spaziere) durch den Park. | Ich (gehe/laufe/spaziere) gerade durch den Park. | Ich gehe durch den Park spazieren. | Ich gehe zu (Fuß/Fuss) durch den Park.
     why: Masculine *Park* takes *den* after *durch*.

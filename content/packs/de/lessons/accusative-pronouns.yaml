@@ -20,7 +20,7 @@ note: |
   **Watch out:** "it" still depends on the noun's gender. If you are buying *den Tisch*, say *Ich kaufe ihn*. If it is *die Lampe*, say *Ich kaufe sie*.
 tip: The words *Ich liebe dich* are weighty and mostly kept for a partner. To family and close friends, Germans more often say *Ich hab dich lieb*.
 vocabulary:
-  - kennen = to know (a person or place)
+  - kennen = to know (be familiar with)
   - lieben = to love
   - hören = to hear, to listen to
   - fragen = to ask
@@ -77,9 +77,9 @@ exercises:
     why: A partner is *du*, which becomes *dich* as the object.
   we-visit-her:
     translate: We are visiting her.
-    answer: Wir besuchen sie.
+    answer: Wir besuchen sie. | Wir besuchen sie gerade.
     why: As a direct object "her" is *sie*. The possessive *ihr* needs a noun after it.
   do-you-see-him:
     translate: Do you see him? (to one friend)
-    answer: Siehst du ihn?
+    answer: Siehst du ihn? | Kannst du ihn sehen?
     why: The subject *du* comes before the object *ihn*.

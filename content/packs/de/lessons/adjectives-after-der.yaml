@@ -51,7 +51,7 @@ exercises:
     why: The adjective does not stand before a noun, so it has no ending.
   white-shirt:
     gap: Ich nehme das ___ Hemd. = I'll take the white shirt.
-    answer: weiße
+    answer: weiße | weisse
     why: Neuter *das* is unchanged as an object, so the ending stays *-e*.
   small-flat:
     gap: Sie wohnt in der ___ Wohnung. = She lives in the small flat.
@@ -73,13 +73,13 @@ exercises:
     why: The noun *Blumen* is plural, so *die* is followed by *roten*.
   small-dog:
     translate: The small dog is sleeping.
-    answer: Der kleine Hund schläft.
+    answer: Der kleine Hund schläft. | Der kleine Hund schläft gerade.
     why: A masculine subject with *der* takes the ending *-e*.
   blue-jacket:
     translate: I am buying the blue jacket.
-    answer: Ich kaufe die blaue Jacke. | Ich kaufe mir die blaue Jacke. | Die blaue Jacke kaufe ich.
+    answer: Ich kaufe die blaue Jacke. | Ich kaufe mir die blaue Jacke. | Die blaue Jacke kaufe ich. | Ich kaufe gerade die blaue Jacke.
     why: A feminine object looks just like a feminine subject, with *die* and *-e*.
   look-for-coat:
     translate: He is looking for the black coat.
-    answer: Er sucht (den/nach dem) schwarzen Mantel.
+    answer: Er sucht (den/nach dem) schwarzen Mantel. | Er sucht gerade (den/nach dem) schwarzen Mantel.
     why: For a masculine object, both the article and the adjective end in *-en*.

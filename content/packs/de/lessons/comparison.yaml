@@ -59,7 +59,7 @@ exercises:
     why: Preferring to do something uses *lieber*, the comparative of *gern*.
   bigger-flat:
     gap: Wir brauchen eine ___ Wohnung. = We need a bigger flat.
-    answer: größere
+    answer: größere | grössere
     why: First form *größer*, then add the feminine ending *-e*.
   best-wine:
     order: That is the best wine.
@@ -77,7 +77,7 @@ exercises:
     why: Both people are in the same case, so German says *als ich*.
   train-faster:
     translate: The train is faster than the bus.
-    answer: (Der Zug/Die Bahn) ist schneller als der Bus.
+    answer: (Der Zug/Die Bahn) ist schneller als der Bus. | (Der Zug/Die Bahn) fährt schneller als der Bus.
     why: Add *-er* to *schnell*. The noun after *als* stays nominative.
   coffee-better:
     translate: The coffee is better.

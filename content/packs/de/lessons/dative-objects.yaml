@@ -19,7 +19,7 @@ note: |
   **Watch out:** the dative already means "to" or "for". "I give it to him" is *Ich gebe es ihm*, with no *zu*.
 tip: Never wish a German a happy birthday before the day itself. It is thought to bring bad luck, so guests at a party the evening before wait until midnight to congratulate.
 vocabulary:
-  - geben = to give
+  - geben, er gibt = to give, he gives
   - zeigen = to show
   - schenken = to give as a present
   - schicken = to send
@@ -76,13 +76,13 @@ exercises:
     why: With two pronouns, the accusative *es* comes before the dative *ihm*.
   show-flat:
     translate: I am showing you the flat. (to one friend)
-    answer: Ich zeige dir die Wohnung.
+    answer: Ich zeige dir die Wohnung. | Ich zeige dir gerade die Wohnung.
     why: Your friend is the receiver, so *du* becomes *dir*.
   give-me-key:
     translate: Give me the key! (to one friend)
-    answer: Gib mir den Schlüssel! | Gib den Schlüssel mir!
-    why: The receiver *mir* is dative and the thing, *den Schlüssel*, is accusative.
+    answer: Gib mir den Schlüssel! | Gib den Schlüssel mir! | Gib mir bitte den Schlüssel! | Bitte gib mir den Schlüssel! | Gib mir den Schlüssel, bitte!
+    why: The command *gib* comes from *du gibst*. The receiver *mir* is dative and the thing, *den Schlüssel*, is accusative.
   photo-to-father:
     translate: I am sending my father a photo.
-    answer: Ich (schicke/sende) meinem Vater ein (Foto/Bild). | Ich (schicke/sende) ein (Foto/Bild) an meinen Vater.
+    answer: Ich (schicke/sende) meinem Vater ein (Foto/Bild). | Ich (schicke/sende) ein (Foto/Bild) an meinen Vater. | Ich (schicke/sende) meinem Vater gerade ein (Foto/Bild).
     why: The father receives the photo, so *mein* takes the dative ending *-em*.

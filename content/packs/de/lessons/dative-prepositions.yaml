@@ -75,11 +75,11 @@ exercises:
     why: The preposition *mit* decides the case, so the article is dative *einem*.
   by-train:
     translate: We are going by train.
-    answer: Wir fahren mit (dem Zug/der Bahn). | Wir fahren (Zug/Bahn). | Wir nehmen den Zug.
+    answer: Wir fahren mit (dem Zug/der Bahn). | Wir fahren (Zug/Bahn). | Wir nehmen den Zug. | Wir reisen mit (dem Zug/der Bahn). | Wir nehmen die Bahn.
     why: German travels "with the train", and masculine *Zug* takes *dem*.
   with-mother:
     translate: I am speaking with my mother.
-    answer: Ich (spreche/rede) mit meiner Mutter.
+    answer: Ich (spreche/rede) mit meiner Mutter. | Ich (spreche/rede) gerade mit meiner Mutter.
     why: After *mit*, *meine Mutter* becomes *meiner Mutter*.
   by-car:
     translate: He is coming by car.

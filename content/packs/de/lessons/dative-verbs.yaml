@@ -74,7 +74,7 @@ exercises:
     why: The city does the pleasing, and the father is dative wherever he stands.
   can-you-help:
     translate: Can you help me? (polite)
-    answer: (Können/Könnten) Sie mir helfen? | (Können/Könnten) Sie mir bitte helfen?
+    answer: (Können/Könnten) Sie mir helfen? | (Können/Könnten) Sie mir bitte helfen? | (Können/Könnten) Sie mir helfen, bitte?
     why: The verb *helfen* needs *mir*, even when it follows a modal.
   belongs-to-him:
     translate: The book belongs to him.

@@ -1,6 +1,6 @@
 title: The future with werden
 note: |
-  For fixed plans, German is happy with the present tense: *Morgen fahre ich nach Bonn*. For predictions and promises, or when no time is named, it uses *werden* with an infinitive at the end: *Ich werde dich nie vergessen*.
+  For fixed plans, German is happy with the present tense: *Morgen fahre ich nach Bonn*. For predictions and promises, or when the future would otherwise be unclear, it often uses *werden* with an infinitive at the end: *Ich werde dich nie vergessen*.
 
   | Person | Werden |
   |---|---|
@@ -80,5 +80,5 @@ exercises:
     why: The separable verb stays in one piece as the final infinitive.
   getting-cold:
     translate: It is getting cold.
-    answer: Es wird kalt.
+    answer: Es wird kalt. | Es wird (langsam/allmählich) kalt.
     why: With an adjective and no infinitive, *werden* means "get".

@@ -80,9 +80,9 @@ exercises:
     why: German reverses the English order, and *Mutter* takes no *-s*.
   because-weather:
     translate: We are staying because of the weather. (use the genitive)
-    answer: Wir bleiben (wegen/aufgrund) des Wetters. | (Wegen/Aufgrund) des Wetters bleiben wir.
+    answer: Wir bleiben (wegen/aufgrund) des Wetters. | (Wegen/Aufgrund) des Wetters bleiben wir. | Wir bleiben (wegen/aufgrund) des Wetters (hier/da).
     why: After *wegen*, neuter *das Wetter* becomes *des Wetters*.
   dogs-name:
     translate: The name of the dog is Max. (use the genitive)
-    answer: Der Name des (Hundes/Hunds) (ist/lautet) Max.
+    answer: Der Name des (Hundes/Hunds) (ist/lautet) Max. | Max ist der Name des (Hundes/Hunds).
     why: One-syllable masculine *Hund* usually adds *-es* after *des*.

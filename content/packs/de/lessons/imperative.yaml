@@ -8,7 +8,7 @@ note: |
   | *ihr* | the *ihr* form alone | *Kommt!* |
   | *du* | the *du* form without *-st* | *Komm!* |
 
-  In the *du* command, a change from *e* to *i* or *ie* stays: *Sprich! Nimm! Lies!* An added umlaut goes: *Fahr! Schlaf!* Stems in *-t* keep their *e*: *Warte!* The verb *sein* is irregular: *sei, seid, seien Sie*.
+  In the *du* command, a change from *e* to *i* or *ie* stays: *Sprich! Nimm! Lies!* An added umlaut goes: *Fahr! Schlaf!* Stems in *-s* keep the *s*, as in *Lies!*, and stems in *-t* keep their *e*: *Warte!* The verb *sein* is irregular: *sei, seid, seien Sie*.
 
   A separable prefix moves to the end as usual: *Ruf mich an!* For "don't", just add *nicht*: *Warte nicht!* Adding *bitte* turns a command into an ordinary polite request.
 
@@ -68,11 +68,11 @@ exercises:
     why: The bare stem opens the command and the prefix ends it.
   wait-here:
     translate: Wait here! (polite)
-    answer: Warten Sie hier! | Warten Sie bitte hier! | Bitte warten Sie hier! | Warten Sie hier, bitte!
+    answer: Warten Sie hier! | Warten Sie bitte hier! | Bitte warten Sie hier! | Warten Sie hier, bitte! | Bitte, warten Sie hier!
     why: The polite command must keep its *Sie*.
   speak-slowly:
     translate: Please speak slowly! (to one friend)
-    answer: Sprich bitte langsam! | Bitte (sprich/rede) langsam! | (Sprich/Rede) langsam, bitte! | Rede bitte langsam!
+    answer: Sprich bitte langsam! | Bitte (sprich/rede) langsam! | (Sprich/Rede) langsam, bitte! | Rede bitte langsam! | Bitte, (sprich/rede) langsam!
     why: The command comes from *du sprichst*, so it keeps the *i*.
   get-up:
     translate: Get up! (to one friend)

@@ -10,7 +10,7 @@ note: |
 
   A question word stays and introduces the clause. A yes-or-no question has none, so it gets *ob*, "whether".
 
-  The usual opening verb is *wissen*, to know a fact. Its singular is irregular: *ich weiß, du weißt, er weiß*, but *wir wissen, ihr wisst, sie wissen*. Keep *kennen* for people and places that you are familiar with. It cannot introduce a clause.
+  The usual opening verb is *wissen*, to know a fact. Its singular is irregular: *ich weiß, du weißt, er weiß*, but *wir wissen, ihr wisst, sie wissen*. Keep *kennen* for people, places and things that you are familiar with. It cannot introduce a clause.
 
   **Watch out:** English "if" can be a condition or a question. Whenever you could replace it with "whether", German needs *ob* rather than *wenn*.
 vocabulary:
@@ -46,7 +46,7 @@ exercises:
     why: At the end of the clause the separable verb is one word, and still conjugated.
   paul-knows:
     gap: Paul ___, wo der Schlüssel liegt. = Paul knows where the key is.
-    answer: weiß
+    answer: weiß | weiss
     why: Like a modal, *wissen* has no ending in the *er* form.
   room-free:
     gap: Sie fragt, ___ das Zimmer frei ist. = She asks if the room is free.
@@ -68,13 +68,13 @@ exercises:
     why: After *ob*, the conjugated modal follows the infinitive.
   not-know-where:
     translate: I don't know where he is.
-    answer: Ich weiß nicht, wo er ist. | Wo er ist, weiß ich nicht.
+    answer: Ich weiß nicht, wo er ist. | Wo er ist, weiß ich nicht. | Ich weiss nicht, wo er ist. | Wo er ist, weiss ich nicht.
     why: The direct *Wo ist er?* swaps its verb and subject.
   know-if-time:
     translate: Do you know if she has time? (to one friend)
-    answer: Weißt du, ob sie Zeit hat?
+    answer: Weißt du, ob sie Zeit hat? | Weisst du, ob sie Zeit hat?
     why: The "if" is a question, so use *ob* and put *hat* last.
   tell-me-what:
     translate: Tell me what you need. (to one friend)
-    answer: (Sag/Sage) mir, was du (brauchst/benötigst).
+    answer: (Sag/Sage) mir, was du (brauchst/benötigst). | (Erzähl/Erzähle) mir, was du (brauchst/benötigst).
     why: The question word *was* opens the clause and *brauchst* closes it.

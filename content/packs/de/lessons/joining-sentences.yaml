@@ -10,11 +10,11 @@ note: |
   | *denn* | because | *Ich esse, denn ich habe Hunger.* |
   | *sondern* | but instead | *Das ist kein Tee, sondern Kaffee.* |
 
-  These words stand between the sentences and do not count as the first element. After them you start counting afresh, with the verb second: *aber ich arbeite heute*, or *aber heute arbeite ich*. Always write a comma before *aber*, *denn* and *sondern*.
+  These words stand between the sentences and do not count as the first element. After them you start counting afresh, with the verb second: *aber ich arbeite heute*, or *aber heute arbeite ich*. When *aber*, *denn* or *sondern* joins two parts, write a comma before it.
 
   **Unlike English**, German has two words for "but". Use *sondern* when a negative is followed by its correction, and *aber* when both halves are true side by side.
 
-  **Watch out:** *denn* gives a reason, while *dann* means "then" and is followed directly by the verb.
+  **Watch out:** *denn* gives a reason, while *dann* means "then". When *dann* comes first, the verb follows it directly.
 vocabulary:
   - oder = or
   - aber = but

@@ -78,9 +78,9 @@ exercises:
     why: Conjugate *lesen* for *er*, with its vowel change, and add *gern*.
   would-like-coffee:
     translate: I would like a coffee.
-    answer: Ich (möchte/möchte gern/möchte gerne/hätte gern/hätte gerne) einen Kaffee.
+    answer: Ich (möchte/möchte gern/möchte gerne/hätte gern/hätte gerne) einen Kaffee. | Ich möchte (gern/gerne/) einen Kaffee haben.
     why: What you would like is a direct object, so masculine *Kaffee* takes *einen*.
   i-like-you:
     translate: I like you. (to one friend)
-    answer: Ich mag dich. | Ich (mag/habe/hab) dich (gern/gerne).
+    answer: Ich mag dich. | Ich (mag/habe/hab) dich (gern/gerne). | Du gefällst mir.
     why: Liking a person is *mögen* with the accusative.

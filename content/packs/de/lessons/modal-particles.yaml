@@ -1,6 +1,6 @@
 title: Doch, mal, ja and other particles
 note: |
-  English shows attitude through intonation and tags such as "you know". Spoken German uses small, unstressed words called modal particles. They leave the facts alone and change the tone.
+  English shows attitude through intonation and tags such as "you know". Spoken German uses small, usually unstressed words called modal particles. They leave the facts alone and change the tone.
 
   | Particle | Signals | Example |
   |---|---|---|
@@ -23,6 +23,7 @@ vocabulary:
   - bloß = whatever you do
   - vorbeikommen = to drop in
   - schauen = to look
+  - ganz = completely, all
   - nass = wet
   - das Leben = life
 examples:
@@ -43,7 +44,7 @@ exercises:
   reminder:
     choice: Das habe ich dir ___ gesagt! = But I told you that! (a reminder)
     answer: doch
-    wrong: denn | wohl
+    wrong: denn | bloß
     why: The particle *doch* points to something that the listener seems to have forgotten.
   resignation:
     choice: So ist das Leben ___. = That's just how life is. (resigned)
@@ -60,7 +61,7 @@ exercises:
     why: You are drawing a conclusion without being sure, which *wohl* signals.
   warning:
     gap: Vergiss ___ nicht den Schlüssel! = Whatever you do, don't forget the key! (one particle)
-    answer: bloß | ja | nur
+    answer: bloß | ja | nur | bloss
     why: A stressed *bloß* makes the command a warning.
   do-call-me:
     order: Do give me a call some time!
@@ -73,7 +74,7 @@ exercises:
     why: The question particle *denn* comes after the verb, never at the front.
   wait-a-second:
     translate: Wait a second! (to one friend, with the verb and one particle)
-    answer: (Warte/Wart) mal!
+    answer: (Warte/Wart) mal! | (Warte/Wart) (eben/kurz)!
     why: The particle *mal* does the softening that "a second" does in English.
   you-know-him:
     translate: You know him, after all. (to one friend, with doch)

@@ -47,7 +47,7 @@ exercises:
   not-working:
     choice: I am not working.
     answer: Ich arbeite nicht.
-    wrong: Ich nicht arbeite. | Ich bin nicht arbeiten.
+    wrong: Ich nicht arbeite. | Ich bin nicht arbeite.
     why: The word *nicht* follows the verb, and no helping verb is needed.
   no-problem:
     gap: Das ist ___ Problem. = That is not a problem.

@@ -8,11 +8,11 @@ note: |
   | feminine | *die Lampe* | *eine Lampe* |
   | neuter | *das Buch* | *ein Buch* |
 
-  Meaning is a poor guide, so learn each noun with its article. Endings help. Nouns in *-ung*, *-heit* and *-keit* are feminine, as are most in *-e* and words for women in *-in*, such as *die Lehrerin*. Nouns with the suffix *-chen* are neuter, even *das Mädchen*, "the girl".
+  Meaning is a poor guide, so learn each noun with its article. Endings help. Nouns with the suffix *-ung*, *-heit* or *-keit* are feminine, as are most in *-e* and words for women in *-in*, such as *die Lehrerin*. Nouns with the suffix *-chen* are neuter, even *das Mädchen*, "the girl".
 
   **Unlike English**, the word for "it" follows the gender: a table is *er*, a lamp is *sie* and a book is *es*.
 
-  **Watch out:** in *Das ist ...*, "this is" or "that is", *das* never changes: *Das ist eine Lampe*. And someone's job takes no article: *Anna ist Lehrerin*.
+  **Watch out:** in *Das ist ...*, "this is" or "that is", *das* never changes: *Das ist eine Lampe*. And someone's job normally takes no article: *Anna ist Lehrerin*.
 vocabulary:
   - der Tisch = table
   - der Kaffee = coffee

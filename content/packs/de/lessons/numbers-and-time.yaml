@@ -1,6 +1,6 @@
 title: Numbers and telling the time
 note: |
-  The numbers up to twelve are *eins, zwei, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf, zwölf*. The teens end in *-zehn*, as in *dreizehn*. Above *zwanzig*, 20, the units come first: 21 is *einundzwanzig*, "one and twenty".
+  The numbers up to twelve are *eins, zwei, drei, vier, fünf, sechs, sieben, acht, neun, zehn, elf, zwölf*. The teens end in *-zehn*, as in *dreizehn*, and two are shortened: *sechzehn* and *siebzehn*. Above *zwanzig*, 20, the units come first: 21 is *einundzwanzig*, "one and twenty".
 
   | Time | German |
   |---|---|
@@ -15,7 +15,7 @@ note: |
   **Unlike English**, the plain present tense is enough for the future: *Ich komme am Freitag*.
 
   **Watch out:** *halb* looks ahead to the next hour. *Halb neun* is halfway to nine, so it means 8:30, an hour earlier than British "half nine".
-tip: An invitation for *acht Uhr* means eight o'clock. For an appointment in Germany, arrive a few minutes early, and send a message if you will be more than five or ten minutes late.
+tip: A dinner invitation for *acht Uhr* means eight, not half an hour later. For an appointment in Germany, arrive a few minutes early, and send a message if you will be more than five or ten minutes late.
 vocabulary:
   - die Uhr = clock, o'clock
   - halb = half

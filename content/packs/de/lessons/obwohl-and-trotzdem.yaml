@@ -13,7 +13,7 @@ note: |
 
   The adverbs introduce the result. Use *deshalb* for an expected one and *trotzdem* for a surprising one: *Es regnet, deshalb bleibe ich hier* and *Es regnet, trotzdem gehe ich spazieren*. *Deswegen*, *darum* and *daher* work just like *deshalb*.
 
-  **Watch out:** English puts the subject next, as in "so I stay". But *deshalb* and *trotzdem* fill the first position of a main clause, unlike *aber* and *denn*. The verb has to follow them, with the subject behind it.
+  **Watch out:** English puts the subject next, as in "so I stay". But when *deshalb* and *trotzdem* open a main clause, they fill its first position, unlike *aber* and *denn*. The verb has to follow them, with the subject behind it.
 vocabulary:
   - obwohl = although
   - trotzdem = nevertheless
@@ -53,7 +53,7 @@ exercises:
     why: Coming later is the expected result of missing the train.
   although-slept:
     gap: ___ ich lange geschlafen habe, bin ich müde. = Although I slept for a long time, I am tired.
-    answer: Obwohl | Obgleich
+    answer: Obwohl | Obgleich | Obschon | Auch wenn
     why: The opening clause ends in its verb, so it needs the conjunction.
   walk-anyway:
     gap: Es regnet, trotzdem ___ spazieren. = It is raining, but we are going for a walk anyway. (two words)
@@ -75,9 +75,9 @@ exercises:
     why: After *obwohl*, *ich bin krank* becomes *ich krank bin*.
   late-so-going:
     translate: It is late, so we are going. (use deshalb)
-    answer: Es ist spät, deshalb (gehen/fahren) wir. | Es ist spät, und deshalb (gehen/fahren) wir. | Es ist spät, wir (gehen/fahren) deshalb.
+    answer: Es ist spät, deshalb (gehen/fahren) wir. | Es ist spät, und deshalb (gehen/fahren) wir. | Es ist spät, wir (gehen/fahren) deshalb. | Es ist spät. Deshalb (gehen/fahren) wir. | Es ist spät; deshalb (gehen/fahren) wir.
     why: Unlike English "so", *deshalb* turns *wir gehen* into *gehen wir*.
   nevertheless-working:
     translate: I am tired, nevertheless I am working. (use trotzdem)
-    answer: Ich bin müde, trotzdem arbeite ich. | Ich bin müde, (aber/und) trotzdem arbeite ich. | Ich bin müde, (aber) ich arbeite trotzdem.
+    answer: Ich bin müde, trotzdem arbeite ich. | Ich bin müde, (aber/und) trotzdem arbeite ich. | Ich bin müde, (aber) ich arbeite trotzdem. | Ich bin müde. Trotzdem arbeite ich. | Ich bin müde; trotzdem arbeite ich. | Ich bin müde. Ich arbeite trotzdem.
     why: With *trotzdem* in first position, *arbeite* comes second.

@@ -77,5 +77,5 @@ exercises:
     why: The past participle *reserviert* takes *-e* after *der*.
   used-car:
     translate: He is buying a used car.
-    answer: Er kauft (ein gebrauchtes Auto/einen gebrauchten Wagen/einen Gebrauchtwagen). | Er kauft sich (ein gebrauchtes Auto/einen Gebrauchtwagen).
+    answer: Er kauft (ein gebrauchtes Auto/einen gebrauchten Wagen/einen Gebrauchtwagen). | Er kauft sich (ein gebrauchtes Auto/einen Gebrauchtwagen). | Er kauft gerade (ein gebrauchtes Auto/einen gebrauchten Wagen/einen Gebrauchtwagen).
     why: The participle *gebraucht* takes *-es* between *ein* and a neuter noun.

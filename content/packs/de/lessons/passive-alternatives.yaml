@@ -23,6 +23,7 @@ vocabulary:
   - vermeiden = to avoid
   - das Formular = form
   - der Fehler = mistake
+  - solche = such
   - kaum = hardly
   - leicht = easy, easily
   - sofort = at once
@@ -60,7 +61,7 @@ exercises:
     why: With *kaum*, *sein* and *zu* express what is barely possible.
   how-written:
     gap: Wie schreibt ___ das? = How is that spelled?
-    answer: man
+    answer: man | sich
     why: The active verb needs a general subject, and *man* stands for anyone.
   cannot-be-changed:
     order: That can't be changed.
@@ -82,5 +83,5 @@ exercises:
     why: With *man*, the sentence is active and the verb takes the *er* form.
   jacket-washable:
     translate: The jacket is washable.
-    answer: Die Jacke ist waschbar. | Die Jacke lässt sich waschen. | Die Jacke kann man waschen. | Man kann die Jacke waschen.
+    answer: Die Jacke ist waschbar. | Die Jacke lässt sich waschen. | Die Jacke kann man waschen. | Man kann die Jacke waschen. | Die Jacke kann gewaschen werden.
     why: The stem *wasch-* plus *-bar* matches English "washable".

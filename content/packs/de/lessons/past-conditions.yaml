@@ -17,7 +17,6 @@ tip: When someone dwells on what might have been, Germans tease them with the rh
 vocabulary:
   - fast = almost
   - wissen, gewusst = to know, known
-  - helfen, geholfen = to help, helped
   - die Hilfe = help
   - der Stau = traffic jam
   - rechtzeitig = in time
@@ -47,7 +46,7 @@ exercises:
     wrong: wäre | würde
     why: The modal decides the helping verb, so it is *hätte* even with *kommen*.
   almost-forgot:
-    gap: Das ___ ich fast vergessen! = I almost forgot that! (but I remembered)
+    gap: Das ___ ich fast vergessen! = I almost forgot that! (but I remembered; use Konjunktiv II)
     answer: hätte
     why: The forgetting did not quite happen, so German treats it as unreal.
   would-have-stayed:

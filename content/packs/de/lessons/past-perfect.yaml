@@ -20,6 +20,7 @@ vocabulary:
   - noch nie = never before
   - das Essen = meal, food
   - beginnen, begonnen = to begin, begun
+  - anrufen, rief an = to phone, phoned
   - frühstücken = to have breakfast
 examples:
   - <Nachdem|after|connector> <wir|we|subject> <gegessen hatten|had eaten|verb>, <gingen|went|verb> <wir|we|subject> <ins Kino|to the cinema|place>. = After we had eaten, we went to the cinema.
@@ -69,7 +70,7 @@ exercises:
     why: The helping verb ends the first clause, and the main verb follows the comma.
   had-already-gone:
     translate: He had already gone.
-    answer: Er war (schon/bereits) (gegangen/weggegangen/gefahren/weggefahren).
+    answer: Er war (schon/bereits) (gegangen/weggegangen/gefahren/weggefahren). | Er war (schon/bereits) (weg/fort).
     why: The perfect is *ist gegangen*, so the past perfect is *war gegangen*.
   had-forgotten-book:
     translate: I had forgotten the book.

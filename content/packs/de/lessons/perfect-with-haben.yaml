@@ -83,5 +83,5 @@ exercises:
     why: The question opens with *hast*, and *schlafen* has an *-en* participle.
   seen-film:
     translate: I have seen the film.
-    answer: Ich (habe/hab) den Film gesehen. | Den Film habe ich gesehen.
+    answer: Ich (habe/hab) den Film gesehen. | Den Film habe ich gesehen. | Ich (habe/hab) den Film schon gesehen. | Den Film habe ich schon gesehen.
     why: The accusative *den Film* goes between *habe* and *gesehen*.

@@ -10,7 +10,7 @@ note: |
   | none | *Zimmer, Zimmer*; *Apfel, Äpfel* | masculine and neuter nouns in *-er, -el, -en* |
   | *-s* | *Auto, Autos* | many borrowed words |
 
-  Nouns in *-ung* always add *-en*: *Wohnungen*. For most others the patterns are only tendencies, so learn the plural with the word.
+  Nouns with the suffix *-ung* always add *-en*: *Wohnungen*. For most others the patterns are only tendencies, so learn the plural with the word.
 
   As in English, "a" has no plural: *Das ist ein Buch* becomes *Das sind Bücher*.
 

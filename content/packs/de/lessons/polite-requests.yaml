@@ -12,7 +12,7 @@ note: |
 
   They all take the endings of *möchte*: *ich könnte, du könntest, er könnte, wir könnten, ihr könntet, sie könnten*. After *könnte*, *würde* and *sollte*, the infinitive goes to the end.
 
-  There are two ways to say "I would like". Use *ich hätte gern* with a thing, and *ich würde gern* with an action: *Ich würde gern mitkommen*.
+  Besides *ich möchte*, there are two common ways to say "I would like". Use *ich hätte gern* with a thing, and *ich würde gern* with an action: *Ich würde gern mitkommen*.
 
   **Watch out:** English "could" is both past and polite, but German separates the two with an umlaut. *Konnten Sie?* asks "Were you able to?", while *Könnten Sie?* makes a request.
 tip: To tip in a restaurant, tell the server the total that you want to pay as you hand over the money, rounding up by five to ten per cent. Leaving coins on the table is less usual.
@@ -49,7 +49,7 @@ exercises:
     why: A wish to do something uses *würden gern* with an infinitive.
   should-sleep:
     gap: Du ___ mehr schlafen. = You should sleep more.
-    answer: solltest
+    answer: solltest | müsstest
     why: Advice uses *sollte*, with *-st* for *du* and no umlaut.
   would-have-time:
     gap: ___ du morgen Zeit? = Would you have time tomorrow?
@@ -74,9 +74,9 @@ exercises:
     why: The wish needs *gern* as well as *hätte*, and the tea is accusative.
   could-you-wait:
     translate: Could you wait here? (polite)
-    answer: Könnten Sie hier warten? | Könnten Sie (bitte hier/hier bitte) warten?
+    answer: Könnten Sie hier warten? | Könnten Sie (bitte hier/hier bitte) warten? | (Könnten/Würden) Sie hier warten, bitte? | Würden Sie (hier/bitte hier/hier bitte) warten?
     why: The softened modal opens the request and the infinitive ends it.
   would-be-possible:
     translate: Would that be possible?
-    answer: Wäre (das/es) möglich? | Ginge das?
+    answer: Wäre (das/es) möglich? | Ginge das? | Würde das (möglich sein/gehen)?
     why: The form *wäre* covers both "would" and "be".

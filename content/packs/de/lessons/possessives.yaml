@@ -78,7 +78,7 @@ exercises:
     why: The father is the subject, so *mein* has no ending.
   visiting-brother:
     translate: I am visiting my brother.
-    answer: Ich besuche meinen Bruder.
+    answer: Ich besuche meinen Bruder. | Ich besuche gerade meinen Bruder.
     why: The brother is a masculine direct object, which needs *meinen*.
   where-mother:
     translate: Where is your mother? (to one friend)

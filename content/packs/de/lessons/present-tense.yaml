@@ -44,7 +44,7 @@ exercises:
   paul-working:
     choice: Paul ___. = Paul is working.
     answer: arbeitet
-    wrong: ist arbeiten | arbeit | arbeitest
+    wrong: ist arbeitet | arbeit | arbeitest
     why: One verb covers "is working", and the stem in *-t* needs an *e* before the ending.
   ihr-lernt:
     choice: Ihr ___ Deutsch. = You are learning German. (to several friends)
@@ -52,8 +52,8 @@ exercises:
     wrong: lernen | lernst
     why: The ending for *ihr* is *-t*.
   wir-wohnen:
-    gap: Wir ___ in Bremen. = We live in Bremen. (wohnen)
-    answer: wohnen
+    gap: Wir ___ in Bremen. = We live in Bremen.
+    answer: wohnen | leben
     why: The *wir* form looks just like the infinitive.
   anna-trinkt:
     gap: Anna ___ Kaffee. = Anna is drinking coffee. (trinken)
@@ -61,7 +61,7 @@ exercises:
     why: Anna is "she", so the stem takes *-t*.
   du-heisst:
     gap: Du ___ Max. = You are called Max. (heißen)
-    answer: heißt
+    answer: heißt | heisst
     why: The stem already ends in an s sound, so *du* adds only *-t*.
   we-playing:
     order: We are playing tennis.

@@ -65,7 +65,7 @@ exercises:
     why: A question about time begins with *wann*.
   where-from:
     gap: ___ kommst du? = Where do you come from?
-    answer: Woher
+    answer: Woher | Von wo
     why: The *-her* in *woher* does the job of English "from".
   what-doing:
     order: What are you doing here?

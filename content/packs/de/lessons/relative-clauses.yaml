@@ -1,6 +1,6 @@
 title: Relative clauses
 note: |
-  A relative clause describes a noun: *der Mann, der hier wohnt*. It is set off by commas and its verb goes last. The pronoun for "who", "which" or "that" looks like the article, except in the dative plural.
+  A relative clause describes a noun: *der Mann, der hier wohnt*. It is set off by commas and its verb goes last. The pronoun for "who", "which" or "that" looks like the article, except in the dative plural and in the words for "whose", *dessen* and *deren*.
 
   | Noun | Subject, direct object | Dative |
   |---|---|---|
@@ -21,6 +21,7 @@ vocabulary:
   - die Leute = people
   - der Kollege, die Kollegen = colleague, colleagues
   - das Restaurant = restaurant
+  - helfen, geholfen = to help, helped
   - empfehlen, empfohlen = to recommend, recommended
 examples:
   - <Das|that|subject> <ist|is|verb> <der Film|the film|complement>, <den|which|object> <ich|I|subject> <gesehen habe|have seen|verb>. = That is the film I saw.

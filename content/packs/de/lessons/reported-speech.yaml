@@ -27,6 +27,7 @@ vocabulary:
   - behaupten = to claim
   - erklären = to state, to explain
   - ernst = serious
+  - zu teuer = too expensive
 examples:
   - <Die Ministerin|the minister|subject> <sagte|said|verb>, <die Lage|the situation|subject> <sei|is reportedly|verb> <ernst|serious|complement>. = The minister said the situation was serious.
   - <Der Zeuge|the witness|subject> <behauptet|claims|verb>, <er|he|subject> <habe|has reportedly|verb> <nichts|nothing|object> <gesehen|seen|verb>. = The witness claims he saw nothing.
@@ -74,7 +75,7 @@ exercises:
     wrong: wenn
     why: A reported yes-or-no question takes *ob*, which sends *sei* to the end.
   said-ill:
-    translate: He said he was ill. (use Konjunktiv I)
+    translate: He said he was ill. (his words were "I am ill"; use Konjunktiv I)
     answer: Er (sagte/hat gesagt), er sei krank. | Er (sagte/hat gesagt), dass er krank sei.
     why: His own words were in the present, so English "was" becomes *sei*.
   says-no-time:

@@ -15,7 +15,7 @@ note: |
 
   **Watch out:** *sie* means both "she" and "they". The verb tells you which: *sie ist* is "she is" and *sie sind* is "they are".
 
-  To type *ä*, *ö*, *ü* or *ß*, hold down the a, o, u or s key on your phone.
+  To type *ä*, *ö*, *ü* or *ß*, hold down the a, o, u or s key on your phone. The dots are part of the spelling, so *müde*, "tired", needs them.
 tip: Start with *Sie* and *Herr* or *Frau* plus the surname when you meet adults in Germany. By custom the older or more senior person offers the *du*. Students use *du* with each other from the start.
 vocabulary:
   - müde = tired
@@ -83,5 +83,5 @@ exercises:
     why: Origin uses *aus*, and *wir* takes *sind*.
   you-nice:
     translate: You are nice. (to one friend)
-    answer: Du bist (nett/lieb/freundlich).
+    answer: Du bist (nett/lieb/freundlich/sympathisch).
     why: One friend is *du*, which takes *bist*.

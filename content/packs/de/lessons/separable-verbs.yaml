@@ -16,7 +16,7 @@ note: |
   **Unlike English**, even times and places come before the prefix: *Ich stehe am Montag um sechs Uhr auf*.
 
   **Watch out:** the unstressed prefixes *be-, ver-, er-* and *ent-* never separate: *Ich besuche dich*, *Ich verstehe das*.
-tip: Do your *Einkaufen* by Saturday evening. Almost all German supermarkets close on Sundays, apart from those in big railway stations and airports.
+tip: Do your shopping, your *Einkäufe*, by Saturday evening. Almost all German supermarkets close on Sundays, apart from those in big railway stations and airports.
 vocabulary:
   - aufstehen = to get up
   - anrufen = to phone

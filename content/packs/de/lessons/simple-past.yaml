@@ -9,7 +9,7 @@ note: |
   | *wir, sie, Sie* | *sagten* | *gingen* |
   | *ihr* | *sagtet* | *gingt* |
 
-  Regular verbs add *-te*, or *-ete* after *t* or *d*: *wartete*. Strong verbs change their vowel instead, often like their English relatives: *kam* (came), *sah* (saw), *trank* (drank), *gab* (gave), *fand* (found), *stand* (stood). Others are *fuhr, blieb, schrieb* and *nahm*. A few do both: *dachte* from *denken*, *brachte* from *bringen* and *wusste* from *wissen*.
+  Regular verbs add *-te*, or *-ete* after *t*, *d* and awkward groups of consonants: *wartete*, *öffnete*. Strong verbs change their vowel instead, often like their English relatives: *kam* (came), *sah* (saw), *trank* (drank), *gab* (gave), *fand* (found), *stand* (stood). Others are *fuhr* (drove), *blieb* (stayed), *schrieb* (wrote) and *nahm* (took). A few do both: *dachte* from *denken*, *brachte* from *bringen* and *wusste* from *wissen*.
 
   **Unlike English**, the choice between *ich ging* and *ich bin gegangen* is mostly one of style: the first is written, the second spoken. *Es gab*, "there was", is common in both.
 

@@ -61,7 +61,7 @@ exercises:
     answer: Siehst
     why: The long *e* of *sehen* becomes *ie* with *du*.
   wir-schlafen:
-    gap: Wir ___ gut. = We sleep well. (schlafen)
+    gap: Wir ___ gut. = We sleep well.
     answer: schlafen
     why: Plural forms never change the vowel, so there is no umlaut.
   mother-reading:

@@ -52,7 +52,7 @@ exercises:
     why: After *desto* come the comparative, the verb and then the subject.
   admittedly:
     gap: Die Arbeit ist ___ anstrengend, aber interessant. = The work is admittedly tiring, but interesting.
-    answer: zwar
+    answer: zwar | zugegebenermaßen | zugegebenermassen
     why: The word *zwar* concedes a point and announces the coming *aber*.
   either-or:
     gap: Wir fahren ___ ans Meer oder nach Berlin. = We are going either to the seaside or to Berlin.

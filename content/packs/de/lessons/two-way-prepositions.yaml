@@ -81,9 +81,9 @@ exercises:
     why: For a location, feminine *die Küche* becomes dative *der Küche*.
   into-kitchen:
     translate: I am going into the kitchen.
-    answer: Ich gehe in die Küche.
+    answer: Ich gehe in die Küche. | Ich gehe gerade in die Küche.
     why: The kitchen is your destination, so it has accusative *die*.
   play-in-park:
     translate: We are playing in the park.
-    answer: Wir spielen (im/in dem) Park. | Im Park spielen wir.
+    answer: Wir spielen (im/in dem) Park. | Im Park spielen wir. | Wir spielen gerade im Park.
     why: You stay within the park while you play, so it is dative.

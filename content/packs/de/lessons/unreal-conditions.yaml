@@ -2,7 +2,7 @@ title: Imagining with wäre, hätte and würde
 note: |
   The *Konjunktiv II* forms that make requests polite also describe what is not real: *Wenn ich Zeit hätte, würde ich mitkommen*, "If I had time, I would come along".
 
-  Most verbs use *würde* with an infinitive. A few common ones have a form of their own, made from the simple past plus an umlaut.
+  Most verbs use *würde* with an infinitive. A few common ones have a form of their own, made from the simple past plus an umlaut, and ending in *-e*.
 
   | Real past | Unreal present |
   |---|---|

@@ -1,6 +1,6 @@
 title: Verbs with fixed prepositions
 note: |
-  Many verbs come with a fixed preposition, and it is rarely the one that English uses. Learn the verb, the preposition and the case together.
+  Many verbs come with a fixed preposition, and it is often not the one that English uses. Learn the verb, the preposition and the case together.
 
   | Verb | Case | Meaning |
   |---|---|---|
@@ -74,11 +74,11 @@ exercises:
     why: For a person, the preposition stands in front of accusative *wen*.
   thinking-of-you:
     translate: I am thinking of you. (to one friend)
-    answer: Ich (denke/denk) an dich.
+    answer: Ich (denke/denk) an dich. | Ich (denke/denk) gerade an dich.
     why: Having someone in mind is *denken an*, with accusative *dich*.
   talk-weather:
     translate: We are talking about the weather.
-    answer: Wir (sprechen/reden) (über das/übers/vom) Wetter. | Wir unterhalten uns (über das/übers) Wetter.
+    answer: Wir (sprechen/reden) (über das/übers/vom) Wetter. | Wir unterhalten uns (über das/übers) Wetter. | Wir (sprechen/reden) gerade (über das/übers/vom) Wetter.
     why: The topic follows *über* in the accusative.
   forward-to-it:
     translate: She is looking forward to it.

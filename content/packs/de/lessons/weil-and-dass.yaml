@@ -61,7 +61,7 @@ exercises:
     why: The object comes first, so that *hast* can close the clause.
   learn-because-live:
     order: Anna is learning English because she lives in London.
-    answer: Anna lernt Englisch, weil sie in London wohnt. | Weil sie in London wohnt, lernt Anna Englisch.
+    answer: Anna lernt Englisch, weil sie in London wohnt. | Weil sie in London wohnt, lernt Anna Englisch. | Weil Anna in London wohnt, lernt sie Englisch.
     why: In the *weil* clause the place comes before the final verb *wohnt*.
   hope-weather:
     order: We hope that the weather is good.

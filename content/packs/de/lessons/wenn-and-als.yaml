@@ -54,7 +54,7 @@ exercises:
     why: The call was one event in the past.
   if-tired:
     gap: Wenn ich müde bin, ___ Kaffee. = When I am tired, I drink coffee. (two words)
-    answer: trinke ich
+    answer: trinke ich | trink ich
     why: After the opening clause, the verb comes before its subject.
   if-time-cook:
     order: If he has time, we will cook. (begin with "if")
@@ -67,7 +67,7 @@ exercises:
     why: One past arrival takes *als*, and *war* follows the comma directly.
   if-you-want:
     translate: I'll come if you want. (to one friend)
-    answer: Ich komme, wenn du (willst/möchtest/magst). | Wenn du (willst/möchtest/magst), komme ich.
+    answer: Ich (komme/werde kommen), (wenn/falls) du (willst/möchtest/magst/es willst/es möchtest). | (Wenn/Falls) du (willst/möchtest/magst), (komme ich/dann komme ich/werde ich kommen).
     why: A condition uses *wenn*, and the present tense covers "I'll come".
   when-ill:
     translate: When I was ill, I was at home.
@@ -75,5 +75,5 @@ exercises:
     why: One past illness takes *als*, and "verb, comma, verb" puts *war* twice in a row.
   if-rains:
     translate: If it rains, we'll stay here.
-    answer: (Wenn/Falls) es regnet, bleiben wir hier. | (Wenn/Falls) es regnet, dann bleiben wir hier. | Wir bleiben hier, (wenn/falls) es regnet.
+    answer: (Wenn/Falls) es regnet, bleiben wir hier. | (Wenn/Falls) es regnet, dann bleiben wir hier. | Wir bleiben hier, (wenn/falls) es regnet. | (Wenn/Falls) es regnet, werden wir (hierbleiben/hier bleiben). | Wir werden (hierbleiben/hier bleiben), (wenn/falls) es regnet.
     why: After the opening condition, *wir bleiben* turns into *bleiben wir*.

@@ -57,7 +57,7 @@ exercises:
     why: English "without" plus "-ing" is *ohne* with a *zu* infinitive.
   stopped-smoking:
     gap: Mein Vater hat aufgehört ___. = My father has stopped smoking.
-    answer: zu rauchen
+    answer: zu rauchen | mit dem Rauchen
     why: Where English uses "-ing" after "stop", German uses *zu* and the infinitive.
   feel-like-cinema:
     order: Do you feel like going to the cinema?
@@ -70,7 +70,7 @@ exercises:
     why: The prefix *vor* closes the main clause, and inseparable *besuchen* has *zu* in front.
   important-german:
     translate: It is important to learn German.
-    answer: Es ist wichtig, Deutsch zu lernen. | Deutsch zu lernen, ist wichtig.
+    answer: Es ist wichtig, Deutsch zu lernen. | Deutsch zu lernen, ist wichtig. | Deutsch lernen ist wichtig.
     why: The object *Deutsch* comes before *zu lernen*, the reverse of English.
   here-to-help:
     translate: I am here to help.
@@ -78,5 +78,5 @@ exercises:
     why: You could say "in order to help", so German needs *um*.
   trying-to-sleep:
     translate: He is trying to sleep.
-    answer: Er versucht zu schlafen. | Er versucht, zu schlafen. | Er versucht einzuschlafen.
+    answer: Er versucht zu schlafen. | Er versucht, zu schlafen. | Er versucht einzuschlafen. | Er versucht gerade, zu schlafen. | Er probiert, (zu schlafen/einzuschlafen).
     why: A second verb after *versuchen* is introduced by *zu*.

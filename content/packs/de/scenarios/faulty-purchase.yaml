@@ -13,7 +13,7 @@ phrases:
   - <Könnten|could|verb> <Sie|you|subject> <das Gerät|the device|object> <umtauschen|exchange|verb>? = Could you exchange the device?
   - <Ich|I|subject> <hätte gern|would like to have|verb> <mein Geld|my money|object> <zurück|back|detail>. = I'd like my money back.
 dialogue:
-  - partner: <Grüß Gott|greet God|expression>! <Wie|how|question> <kann|can|verb> <ich|I|subject> <Ihnen|to you|recipient> <helfen|help|verb>? = Hello! How can I help you?
+  - partner: <Grüß Gott|may God greet you|expression>! <Wie|how|question> <kann|can|verb> <ich|I|subject> <Ihnen|to you|recipient> <helfen|help|verb>? = Hello! How can I help you?
   - learner: <Die Kopfhörer|the headphones|subject>, <die|which|object> <ich|I|subject> <letzte Woche|last week|time> <gekauft habe|have bought|verb>, <funktionieren|work|verb> <nicht mehr|no longer|negation>. = The headphones that I bought last week have stopped working.
     goal: describe-fault
   - partner: <Das tut mir leid|I am sorry|expression>. <Haben|have|verb> <Sie|you|subject> <versucht|tried|verb>, <sie|them|object> <aufzuladen|to charge|verb>? = I'm sorry. Have you tried charging them?

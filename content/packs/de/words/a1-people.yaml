@@ -117,7 +117,7 @@ words:
   kennen:
     verb: kennen = to know, to be familiar with
     forms: { he/she: kennt, perfect: hat gekannt }
-    note: Use it for people and places. Knowing a fact is *wissen*.
+    note: Use it for people, places and things such as films. Knowing a fact is *wissen*.
     example: <Woher|from where|question> <kennst|know|verb> <du|you|subject> <ihn|him|object>? = How do you know him?
     lesson: accusative-pronouns
   lieben:

@@ -62,7 +62,7 @@ words:
     gender: f
     article: die
     forms: { plural: Nächte }
-    note: Say *Gute Nacht* only at bedtime. For evening plans, "tonight" is *heute Abend*.
+    note: Say *Gute Nacht* at bedtime or when parting late, never as a hello. For evening plans, "tonight" is *heute Abend*.
     example: <Die Nächte|the nights|subject> <sind|are|verb> <hier|here|place> <kalt|cold|complement>. = The nights are cold here.
     lesson: plurals
   wochenende:

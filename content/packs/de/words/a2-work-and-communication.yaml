@@ -5,6 +5,7 @@ words:
     gender: m
     article: der
     forms: { plural: Kollegen, feminine: Kollegin }
+    note: It adds *-n* in every case but the nominative singular, as in *mit dem Kollegen*.
     example: <Der neue Kollege|the new colleague|subject> <kommt|comes|verb> <aus Graz|from Graz|place>. = The new colleague comes from Graz.
     lesson: adjectives-after-der
   chef:

@@ -68,7 +68,7 @@ words:
   bewerben:
     verb: bewerben = to apply (for a job)
     forms: { he/she: bewirbt sich, past: bewarb sich, perfect: hat sich beworben }
-    note: In this meaning it is always reflexive, with *um* for the job and *bei* for the employer.
+    note: In this meaning it is always reflexive, with *um*, *auf* or *für* for the job and *bei* for the employer.
     example: <Sie|she|subject> <bewirbt sich|applies|verb> <um ein Praktikum|for an internship|object>. = She is applying for an internship.
     lesson: verbs-with-prepositions
   kuendigen:
