@@ -59,13 +59,13 @@ exercises:
     why: The question asks permission with *-ebilir*.
   can-i-ask-question:
     order: Can I ask a question?
-    answer: Bir soru sorabilir miyim?
+    answer: (Bir) soru sorabilir miyim?
     wrong: misin
     why: The particle carries the ending for "I".
   i-cant-hear-you-well:
     order: I can't hear you well.
     answer: Seni iyi duyamıyorum. | İyi duyamıyorum seni.
-    wrong: duymuyorum | sana
+    wrong: duyamıyorsun | sana
     why: Inability at this moment combines *-ama* with the present.
   may-i-come-in:
     translate: May I come in? (use girmek)

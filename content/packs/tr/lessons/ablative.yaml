@@ -11,7 +11,7 @@ note: |
 
   "Where from" is *nereden* and "from here" is *buradan*. You now have a set of three: *eve* (to), *evde* (at) and *evden* (from).
 
-  Use the ablative with *çıkmak* (leave, go out of) and *inmek* (get off). **Unlike English**, Turkish also buys things "from" a shop rather than "at" it: *Marketten süt alıyorum*.
+  Use the ablative with *çıkmak* (leave, go out of) and *inmek* (get off). English can buy things "at" or "from" a shop, but Turkish normally says "from": *Marketten süt alıyorum*.
 
   **Watch out:** to say where you are from by origin, Turks usually use *-li* instead: *İzmirliyim*, "I am from Izmir". *İzmir'den geliyorum* normally describes a journey.
 tip: Expect to be asked *Nerelisiniz?*, "Where are you from?", early in any chat. Many people born in Istanbul answer with their family's home province.

@@ -7,7 +7,7 @@ note: |
   | *Kitap okuyorum.* I'm reading a book. | *Kitabı okuyorum.* I'm reading the book. |
   | *Elma istiyorum.* I want an apple. | *Bu elmayı istiyorum.* I want this apple. |
 
-  An object is specific when it is a name, has *bu* before it or has a possessive ending. Personal pronouns are specific too: *beni, seni, onu, bizi, sizi, onları*. "This one" as an object is *bunu*.
+  An object is specific when English would put "the" before it, and when it is a name, has *bu* before it or has a possessive ending. Personal pronouns are specific too: *beni, seni, onu, bizi, sizi, onları*. "This one" as an object is *bunu*.
 
   The ending is a vowel, so it softens a final consonant: *kitabı*, *köpeği*.
 
@@ -47,7 +47,7 @@ exercises:
     why: As an object, *bu* becomes *bunu*.
   i-am-looking-for-my-phone:
     gap: ___ arıyorum. = I am looking for my phone.
-    answer: Telefonumu
+    answer: Telefonumu | (Ben/Benim) telefonumu
     why: A possessed object is specific, so *telefonum* adds *-u*.
   we-are-waiting-for-this-bus:
     gap: Bu ___ bekliyoruz. = We are waiting for this bus.
@@ -69,7 +69,7 @@ exercises:
     why: After *bu*, an object cannot stay bare.
   i-love-you:
     translate: I love you. (to someone close)
-    answer: (/Ben) seni seviyorum.
+    answer: (/Ben) seni (/çok) seviyorum. | Seviyorum seni.
     why: The object *sen* becomes *seni* and precedes the verb.
   we-are-waiting-for-ayse:
     translate: We are waiting for Ayşe.

@@ -5,6 +5,7 @@ note: |
   | Letter | Sound | Example |
   |---|---|---|
   | *c* | j in "jam" | *gece*, night |
+  | *j* | s in "measure" | *plaj*, beach |
   | *ç* | ch in "chair" | *çay*, tea |
   | *ş* | sh in "ship" | *şeker*, sugar |
   | *ğ* | usually lengthens the vowel before it | *dağ*, mountain |
@@ -13,7 +14,7 @@ note: |
   | *ö* | like ur in "fur", lips rounded | *göz*, eye |
   | *ü* | ee with rounded lips | *süt*, milk |
 
-  Try them in your first phrases: *merhaba* (hello), *günaydın* (good morning), *iyi geceler* (good night) and *teşekkürler* (thanks). To order, say *Bir çay lütfen*, "One tea, please". "And" is *ve*.
+  Try them in your first phrases: *merhaba* (hello), *günaydın* (good morning), *iyi geceler* (good night) and *teşekkürler* (thanks). To order, say *Bir çay lütfen*, "One tea, please". "Water" is *su*, and "and" is *ve*.
 
   **Watch out:** dotted *i* and dotless *ı* are different letters, and they stay different as capitals: *İ* and *I*. That is why Turks write *İstanbul*.
 tip: Turkish was written in Arabic script until 1928, when the present alphabet was introduced. Most Turks today cannot read the inscriptions on Ottoman fountains.
@@ -81,7 +82,7 @@ exercises:
     why: The greeting *günaydın* has a rounded *ü* first and a dotless *ı* last.
   thanks:
     translate: Thanks!
-    answer: Teşekkürler! | Teşekkür ederim! | Sağ (ol/olun)!
+    answer: Teşekkürler! | Teşekkür ederim! | Sağ (ol/olun)! | Mersi!
     why: In *teşekkürler*, sh is written *ş*, and the double *k* is held longer.
   hello:
     translate: Hello!

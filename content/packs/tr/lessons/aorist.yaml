@@ -14,7 +14,7 @@ note: |
 
   An aorist question works like English "would you": *Çay içer misiniz?* is an offer, and *Kapıyı açar mısınız?* is a polite request.
 
-  **Watch out:** for something happening right now, use *-iyor*. *Çay içerim* means "I am a tea drinker", not "I am drinking tea".
+  **Watch out:** for something happening right now, use *-iyor*. *Çay içerim* means "I am a tea drinker" or "I'll have tea", not "I am drinking tea".
 vocabulary:
   - genellikle = usually
   - her sabah = every morning
@@ -54,7 +54,7 @@ exercises:
     why: A vowel stem adds only *-r*.
   ayse-doesnt-smoke:
     gap: Ayşe sigara ___. = Ayşe doesn't smoke. (aorist)
-    answer: içmez
+    answer: içmez | kullanmaz
     why: The negative for "he" or "she" is *-mez*.
   we-get-up-early:
     gap: Biz erken ___. = We get up early. (kalkmak, aorist)
@@ -62,7 +62,7 @@ exercises:
     why: The one-syllable stem takes *-ar*, then *-ız* for "we".
   would-you-help-me:
     order: Would you help me? (polite)
-    answer: Bana yardım eder misiniz? | Yardım eder misiniz bana?
+    answer: (Bana) yardım eder misiniz? | Yardım eder misiniz bana?
     wrong: beni
     why: The aorist of *etmek* is *eder*, and the person helped is in the dative.
   i-will-never-forget-you:
@@ -72,13 +72,13 @@ exercises:
     why: The aorist makes a promise, and its "I" negative is *-mam*.
   would-you-close-door:
     translate: Would you close the door? (polite, aorist)
-    answer: Kapıyı (kapatır/kapar) mısınız? | Kapıyı kapatır mısınız, lütfen? | Lütfen kapıyı kapatır mısınız?
+    answer: (/Siz/Lütfen) kapıyı (kapatır mısınız/kapar mısınız/kapatabilir misiniz)? | Kapıyı (kapatır mısınız/kapar mısınız/kapatabilir misiniz), lütfen?
     why: An aorist question is softer than the command *kapatın*.
   i-dont-drink-coffee:
     translate: I don't drink coffee. (aorist)
     answer: (/Ben) kahve içmem.
     why: A settled habit takes the aorist, with *-mem* for "I don't".
   would-you-like-tea:
-    translate: Would you like tea? (to a friend, use istemek)
-    answer: (/Sen) çay ister misin?
+    translate: Would you like tea? (to a friend, aorist of istemek)
+    answer: (/Sen) (/bir/biraz) çay (/içmek) ister misin?
     why: An offer is an aorist question.

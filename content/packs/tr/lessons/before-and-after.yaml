@@ -49,7 +49,7 @@ exercises:
     why: A length of time takes no ending before *önce*.
   i-walk-before-breakfast:
     gap: ___ önce yürüyorum. = I walk before breakfast.
-    answer: Kahvaltıdan
+    answer: Kahvaltıdan | Kahvaltı (yapmadan/etmeden)
     why: The noun takes *-dan* before *önce*.
   close-window-before-leaving-house:
     gap: Evden ___ önce pencereyi kapat. = Close the window before leaving the house. (çıkmak)

@@ -40,7 +40,7 @@ exercises:
     choice: Ali, Can ___ genç. = Ali is as young as Can.
     answer: kadar
     wrong: daha | için
-    why: Equality is shown by *kadar* after the second person.
+    why: Equality is shown by *kadar* after the one you compare with, here a man called Can.
   better:
     choice: Choose "better".
     answer: daha iyi
@@ -65,12 +65,12 @@ exercises:
     why: The word *en* comes before the adjective, and both precede the noun.
   turkish-is-easier-than-english:
     order: Turkish is easier than English.
-    answer: Türkçe İngilizceden daha kolay.
+    answer: Türkçe İngilizceden (daha) kolay.
     wrong: en
     why: The order is subject, "than" phrase, *daha*, adjective.
   tea-is-cheaper-than-coffee:
     translate: Tea is cheaper than coffee.
-    answer: Çay kahveden (daha) ucuz.
+    answer: Çay kahveden (daha) ucuz. | Çay, kahveden (daha) ucuz.
     why: Coffee is the standard of comparison and takes *-den*.
   this-hotel-is-more-expensive:
     translate: This hotel is more expensive.

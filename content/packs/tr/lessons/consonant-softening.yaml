@@ -61,12 +61,12 @@ exercises:
     why: The one-syllable word *saç* keeps its *ç*.
   our-kitchen-is-very-small:
     order: Our kitchen is very small.
-    answer: Bizim mutfağımız çok küçük.
+    answer: (Bizim) mutfağımız çok küçük.
     wrong: mutfakımız
     why: The *k* of *mutfak* softens before *-ımız*.
   your-yoghurt-is-on-table:
     order: Your yoghurt is on the table.
-    answer: Senin yoğurdun masada.
+    answer: (Senin) yoğurdun masada.
     wrong: yoğurdum
     why: The *t* softens to *d* before *-un*, "your".
   my-dog-is-ill:

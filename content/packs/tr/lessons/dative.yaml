@@ -58,7 +58,7 @@ exercises:
     why: The vowel ending softens *k* to *ğ*.
   i-am-writing-you-message:
     gap: ___ mesaj yazıyorum. = I am writing you a message. (sen)
-    answer: Sana
+    answer: Sana (/bir) | Ben sana (/bir)
     why: The pronoun *sen* changes its vowel in the dative.
   we-want-to-go-to-museum:
     order: We want to go to the museum.

@@ -60,7 +60,7 @@ exercises:
     why: To describe a noun, the locative *köşede* needs *-ki*.
   my-bag-is-here-where-is-yours:
     gap: Benim çantam burada, ___ nerede? = My bag is here; where is yours? (to a friend)
-    answer: seninki
+    answer: seninki | seninkisi | senin çantan
     why: The ending *-ki* on *senin* stands in for the bag.
   tomorrows-meeting-will-start-at-nine:
     order: Tomorrow's meeting will start at nine.
@@ -73,7 +73,7 @@ exercises:
     wrong: parktan
     why: The form *parktaki* tells you which children are meant.
   i-am-tired-too:
-    translate: I am tired too. (like you)
+    translate: I am tired too. (replying to a tired friend)
     answer: Ben de (yorgunum/yoruldum).
     why: The pronoun must stay, because *de* needs a word to follow.
   cat-in-garden:
@@ -82,5 +82,5 @@ exercises:
     why: The place takes *-ki* and comes before the noun.
   mine-is-new:
     translate: Mine is new.
-    answer: Benimki yeni.
+    answer: (Benimki/Benimkisi) yeni.
     why: As a subject, "mine" is *benim* with *-ki*.

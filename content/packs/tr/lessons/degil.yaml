@@ -67,7 +67,7 @@ exercises:
     why: The word *değil* follows the noun that it denies.
   i-am-not-teacher:
     order: I am not a teacher.
-    answer: Ben öğretmen değilim. | Öğretmen değilim ben.
+    answer: (Ben) öğretmen değilim. | Öğretmen değilim ben.
     wrong: öğretmenim
     why: Only *değil* carries the personal ending.
   i-am-not-tired:

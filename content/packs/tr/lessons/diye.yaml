@@ -18,7 +18,7 @@ vocabulary:
   - ışık = light
   - şemsiye = umbrella
   - bebek = baby
-  - yavaş = slowly
+  - yavaş = slowly, softly
   - herkes = everyone
   - not almak = to make a note
   - yer = place
@@ -74,7 +74,7 @@ exercises:
     why: The name is treated as a quotation before *diye*.
   i-opened-door-so-that-cat-would-come-in:
     translate: I opened the door so that the cat would come in. (use diye)
-    answer: (/Ben) kedi (/içeri/içeriye) (girsin/gelsin/girebilsin) diye kapıyı açtım. | (Ben) kapıyı kedi (/içeri/içeriye) (girsin/gelsin/girebilsin) diye açtım.
+    answer: (/Ben) kedi (/içeri/içeriye) (girsin/gelsin/girebilsin) diye kapıyı açtım. | Kedi (/içeri/içeriye) (girsin/gelsin/girebilsin) diye, (/ben) kapıyı açtım. | (Ben) kapıyı kedi (/içeri/içeriye) (girsin/gelsin/girebilsin) diye açtım.
     why: The purpose is "let the cat come in", followed by *diye*.
   i-didnt-call-thinking-you-were-sleeping:
     translate: I didn't call, thinking you were sleeping. (to a friend, use diye)

@@ -50,7 +50,7 @@ exercises:
     wrong: gidmeyeceğiz | gitmeceğiz
     why: The negative *-me* keeps the *t* hard and needs *y* before *-ecek*.
   weather-will-be-hot-tomorrow:
-    gap: Yarın hava sıcak ___. = The weather will be hot tomorrow. (olmak)
+    gap: Yarın hava sıcak ___. = The weather will be hot tomorrow. (olmak, with -ecek)
     answer: olacak
     why: The future of "to be" is formed from *olmak*.
   where-will-you-stay:

@@ -67,7 +67,7 @@ exercises:
     why: A named owner takes the genitive in a sentence with *var*.
   alis-mother-is-doctor:
     translate: Ali's mother is a doctor.
-    answer: Ali'nin annesi (/bir) doktor.
+    answer: Ali'nin annesi (/bir) (doktor/doktordur).
     why: Both nouns end in vowels, so the endings are *-nin* and *-si*.
   what-is-cats-name:
     translate: What is the cat's name?

@@ -49,7 +49,7 @@ exercises:
     why: The noun stays singular after *iki* and softens before *-umuz*.
   do-you-have-ticket:
     gap: Sizin ___ var mı? = Do you have a ticket?
-    answer: biletiniz
+    answer: (/bir) biletiniz
     why: The ending *-iniz* matches *sizin*.
   he-doesnt-have-phone:
     gap: Onun telefonu ___. = He doesn't have a phone.
@@ -57,12 +57,12 @@ exercises:
     why: Literally, "his phone does not exist".
   i-have-three-siblings:
     order: I have three siblings.
-    answer: Benim üç kardeşim var. | Üç kardeşim var benim.
+    answer: (Benim) üç kardeşim var. | Üç kardeşim var benim.
     wrong: kardeşlerim
     why: After *üç* the noun takes the possessive but no plural.
   we-dont-have-garden:
     order: We don't have a garden.
-    answer: Bizim bahçemiz yok. | Bahçemiz yok bizim.
+    answer: (Bizim) bahçemiz yok. | Bahçemiz yok bizim.
     wrong: değil
     why: The owner shows in *-miz*, and *yok* makes it negative.
   i-have-question:

@@ -54,7 +54,7 @@ exercises:
     why: The means of payment takes *-la* after a back vowel.
   are-you-coming-with-us:
     gap: ___ geliyor musun? = Are you coming with us?
-    answer: Bizimle | Bizim ile | Bizle
+    answer: (Bizimle/Bizim ile/Bizle) (/birlikte/beraber)
     why: The ending attaches to the genitive form *bizim*.
   i-came-in-order-to-work:
     gap: Çalışmak ___ geldim. = I came in order to work.
@@ -76,9 +76,9 @@ exercises:
     why: The word *taksi* ends in a vowel, so it takes *-yle*.
   is-this-for-me:
     translate: Is this for me?
-    answer: Bu benim için mi? | Benim için mi bu? | Bu bana mı?
+    answer: (Bu) benim için mi? | Benim için mi bu? | Bu bana mı?
     why: The pronoun becomes *benim*, and the question particle follows *için*.
   i-spoke-with-ali:
     translate: I spoke with Ali.
-    answer: (/Ben) (Ali'yle/Ali ile) konuştum.
+    answer: (/Ben) (Ali'yle/Ali ile) (konuştum/görüştüm).
     why: A name takes an apostrophe before *-yle*.

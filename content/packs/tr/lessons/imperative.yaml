@@ -74,7 +74,7 @@ exercises:
     why: Drop *-mak* to make the friendly command.
   turn-right:
     translate: Turn right. (polite)
-    answer: Sağa (dönün/dönünüz).
+    answer: (/Lütfen) sağa (dönün/dönünüz). | Sağa (dönün/dönünüz), lütfen.
     why: The direction takes the dative, literally "to the right".
   open-window:
     translate: Open the window. (to a friend)
@@ -82,5 +82,5 @@ exercises:
     why: The accusative object comes before the bare stem.
   stop-here-please:
     translate: Stop here, please. (polite)
-    answer: Burada durun, lütfen. | Lütfen burada durun.
+    answer: Burada (durun/durunuz), lütfen. | Lütfen burada (durun/durunuz). | Burada durur musunuz, lütfen?
     why: The stem *dur-* takes *-un* for polite address.

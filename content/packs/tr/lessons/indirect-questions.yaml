@@ -13,7 +13,7 @@ note: |
 
   English "what to do" and "where to go" take the future participle: *Ne yapacağımı bilmiyorum*.
 
-  **Watch out:** English can use "if" for "whether", but Turkish *-se* expresses only conditions. The particle *mi* also disappears in this pattern.
+  **Watch out:** English can use "if" for "whether", but Turkish *-se* cannot form an indirect question. The particle *mi* also disappears in this pattern.
 vocabulary:
   - merak etmek = to wonder
   - hatırlamak = to remember
@@ -78,5 +78,5 @@ exercises:
     why: Ali takes the genitive, and *olduğunu* supplies "is".
   she-asked-whether-i-was-ready:
     translate: She asked whether I was ready.
-    answer: (/O) (/bana/benim) hazır olup olmadığımı sordu.
+    answer: (/O,) (/bana/benim) hazır olup olmadığımı sordu. | (/O,) (/bana) hazır mıyım, diye sordu.
     why: Only the second verb carries the possessive for "I".

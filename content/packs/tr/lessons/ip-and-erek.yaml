@@ -76,5 +76,5 @@ exercises:
     why: Running is the manner of coming, so it takes *-arak*.
   they-left-without-paying:
     translate: They left without paying.
-    answer: (/Onlar) (/hesabı/para/parayı) ödemeden (gittiler/çıktılar/ayrıldılar). | Onlar ödemeden (gitti/çıktı/ayrıldı).
+    answer: (/Onlar) (/hesabı/para/parayı) ödemeden (gittiler/çıktılar/ayrıldılar). | (/Onlar) (ödeme yapmadan/para vermeden) (gittiler/çıktılar/ayrıldılar). | Onlar (/hesabı/para/parayı) ödemeden (gitti/çıktı/ayrıldı).
     why: The form *ödemeden* has no person; the main verb supplies it.

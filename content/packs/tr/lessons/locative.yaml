@@ -51,7 +51,7 @@ exercises:
     why: The last vowel is *i* and *r* is voiced, so the ending is *-de*.
   tea-is-on-table:
     gap: Çay ___. = The tea is on the table. (masa)
-    answer: masada
+    answer: masada | masanın (üstünde/üzerinde)
     why: The locative also means "on", and after *a* it is *-da*.
   ali-is-on-bus:
     gap: Ali ___. = Ali is on the bus. (otobüs)
@@ -81,5 +81,5 @@ exercises:
     why: The question word *nerede* stands where the answer would.
   ali-is-at-work:
     translate: Ali is at work.
-    answer: Ali işte.
+    answer: Ali (işte/iş yerinde).
     why: The voiceless *ş* of *iş* turns *-de* into *-te*.

@@ -65,13 +65,13 @@ exercises:
     why: The negative *-ma* stands before *-malı*.
   i-must-go-home:
     translate: I must go home.
-    answer: (/Ben) eve (gitmeliyim/gitmek zorundayım). | (Benim) eve gitmem (lazım/gerek/gerekiyor).
+    answer: (/Ben) eve (gitmeliyim/gitmek zorundayım). | (Benim) eve gitmem (lazım/lâzım/gerek/gerekiyor).
     why: The destination comes first, then the verb of obligation.
   we-must-hurry:
     translate: We must hurry.
-    answer: (/Biz) acele (etmeliyiz/etmek zorundayız). | (Bizim) acele etmemiz (lazım/gerek/gerekiyor).
+    answer: (/Biz) acele (etmeliyiz/etmek zorundayız). | (Bizim) acele etmemiz (lazım/lâzım/gerek/gerekiyor).
     why: In a two-word verb, only *etmek* takes the endings.
   you-should-drink-water:
     translate: You should drink water. (to a friend)
-    answer: (/Sen) su içmelisin. | (Senin) su içmen (lazım/gerek/gerekiyor).
+    answer: (/Sen) su içmelisin. | (Senin) su içmen (lazım/lâzım/gerek/gerekiyor).
     why: The ending *-meli* gives advice as well as orders.

@@ -83,5 +83,5 @@ exercises:
     why: The number and the singular noun come before *var*.
   book-is-fifty-lira:
     translate: The book is fifty lira.
-    answer: Kitap elli lira.
+    answer: Kitap (elli/50) lira.
     why: A price needs no verb, and *lira* takes no plural.

@@ -74,7 +74,7 @@ exercises:
     why: The verb *etmek* takes *-il* and softens its *t*.
   where-are-tickets-sold:
     translate: Where are tickets sold?
-    answer: (Biletler/Bilet) nerede (satılıyor/satılır)?
+    answer: (Biletler/Bilet) nerede (satılıyor/satılır)? | Nerede bilet (satılıyor/satılır)?
     why: The stem *sat-* takes *-ıl* before the tense.
   bill-has-been-paid:
     translate: The bill has been paid.

@@ -70,7 +70,7 @@ exercises:
   we-nearly-missed-plane:
     order: We nearly missed the plane.
     answer: Az kalsın uçağı kaçıracaktık. | Uçağı az kalsın kaçıracaktık.
-    wrong: kaçırmıştık
+    wrong: kaçıracağız
     why: The phrase *az kalsın* pairs with *-acaktı* for something that did not happen.
   i-had-forgotten:
     translate: I had forgotten.

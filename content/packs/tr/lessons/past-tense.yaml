@@ -71,7 +71,7 @@ exercises:
     why: The order is stem, negative *-ma*, past *-dı*, person.
   i-found-key:
     translate: I found the key.
-    answer: (/Ben) anahtarı buldum.
+    answer: (/Ben) anahtarı buldum. | Anahtarı ben buldum.
     why: The key is specific, and *bul-* takes *-du*.
   did-you-go-to-museum:
     translate: Did you go to the museum? (to a friend)

@@ -76,7 +76,7 @@ exercises:
     why: After *i* the plural is *-ler*, and *çok* stands before the adjective.
   cars-are-new:
     translate: The cars are new.
-    answer: Arabalar yeni.
+    answer: (Arabalar/Otomobiller) yeni.
     why: The last vowel of *araba* gives *-lar*; no word for "the" is needed.
   schools-are-big:
     translate: The schools are big.

@@ -36,7 +36,7 @@ exercises:
     choice: Benim ___ yeni. = My phone is new.
     answer: telefonum
     wrong: telefonim | telefonun
-    why: After the vowel *o*, "my" is *-um*.
+    why: The word ends in a consonant and its last vowel is *o*, so "my" is *-um*.
   her-mother-is-doctor:
     choice: Onun ___ doktor. = Her mother is a doctor.
     answer: annesi
@@ -55,7 +55,7 @@ exercises:
   what-is-your-name:
     gap: Sizin ___ ne? = What is your name? (ad)
     answer: adınız
-    why: Polite "your" is *-ınız* after the vowel *a*.
+    why: The word *ad* ends in a consonant and its vowel is *a*, so polite "your" is *-ınız*.
   my-father-is-teacher:
     gap: Benim ___ öğretmen. = My father is a teacher.
     answer: babam
@@ -66,14 +66,14 @@ exercises:
     why: An *s* separates *oda* from the ending *-ı*.
   my-friend-is-in-ankara:
     order: My friend is in Ankara.
-    answer: Benim arkadaşım Ankara'da.
+    answer: (Benim) arkadaşım Ankara'da.
     wrong: arkadaşın
     why: The pronoun *benim* must be matched by *-ım* on the noun.
   our-school-is-very-big:
     order: Our school is very big.
-    answer: Bizim okulumuz çok büyük.
+    answer: (Bizim) okulumuz çok büyük.
     wrong: okulunuz
-    why: After *u*, "our" is *-umuz*.
+    why: The word *okul* ends in a consonant and its last vowel is *u*, so "our" is *-umuz*.
   my-mother-is-at-home:
     translate: My mother is at home.
     answer: (/Benim) annem evde.

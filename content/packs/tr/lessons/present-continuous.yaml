@@ -71,7 +71,7 @@ exercises:
     why: The subject is "he", so the verb has no personal ending.
   we-are-speaking-turkish:
     order: We are speaking Turkish.
-    answer: Biz Türkçe konuşuyoruz.
+    answer: (Biz) Türkçe konuşuyoruz.
     wrong: konuşuyorsunuz
     why: The verb comes last and ends in *-uz* for "we".
   i-know:

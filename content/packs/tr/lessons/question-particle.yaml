@@ -65,7 +65,7 @@ exercises:
     why: The particle follows the adjective in question and copies its *ü*.
   are-you-doctor:
     order: Are you a doctor? (polite)
-    answer: Siz doktor musunuz? | Doktor musunuz siz?
+    answer: (Siz) doktor musunuz? | Doktor musunuz siz?
     wrong: doktorsunuz
     why: In a question the *siz* ending leaves the noun and joins *mu*.
   are-we-ready:

@@ -46,7 +46,7 @@ exercises:
     why: The negative aorist *-maz* is followed by *-san*.
   if-you-have-question-write-to-me:
     gap: Sorunuz ___ bana yazın. = If you have a question, write to me.
-    answer: varsa | olursa
+    answer: varsa | olursa | var ise
     why: The ending attaches directly to *var*.
   if-child-is-sleeping-dont-turn-on-television:
     gap: Çocuk ___ televizyonu açma. = If the child is sleeping, don't turn on the television. (uyumak)
@@ -68,13 +68,13 @@ exercises:
     why: The adjective takes *-sen* for "if you are".
   if-you-want-come:
     translate: If you want, come. (to a friend)
-    answer: (/Eğer) (istersen/istiyorsan) gel. | Gel istersen.
+    answer: (/Eğer) (/sen) (istersen/istiyorsan) gel. | (/Eğer) (/sen) (istersen/istiyorsan), gel. | Gel, (istersen/istiyorsan).
     why: The aorist *ister* takes *-sen*, and a command follows.
   if-it-is-expensive-dont-buy-it:
     translate: If it is expensive, don't buy it. (to a friend)
-    answer: (/Eğer) (pahalıysa/pahalı ise), (/onu) (/satın) alma.
+    answer: Pahalıysa alma. | (/Eğer) (/o) (pahalıysa/pahalı ise/pahalı olursa), (/onu) (/satın) alma.
     why: The adjective *pahalı* takes *-ysa*.
   if-there-is-no-tea-ill-drink-water:
     translate: If there is no tea, I'll drink water.
-    answer: (/Eğer) çay yoksa, (/ben) su (içerim/içeceğim).
+    answer: Çay yoksa su içerim. | (/Eğer) çay yoksa, (/ben) su (içerim/içeceğim/içeyim).
     why: The condition attaches to *yok*.

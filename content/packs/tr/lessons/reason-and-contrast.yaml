@@ -71,13 +71,13 @@ exercises:
     why: The form *olduğum* goes with *halde*; *rağmen* would need *olmama*.
   thank-you-for-coming:
     translate: Thank you for coming. (polite)
-    answer: Geldiğiniz için (/size) (/çok) (teşekkür ederim/teşekkürler/teşekkür ederiz/sağ olun).
+    answer: Geldiğiniz için (/size) (/çok) (teşekkür ederim/teşekkürler/teşekkür ederiz). | Geldiğiniz için (/çok) sağ olun.
     why: Turkish thanks someone "because you came".
   i-didnt-buy-it-because-it-was-expensive:
     translate: I didn't buy it because it was expensive. (use için)
-    answer: (/Ben) pahalı olduğu için (/onu) (/satın) almadım. | (Ben) onu pahalı olduğu için (satın) almadım.
+    answer: (/Ben) pahalı olduğu için (/onu) (/satın) almadım. | (/O) pahalı olduğu için, (/ben) (/onu) (/satın) almadım. | (Ben) onu pahalı olduğu için (satın) almadım.
     why: The adjective needs *olduğu* before *için*.
   we-went-despite-traffic:
     translate: We went despite the traffic.
-    answer: (/Biz) trafiğe (rağmen/karşın) gittik.
+    answer: (/Biz) (trafiğe rağmen/trafiğe karşın/trafik olmasına rağmen/trafik olduğu halde/trafik olduğu hâlde) gittik. | (Trafiğe/Trafik olmasına) rağmen, (/biz) gittik.
     why: The dative before *rağmen* softens the *k* of *trafik*.

@@ -65,7 +65,7 @@ exercises:
     why: The ending *-mış* does the work of "I hear".
   it-turns-out-i-left-key-at-home:
     order: It turns out I left the key at home.
-    answer: Anahtarı evde unutmuşum. | Evde unutmuşum anahtarı.
+    answer: Anahtarı evde unutmuşum. | Evde unutmuşum anahtarı. | Evde anahtarı unutmuşum.
     wrong: unutmuşsun
     why: Forgetting is discovered later, so it naturally takes *-muş*.
   apparently-ali-has-come:
@@ -74,7 +74,7 @@ exercises:
     why: The ending alone says "apparently".
   i-hear-museum-is-closed:
     translate: I hear the museum is closed. (two words)
-    answer: Müze kapalıymış.
+    answer: Müze (kapalıymış/kapanmış).
     why: On an adjective, *-ymış* reports a present state.
   it-turns-out-milk-has-run-out:
     translate: It turns out the milk has run out. (two words, use bitmek)

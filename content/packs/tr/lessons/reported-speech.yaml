@@ -49,7 +49,7 @@ exercises:
     why: An adjective needs *olmak* to carry the endings.
   i-noticed-that-there-was-no-milk-at-home:
     gap: Evde süt ___ fark ettim. = I noticed that there was no milk at home.
-    answer: olmadığını | kalmadığını
+    answer: olmadığını | kalmadığını | bulunmadığını
     why: In a reported clause, *yok* becomes *olmadığını*.
   i-dont-think-it-will-rain-tomorrow:
     gap: Yarın yağmur ___ sanmıyorum. = I don't think it will rain tomorrow. (yağmak)
@@ -67,13 +67,13 @@ exercises:
     why: A reported clause goes with *söylemek*, and "they" is *-leri*.
   i-know-that-you-love-me:
     translate: I know that you love me. (to someone close)
-    answer: (/Ben) (/senin) beni sevdiğini biliyorum. | Biliyorum (ki) beni seviyorsun.
+    answer: (/Ben) (/senin) beni sevdiğini biliyorum. | (Biliyorum/Biliyorum ki), (/sen) beni seviyorsun.
     why: The clause keeps its own object, *beni*, before the participle.
   i-said-that-i-was-tired:
     translate: I said that I was tired.
-    answer: (/Ben) (yorgun olduğumu/yorulduğumu) söyledim.
+    answer: (/Ben) (yorgun olduğumu/yorulduğumu) söyledim. | (/Ben) yorgunum, dedim.
     why: The adjective takes *olduğum*, followed by the accusative.
   ali-said-that-he-would-wait:
     translate: Ali said that he would wait. (use söylemek)
-    answer: Ali bekleyeceğini söyledi.
+    answer: Ali bekleyeceğini söyledi. | Ali, bekleyeceğini söyledi.
     why: The waiting lay in the future, so it takes *-ecek*.

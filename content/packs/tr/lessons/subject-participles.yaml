@@ -59,7 +59,7 @@ exercises:
     why: With no noun after it, the participle takes the plural itself.
   i-have-friend-who-lives-in-izmir:
     order: I have a friend who lives in Izmir.
-    answer: İzmir'de yaşayan bir arkadaşım var.
+    answer: İzmir'de yaşayan (bir) arkadaşım var.
     wrong: yaşıyor
     why: The clause comes first, then *bir* and the noun.
   bus-that-came-from-bursa-was-crowded:
@@ -73,9 +73,9 @@ exercises:
     why: The order is the reverse of English, "here working woman".
   children-who-are-playing-in-park:
     translate: the children who are playing in the park
-    answer: parkta oynayan çocuklar
+    answer: parkta (/oyun) oynayan çocuklar
     why: The stem *oyna-* takes *-yan* and stays singular.
   someone-who-knows-turkish:
     translate: someone who knows Turkish
-    answer: Türkçe (bilen/konuşan) (biri/birisi/bir kişi)
+    answer: (Türkçe/Türkçeyi) bilen (biri/birisi/bir kişi) | Türkçe konuşan (biri/birisi/bir kişi)
     why: The object precedes *bilen*, and *biri* comes last.

@@ -66,13 +66,13 @@ exercises:
     why: The child is the subject, and the verb takes *-sın*.
   lets-drink-coffee:
     translate: Let's drink coffee.
-    answer: (/Hadi/Haydi) kahve içelim.
+    answer: (/Biz) (/bir) kahve içelim. | (Hadi/Haydi), (/bir) kahve içelim.
     why: The ending *-elim* holds both "let" and "us".
   what-shall-i-do:
     translate: What shall I do?
-    answer: (/Ben) ne yapayım?
+    answer: (/Ben) ne (yapayım/yapsam/yapmalıyım)?
     why: Asking for direction about yourself takes *-ayım*.
   shall-we-start:
     translate: Shall we start?
-    answer: Başlayalım mı?
+    answer: (/Biz) başlayalım mı? | (Hadi/Haydi), başlayalım mı?
     why: Add the particle to the "let's" form.

@@ -53,7 +53,7 @@ exercises:
     why: Asking when something happens needs the locative on *kaç*.
   i-got-up-at-half-past-seven:
     gap: Yedi ___ kalktım. = I got up at half past seven.
-    answer: buçukta
+    answer: buçukta | otuzda
     why: The locative goes on the last word of the time.
   we-came-at-quarter-past-nine:
     gap: Dokuzu çeyrek ___ geldik. = We came at a quarter past nine.
@@ -61,7 +61,7 @@ exercises:
     why: An event after the hour uses *geçe*.
   it-is-quarter-past-four:
     order: It is a quarter past four.
-    answer: Saat dördü çeyrek geçiyor.
+    answer: (Saat) dördü çeyrek geçiyor.
     wrong: dörde
     why: The hour comes first, in the accusative, with its *t* softened.
   bus-will-come-at-half-past-ten:

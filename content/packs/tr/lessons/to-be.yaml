@@ -65,12 +65,12 @@ exercises:
     why: After *a*, both vowels of the *siz* ending become *ı*.
   we-are-very-happy:
     order: We are very happy.
-    answer: Biz çok mutluyuz. | Çok mutluyuz biz.
+    answer: (Biz) çok mutluyuz. | Çok mutluyuz biz.
     wrong: mutluyum
     why: The pronoun *biz* goes with *-uz*, joined to *mutlu* by *y*.
   you-are-very-tired:
     order: You are very tired. (to a friend)
-    answer: Sen çok yorgunsun. | Çok yorgunsun sen.
+    answer: (Sen) çok yorgunsun. | Çok yorgunsun sen.
     wrong: yorgunum
     why: A friend is *sen*, whose ending is *-sun* after *u*.
   i-am-well:

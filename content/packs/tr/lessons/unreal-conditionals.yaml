@@ -1,6 +1,6 @@
 title: Unreal conditions and wishes
 note: |
-  For an imagined situation, attach *-se* directly to the stem, with no tense before it. For something that can no longer happen, add the past too: *-seydi*. The result takes the aorist with the past, which covers both "would" and "would have".
+  For an imagined situation, attach *-se* directly to the stem, with no tense before it. For something that can no longer happen, add the past too: *-seydi*. The result usually takes the aorist with the past, which covers both "would" and "would have". After plain *-se*, the simple aorist is common too.
 
   | Kind | Example | English |
   |---|---|---|
@@ -47,7 +47,7 @@ exercises:
     why: A regret is *keşke* with *-seydi*.
   if-i-were-you-i-would-accept:
     gap: Senin yerinde ___ kabul ederdim. = If I were you, I would accept.
-    answer: olsam | olsaydım
+    answer: (/ben) (olsam/olsaydım)
     why: The imagined "I were" is *olmak* with *-sa* and *-m*.
   i-wish-you-had-come-yesterday-too:
     gap: Keşke dün sen de ___. = I wish you had come yesterday too. (gelmek)
@@ -55,8 +55,8 @@ exercises:
     why: The chance is gone, so the wish takes *-seydi*.
   if-i-were-rich-i-wouldnt-work:
     gap: Zengin olsam ___. = If I were rich, I wouldn't work. (çalışmak)
-    answer: çalışmazdım
-    why: The negative result is *-maz* plus the past.
+    answer: çalışmazdım | çalışmam
+    why: An imagined negative result is usually *-maz* plus the past.
   if-it-hadnt-rained-we-would-have-gone-to-park:
     order: If it hadn't rained, we would have gone to the park.
     answer: Yağmur yağmasaydı parka giderdik. | Parka giderdik yağmur yağmasaydı.
@@ -69,7 +69,7 @@ exercises:
     why: Imagined possession uses *olsa* in place of *var*.
   if-i-had-known-i-would-have-come:
     translate: If I had known, I would have come.
-    answer: (/Eğer) (/ben) (bilseydim/bilsem/haberim olsaydı), (gelirdim/gelecektim).
+    answer: Bilseydim gelirdim. | (/Eğer) (/ben) (bilseydim/bilsem/bilmiş olsaydım), (gelirdim/gelecektim). | (/Eğer) (/benim) haberim olsaydı, (gelirdim/gelecektim).
     why: The condition takes *-seydi* and the result takes the past aorist.
   i-wish-you-were-here:
     translate: I wish you were here. (to a friend)

@@ -65,7 +65,7 @@ exercises:
     why: The past ending turns a present habit into an old one.
   what-were-you-doing-at-eight-oclock:
     order: What were you doing at eight o'clock?
-    answer: Saat sekizde ne yapıyordun? | Ne yapıyordun saat sekizde?
+    answer: (Saat) sekizde ne yapıyordun? | Ne yapıyordun (saat) sekizde?
     wrong: yapardın
     why: An action in progress at one moment takes *-ıyordu*.
   i-didnt-know:
@@ -74,9 +74,9 @@ exercises:
     why: Not knowing is a state, so it takes the ongoing past.
   ali-was-watching-television:
     translate: Ali was watching television.
-    answer: Ali televizyon (izliyordu/seyrediyordu).
+    answer: Ali (televizyon/TV) (izliyordu/seyrediyordu).
     why: Add *-du* to the present form *izliyor*.
   i-used-to-smoke:
     translate: I used to smoke.
-    answer: (/Ben) (eskiden) sigara (içerdim/içiyordum).
+    answer: (/Ben) (eskiden) sigara (içerdim/içiyordum/kullanırdım/kullanıyordum). | Eskiden ben sigara (içerdim/içiyordum).
     why: The aorist with *-di* implies that the habit has ended.

@@ -68,7 +68,7 @@ exercises:
     why: The place opens the sentence and *yok* closes it.
   there-is-no-problem:
     translate: There is no problem.
-    answer: (/Bir/Hiç) (sorun/problem/sıkıntı) yok.
+    answer: (/Bir/Hiç/Hiçbir) (sorun/problem/sıkıntı) yok.
     why: The noun followed by *yok* is the whole sentence.
   is-there-any-milk:
     translate: Is there any milk?

@@ -8,7 +8,7 @@ note: |
   | ablative | *korkmak* (fear), *hoşlanmak* (like), *nefret etmek* (hate) | *Köpekten korkuyorum.* |
   | accusative | *beklemek* (wait for), *dinlemek* (listen to), *aramak* (phone), *sevmek* (love) | *Seni bekliyorum.* |
 
-  The accusative appears only on specific objects, but the dative and ablative are always required. It helps to learn each verb with a pronoun attached, such as *sana bakmak* or *senden hoşlanmak*.
+  The accusative appears only on specific objects, but the dative and ablative are always required. It helps to learn each verb with a pronoun attached, such as *sana bakmak* or *senden hoşlanmak*. Like *gitmek*, *etmek* softens before a vowel: *yardım ediyor*.
 
   **Watch out:** verbs with similar meanings can differ. *Sevmek* and *hoşlanmak* both translate "like", but the first takes the accusative and the second the ablative.
 vocabulary:
@@ -70,7 +70,7 @@ exercises:
     why: The person asked takes the dative.
   i-am-helping-my-mother:
     translate: I am helping my mother.
-    answer: (/Ben) anneme yardım ediyorum.
+    answer: (/Ben/Benim) anneme (yardım ediyorum/yardımcı oluyorum).
     why: The dative follows the possessive on *annem*.
   we-are-looking-at-sea:
     translate: We are looking at the sea.
@@ -78,5 +78,5 @@ exercises:
     why: English "at" is the dative here, because the look travels to the sea.
   i-phoned-ali:
     translate: I phoned Ali. (use aramak)
-    answer: (/Ben) Ali'yi aradım.
+    answer: (/Ben) Ali'yi (/telefonla) aradım.
     why: The verb *aramak* takes a direct object, and a name is specific.

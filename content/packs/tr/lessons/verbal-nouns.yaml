@@ -66,7 +66,7 @@ exercises:
     why: With a dative verbal noun, *çalışmak* means "try".
   i-love-reading:
     translate: I love reading.
-    answer: (/Ben) (/kitap) okumayı (/çok) (seviyorum/severim).
+    answer: (/Ben) (/kitap) okumayı (/çok) (seviyorum/severim). | (/Ben) (/kitap) okumaya (bayılıyorum/bayılırım).
     why: The activity is the object of *sevmek* and takes *-mayı*.
   we-started-to-work:
     translate: We started to work.

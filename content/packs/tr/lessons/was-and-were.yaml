@@ -56,7 +56,7 @@ exercises:
     why: In the negative, *değil* takes the past ending.
   museum-was-closed:
     gap: Müze ___. = The museum was closed.
-    answer: kapalıydı
+    answer: kapalıydı | kapalı idi
     why: The final vowel of *kapalı* calls for *y*.
   bus-was-very-crowded:
     order: The bus was very crowded.

@@ -69,13 +69,13 @@ exercises:
     why: The positive aorist comes first and the negative second.
   when-i-was-child:
     translate: when I was a child
-    answer: (/ben) (çocukken/küçükken/çocuk iken)
+    answer: (/ben) (çocukken/küçükken/çocuk iken/bir çocukken) | çocukluğumda
     why: The noun takes *-ken* directly, with no verb for "was".
   call-me-when-you-arrive:
     translate: Call me when you arrive. (to a friend)
-    answer: (Varınca/Gelince/Vardığında/Geldiğinde/Ulaşınca) (beni ara/ara beni). | Beni (varınca/gelince) ara.
+    answer: (/Sen) (varınca/gelince/vardığında/geldiğinde/ulaşınca) (beni ara/ara beni/ara). | (/Sen) (varınca/gelince/vardığında/geldiğinde/ulaşınca), beni ara. | Beni (varınca/gelince/vardığında/geldiğinde) ara.
     why: The arrival comes first and triggers the call.
   ali-came-while-i-was-sleeping:
     translate: Ali came while I was sleeping.
-    answer: Ben (uyurken/uyuyorken) Ali geldi. | Ali, ben (uyurken/uyuyorken) geldi.
+    answer: Ben (uyurken/uyuyorken) Ali geldi. | Ben (uyurken/uyuyorken), Ali geldi. | Ali, ben (uyurken/uyuyorken) geldi.
     why: The pronoun *ben* is needed because *uyurken* shows no person.

@@ -53,7 +53,7 @@ exercises:
     why: Only *istemek* is conjugated; the other verb keeps *-mek*.
   what-do-you-want:
     gap: Sen ___ istiyorsun? = What do you want?
-    answer: ne
+    answer: ne | neyi
     why: The question word takes the object's position before the verb.
   i-dont-want-sugar:
     gap: Ben şeker ___. = I don't want sugar.
@@ -66,7 +66,7 @@ exercises:
     why: The bare object *müzik* stays right before the verb.
   i-drink-coffee-every-day:
     order: I drink coffee every day.
-    answer: Ben her gün kahve içiyorum. | Her gün ben kahve içiyorum.
+    answer: (Ben) her gün kahve içiyorum. | Her gün ben kahve içiyorum.
     wrong: içmek
     why: Time comes before the object, and the verb comes last.
   i-want-coffee:

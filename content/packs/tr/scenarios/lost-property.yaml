@@ -25,4 +25,4 @@ dialogue:
     goal: ask-collection
   - partner: <Vapur dönünce|when the ferry returns|time> <kimliğinizi göstererek|by showing your ID|detail> <alabilirsiniz|you can take|verb>. = When the ferry returns, you can collect it by showing your ID.
   - learner: <Neyse ki|luckily|expression> <pasaportum|my passport|subject> <yanımda|at my side|place>. <Burada|here|place> <beklerim|I will wait|verb>. = Luckily I have my passport on me. I'll wait here.
-  - partner: <Tamam|all right|expression>. <Beklerken|while waiting|time> <şu formu|that form|object> <doldurun|fill in|verb> <lütfen|please|expression>. = All right. Please fill in this form while you wait.
+  - partner: <Tamam|all right|expression>. <Beklerken|while waiting|time> <şu formu|this form here|object> <doldurun|fill in|verb> <lütfen|please|expression>. = All right. Please fill in this form while you wait.

@@ -65,5 +65,5 @@ words:
   gore:
     postposition: göre = according to
     note: It follows a dative, as in *bana göre*, "in my view".
-    example: <Habere göre|according to the news|detail> <yollar|the roads|subject> <kapanmış|have reportedly closed|verb>. = According to the news, the roads have closed.
+    example: <Haberlere göre|according to the news|detail> <yollar|the roads|subject> <kapanmış|have reportedly closed|verb>. = According to the news, the roads have closed.
     lesson: reported-past
