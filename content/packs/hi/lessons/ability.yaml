@@ -65,7 +65,7 @@ exercises:
     why: "\"To help\" is *मदद करना*, and its stem is *कर*."
   may-i-take-photo:
     order: May I take a photo?
-    answer: क्या मैं फ़ोटो ले सकती हूँ? | मैं फ़ोटो ले सकती हूँ क्या?
+    answer: (क्या) मैं फ़ोटो ले सकती हूँ? | (मैं) फ़ोटो ले सकती हूँ (क्या)?
     wrong: लेना
     why: Permission uses the stem *ले* with *सकना*.
   my-father-cannot-walk-fast:
@@ -74,17 +74,17 @@ exercises:
     wrong: सकता
     why: A father takes the plural, and the negative drops *हैं*.
   i-can-speak-hindi:
-    translate: I can speak Hindi.
+    translate: I can speak Hindi. (use saknā)
     answer: (मैं) (हिंदी/हिन्दी) बोल (सकता/सकती/लेता/लेती) (हूँ/हूं)।
     wrong: बोलना
     why: Use the stem *बोल*, then the form that fits your gender.
   can-you-come-tomorrow:
     translate: Can you come tomorrow? (polite)
-    answer: (क्या) आप कल आ (सकते हैं/सकती हैं/सकेंगे/सकेंगी)? | (क्या) कल आप आ (सकते हैं/सकती हैं/सकेंगे/सकेंगी)?
+    answer: (क्या) आप कल आ (सकते हैं/सकती हैं/सकेंगे/सकेंगी)? | (क्या) कल आप आ (सकते हैं/सकती हैं/सकेंगे/सकेंगी)? | (आप कल/कल आप) आ (सकते हैं/सकती हैं/सकेंगे/सकेंगी) क्या?
     wrong: आना | सकता
     why: The stem of *आना* is just *आ*.
   she-cannot-swim:
     translate: She cannot swim. (use saknā)
-    answer: (वह/वो/यह) नहीं तैर सकती (/है)। | (वह/वो/यह) तैर नहीं सकती (/है)।
+    answer: (वह/वो/यह/ये) नहीं तैर सकती(/ है)। | (वह/वो/यह/ये) तैर नहीं सकती(/ है)। | (वे/वो/ये) (नहीं तैर/तैर नहीं) (सकतीं/सकती हैं)।
     wrong: तैरना | सकता
     why: The negative may stand before the stem or between the two verbs.

@@ -1,6 +1,6 @@
 title: Adjectives that agree
 note: |
-  Adjectives that end in -ā change to match their noun. The same three endings appear all over Hindi grammar, so they are worth learning well.
+  Most adjectives that end in -ā change to match their noun. The same three endings appear all over Hindi grammar, so they are worth learning well.
 
   | Noun | Ending | Example |
   |---|---|---|
@@ -8,7 +8,7 @@ note: |
   | Masculine plural or respected | -e | *बड़े कमरे* (baṛe kamre) |
   | Feminine, one or several | -ī | *बड़ी मेज़* (baṛī mez) |
 
-  Adjectives with any other ending never change. Among them are *साफ़* (sāf), "clean", *लाल* (lāl), "red", and *सुंदर* (sundar), "beautiful".
+  Adjectives that end in a consonant or a different vowel do not change. Among them are *साफ़* (sāf), "clean", *लाल* (lāl), "red", and *सुंदर* (sundar), "beautiful". A few in -ā are fixed too, such as *बढ़िया* (baṛhiyā), "excellent".
 
   As in English, an adjective stands before its noun or in the "is" part of the sentence, and it agrees in both places: *अच्छी चाय* (acchī cāy), "good tea", and *चाय अच्छी है* (cāy acchī hai), "the tea is good". Put *बहुत* (bahut) in front for "very".
 
@@ -67,7 +67,7 @@ exercises:
     wrong: ठंडा | ठंडे
     why: Both "my" and "cold" agree with feminine *चाय* (cāy).
   this-city-is-very-big:
-    order: This city is very big.
+    order: This city is very big. (śahar is masculine)
     answer: यह शहर बहुत बड़ा है। | यह बहुत बड़ा शहर है।
     wrong: बड़ी
     why: The noun *शहर* (śahar) is masculine, and *बहुत* (bahut) goes before the adjective.

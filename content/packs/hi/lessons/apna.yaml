@@ -21,7 +21,7 @@ vocabulary:
   - लिखना = to write = likhnā
   - बेचना = to sell = becnā
   - धोना = to wash = dhonā
-  - हाथ = hand = hāth
+  - हाथ = hand (masculine) = hāth
   - सामान = luggage, things = sāmān
   - ढूँढना = to look for = ḍhū̃ḍhnā
 examples:
@@ -80,11 +80,11 @@ exercises:
     why: The subject and the owner are the same, so "my" is *अपनी*.
   write-your-name:
     translate: Please write your name. (polite)
-    answer: (/कृपया/आप) अपना नाम (लिखिए/लिखिये/लिखें/लिख दीजिए/लिख दीजिये)।
+    answer: (/कृपया/ज़रा/जरा/आप/कृपया आप) अपना नाम (लिखिए/लिखिये/लिखें/लिख दीजिए/लिख दीजिये)।
     wrong: आपका
     why: The person writing owns the name.
   he-selling-his-own-house:
     translate: He is selling his own house.
-    answer: (वह/वो/यह) अपना (घर/मकान) बेच रहा है।
+    answer: (वह/वो/यह/ये) अपना (/ही/ख़ुद का/खुद का) (घर/मकान) बेच रहा है। | (वे/वो/ये) अपना (/ही/ख़ुद का/खुद का) (घर/मकान) बेच रहे हैं।
     wrong: उसका
     why: Only *अपना* shows that the house is the seller's.

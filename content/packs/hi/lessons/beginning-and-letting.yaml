@@ -55,13 +55,13 @@ exercises:
     wrong: चला | चलाना
     why: Permission needs the -ne form of *चलाना*.
   keep-walking-straight-on:
-    gap: सीधे चलते ___। = Please keep walking straight on. = sīdhe calte ___.
+    gap: सीधे चलते ___। = Please keep walking straight on. (polite) = sīdhe calte ___.
     answer: (रहिए/रहिये/जाइए/जाइये/रहें)
     wrong: लगिए | दीजिए
     why: Continuing is *रहना*, here as a polite request.
   everyone-began-to-laugh:
     gap: सब लोग हँसने ___। = Everyone began to laugh. = sab log hãsne ___.
-    answer: लगे
+    answer: (लगे/लग गए/लग गये)
     wrong: लगा | रहे
     why: The verb *लगना* agrees with plural *लोग*.
   let-children-play-outside:
@@ -76,16 +76,16 @@ exercises:
     why: The perfect of *लगना* describes a new habit or ability.
   let-me-go:
     translate: Please let me go. (polite)
-    answer: (/कृपया/आप) (मुझे/मुझको) जाने (दीजिए/दीजिये/दें)।
+    answer: (/कृपया/ज़रा/जरा/आप/कृपया आप) (मुझे/मुझको) जाने (दीजिए/दीजिये/दें)।
     wrong: मैं | जाना
     why: Use *मुझे*, the -ne form and the polite form of *देना*.
   she-began-to-dance:
     translate: She began to dance. (use lagnā)
-    answer: (वह/वो/यह) नाचने लगी।
+    answer: (वह/वो/यह/ये) नाचने (लगी/लग गई/लग गयी)। | (वे/वो/ये) नाचने लगीं।
     wrong: उसने | नाचना
     why: The infinitive stays *नाचने*, and only *लगी* shows gender.
   we-kept-waiting:
     translate: We kept waiting.
-    answer: (हम) (इंतज़ार/इंतजार/प्रतीक्षा) (करते रहे/करती रहीं)।
+    answer: (हम/हम लोग/) (इंतज़ार/इंतजार/इन्तज़ार/इन्तजार/प्रतीक्षा) (करते रहे/करती रहीं)।
     wrong: हमने | करने
     why: Both verbs agree with *हम*, and there is no *ने*.

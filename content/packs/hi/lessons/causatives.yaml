@@ -10,7 +10,7 @@ note: |
   | *कटना*, be cut | *काटना* | *कटवाना* |
   | *धुलना*, be washed | *धोना* | *धुलवाना* |
 
-  As the last two rows show, some verbs change the vowel inside the stem instead of adding -ā. Before either ending, a long stem vowel becomes short. For *करना*, both *कराना* and *करवाना* mean "have done".
+  As the last two rows show, some verbs change the vowel inside the stem instead of adding -ā. Before either ending, a long stem vowel usually becomes short, and a stem that ends in a vowel usually gains an l: *पीना* gives *पिलाना*. For *करना*, both *कराना* and *करवाना* mean "have done".
 
   The person who does the job for you takes *से*: *मैंने दर्ज़ी से कुर्ता सिलवाया*, "I had a kurta made by the tailor". Someone who is fed, taught or shown takes *को*. Causatives all take *ने* in the past.
 
@@ -58,14 +58,14 @@ exercises:
     gap: बच्चे को दूध ___। = Please give the child milk to drink. (polite, a causative) = bacce ko dūdh ___.
     answer: (पिलाइए/पिलाइये/पिला दीजिए/पिला दीजिये/पिलाएँ/पिलाएं)
     wrong: पीजिए | खिलाइए
-    why: The causative of *पीना* is the irregular *पिलाना*.
+    why: The stem of *पीना* shortens its vowel and adds -lā, giving *पिलाना*.
   i-get-these-clothes-washed:
     gap: मुझे ये कपड़े ___ हैं। = I have to get these clothes washed. = mujhe ye kapṛe ___ haĩ.
     answer: (धुलवाने/धुलाने)
     wrong: धोने | धुलने
     why: Someone else will wash them, and the infinitive agrees with *कपड़े*.
   father-put-his-daughter-sleep:
-    gap: पिता जी ने बेटी को ___। = Father put his daughter to sleep. = pitā jī ne beṭī ko ___.
+    gap: पिता जी ने बेटी को ___। = Father put his daughter to bed. = pitā jī ne beṭī ko ___.
     answer: (सुलाया/सुला दिया)
     wrong: सोया | सुलाई
     why: The causative is *सुलाना*, masculine because *को* blocks agreement.
@@ -81,12 +81,12 @@ exercises:
     why: Those who are fed take *को*, and the verb matches the mangoes.
   i-had-my-hair-cut:
     translate: I had my hair cut.
-    answer: मैंने (/अपने) बाल (कटवाए/कटवाये/कटाए/कटवा लिए/कटवा लिये)।
+    answer: मैंने (/अपने) बाल (कटवाए/कटवाये/कटाए/कटाये/कटवा लिए/कटवा लिये)(/ थे)।
     wrong: काटे | मैं
     why: The barber did the cutting, and *बाल* is plural.
   teach-me-hindi:
     translate: Please teach me Hindi. (polite)
-    answer: (/कृपया/आप) (मुझे/मुझको) (हिंदी/हिन्दी) (सिखाइए/सिखाइये/पढ़ाइए/पढ़ाइये/सिखा दीजिए/सिखा दीजिये)।
+    answer: (/कृपया/ज़रा/जरा/आप/कृपया आप) (मुझे/मुझको) (हिंदी/हिन्दी) (सिखाइए/सिखाइये/सिखाएँ/सिखाएं/पढ़ाइए/पढ़ाइये/सिखा दीजिए/सिखा दीजिये)।
     wrong: सीखिए
     why: The learner takes the *को* form, and the verb is *सिखाना*.
   i-will-get-car-fixed:

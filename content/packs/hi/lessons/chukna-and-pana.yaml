@@ -25,6 +25,7 @@ vocabulary:
   - की वजह से = because of = kī vajah se
   - निकलना = to leave, to come out = nikalnā
   - भीड़ = crowd = bhīṛ
+  - कुछ = something, anything = kuch
 examples:
   - <हम|we|subject> <यह फ़िल्म|this film|object> <देख चुके हैं|have already seen|verb>। = We have already seen this film. = ham yah film dekh cuke haĩ.
   - <शोर की वजह से|because of the noise|detail> <मैं|I|subject> <नहीं|not|negation> <सो पाई|managed to sleep|verb>। = I could not sleep because of the noise. = śor kī vajah se maĩ nahī̃ so pāī.
@@ -66,7 +67,7 @@ exercises:
     why: The subject *बच्चे* is masculine plural.
   i-did-not-manage-phone:
     order: I did not manage to phone you.
-    answer: मैं आपको फ़ोन नहीं कर पाया। | मैं आपको फ़ोन कर नहीं पाया।
+    answer: मैं आपको फ़ोन नहीं कर पाया। | मैं आपको फ़ोन कर नहीं पाया। | आपको फ़ोन नहीं कर पाया।
     wrong: मैंने
     why: With *पाना* after a stem, the subject stays plain.
   shops-have-already-closed:
@@ -81,7 +82,7 @@ exercises:
     why: Put the stem *खा* before *चुकना*, with plain *मैं*.
   he-did-not-manage-sleep:
     translate: He did not manage to sleep. (use pānā)
-    answer: (वह/वो/यह) सो नहीं पाया। | (वह/वो/यह) नहीं सो पाया।
+    answer: (वह/वो/यह/ये) सो नहीं पाया। | (वह/वो/यह/ये) नहीं सो पाया। | (वे/वो/ये) (सो नहीं/नहीं सो) (पाए/पाये)।
     wrong: उसने | चुका
     why: The negative can sit between the stem and *पाया*.
   they-have-already-gone:

@@ -1,6 +1,6 @@
 title: Bigger and biggest
 note: |
-  Hindi adjectives have no special forms like "bigger" and "biggest". To compare, put *से* after the thing you are comparing against, and use the ordinary adjective.
+  Everyday Hindi adjectives have no special forms like "bigger" and "biggest". To compare, put *से* after the thing you are comparing against, and use the ordinary adjective.
 
   | Hindi | English |
   |---|---|
@@ -8,7 +8,7 @@ note: |
   | *यह ज़्यादा सस्ता है* | This one is cheaper |
   | *यह सबसे सस्ता है* | This one is the cheapest |
 
-  When there is no "than" phrase, add *ज़्यादा*, "more", or *कम*, "less". For the superlative use *सबसे*, literally "than all". One borrowed word has the comparison built in: *बेहतर*, "better".
+  When there is no "than" phrase, add *ज़्यादा*, "more", or *कम*, "less". For the superlative use *सबसे*, literally "than all". One common borrowed word has the comparison built in: *बेहतर*, "better".
 
   With people, *बड़ा* and *छोटा* mean "older" and "younger": *वह मुझसे छोटी है*, "She is younger than me".
 
@@ -78,12 +78,12 @@ exercises:
     why: Everyday Hindi says "better than me", with *मुझसे* before the adjective.
   she-is-younger-than-me:
     translate: She is younger than me.
-    answer: (वह/वो/यह) मुझसे छोटी है।
+    answer: (वह/वो/यह/ये) (/उम्र में) (मुझसे/मुझ से) छोटी है। | (वह/वो/यह/ये) (मुझसे/मुझ से) उम्र में छोटी है। | (वे/वो/ये) (/उम्र में) (मुझसे/मुझ से) छोटी हैं।
     wrong: छोटा | मुझे
     why: "\"Younger\" is \"smaller\", in the feminine to match \"she\"."
   this-book-is-best:
     translate: This book is the best.
-    answer: (यह/ये) किताब सबसे (अच्छी/बढ़िया/बेहतर) है। | (यह/ये) सबसे (अच्छी/बढ़िया/बेहतर) किताब है।
+    answer: (यह/ये) (किताब/पुस्तक) (सबसे/सब से) (अच्छी/बढ़िया/बेहतर) है। | (यह/ये) (सबसे/सब से) (अच्छी/बढ़िया/बेहतर) (किताब/पुस्तक) है।
     wrong: अच्छा
     why: Put *सबसे* before the adjective, which agrees with *किताब*.
   bus-is-cheaper-than-train:

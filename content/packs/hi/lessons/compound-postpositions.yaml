@@ -54,7 +54,7 @@ exercises:
     choice: खाने ___ पहले हाथ धोओ। = Wash your hands before the meal. = khāne ___ pahle hāth dhoo.
     answer: से
     wrong: को | की
-    why: "\"Before\" is the odd one out, built with *से*."
+    why: "\"Before\" is usually *से पहले*, though *के पहले* is correct too."
   he-is-going-towards-station:
     gap: वह स्टेशन ___ तरफ़ जा रहा है। = He is going towards the station. = vah sṭeśan ___ taraf jā rahā hai.
     answer: की
@@ -92,6 +92,6 @@ exercises:
     why: Say "temple's behind", with the landmark first.
   come-with-us:
     translate: Please come with us. (polite)
-    answer: (/कृपया/आप) हमारे साथ (आइए/आइये/चलिए/चलिये)।
+    answer: (/कृपया/ज़रा/जरा/आप/कृपया आप) हमारे साथ (आइए/आइये/चलिए/चलिये/आएँ/आएं/चलें)।
     wrong: हम | के
     why: Before *साथ*, the pronoun *हम* becomes *हमारे*.

@@ -74,7 +74,7 @@ exercises:
     why: A sudden reaction uses *पड़ना*, with no *ने*.
   i-have-understood:
     translate: I have understood. (use a compound verb)
-    answer: (मैं) समझ (गया/गई/गयी) (/हूँ/हूं)। | मैंने समझ लिया (/है)।
+    answer: (मैं) समझ (गया/गई/गयी)(/ हूँ/ हूं)। | मैंने समझ लिया(/ है)।
     wrong: दिया
     why: Understanding is a change of state, so the usual partner is *जाना*.
   she-drank-up-milk:
@@ -84,6 +84,6 @@ exercises:
     why: Drinking is for oneself, and *लिया* agrees with *दूध*.
   guests-have-arrived:
     translate: The guests have arrived. (use a compound verb)
-    answer: मेहमान (आ/पहुँच/पहुंच) (गए/गये/चुके) (हैं)।
+    answer: मेहमान (आ/पहुँच/पहुंच) (गए/गये/चुके) (हैं)। | मेहमान आ (पहुँचे/पहुंचे) (हैं)।
     wrong: ने | दिए
     why: Arrival is completed with *जाना*, in the plural.

@@ -15,6 +15,8 @@ note: |
 
   A dot below makes the flapped sounds *ड़* (ṛa) and *ढ़* (ṛha), and the borrowed sounds *ज़* (za), *फ़* (fa), *क़* (qa), *ख़* (k͟ha) and *ग़* (ġa). Many writers omit it in borrowed words, but the two flaps always need it.
 
+  Two rarer vowel signs remain. A moon with no dot marks the English o of *डॉक्टर* (ḍôkṭar), and a small hook below, as in *कृ* (kr̥), is said "ri".
+
   **Watch out:** four joined letters hide their parts: *क्ष* (kṣa), *त्र* (tra), *श्र* (śra) and *ज्ञ* (jña), which is said "gya".
 tip: The greeting *नमस्ते* (namaste) works at any hour, for both hello and goodbye. Say it with your palms pressed together in front of your chest.
 vocabulary:

@@ -26,6 +26,7 @@ vocabulary:
   - ऐसा = such, like this = aisā
   - छाता = umbrella = chātā
   - भीगना = to get wet = bhīgnā
+  - दुनिया = world = duniyā
 examples:
   - <अगर|if|connector> <मेरे पास|near me|place> <पैसे|money|subject> <होते|were|verb>, <तो|then|connector> <मैं|I|subject> <घर|house|object> <ख़रीदती|would buy|verb>। = If I had money, I would buy a house. = agar mere pās paise hote, to maĩ ghar k͟harīdtī.
   - <काश|if only|expression> <तुमने|you|subject> <मुझे|me|recipient> <बताया होता|had told|verb>! = If only you had told me! = kāś tumne mujhe batāyā hotā!
@@ -67,7 +68,7 @@ exercises:
     why: After *आपने*, both verb words agree with *दवा*.
   if-i-your-place-i:
     order: If I were in your place, I would not go.
-    answer: अगर मैं आपकी जगह होता तो नहीं जाता। | मैं अगर आपकी जगह होता तो नहीं जाता। | अगर आपकी जगह मैं होता तो नहीं जाता। | अगर आपकी जगह होता तो मैं नहीं जाता।
+    answer: अगर मैं आपकी जगह होता तो नहीं जाता। | मैं अगर आपकी जगह होता तो नहीं जाता। | अगर आपकी जगह मैं होता तो नहीं जाता। | अगर आपकी जगह होता तो मैं नहीं जाता। | मैं आपकी जगह होता तो नहीं जाता। | आपकी जगह मैं होता तो नहीं जाता। | आपकी जगह होता तो मैं नहीं जाता। | आपकी जगह अगर मैं होता तो नहीं जाता।
     wrong: था
     why: Both halves use the -tā form with nothing after it.
   if-only-we-bought-tickets:
@@ -82,7 +83,7 @@ exercises:
     why: She is not here, so the verb is unreal *होती*.
   if-i-time-i-come:
     translate: If I had time, I would come.
-    answer: (अगर/यदि/) मेरे पास (समय/वक़्त/वक्त) होता, तो (मैं) (आता/आती/आ जाता/आ जाती)।
+    answer: (अगर/यदि/) (मेरे पास) (समय/वक़्त/वक्त) होता, तो (मैं) (आता/आती/आ जाता/आ जाती)। | (अगर/यदि/) (मुझे) (समय/वक़्त/वक्त) मिलता, तो मैं (आता/आती/आ जाता/आ जाती)।
     wrong: था | आऊँगा
     why: The first verb matches *समय*, and the second matches you.
   what-would-you-do:

@@ -69,7 +69,7 @@ exercises:
   he-did-not-even-drink:
     order: He did not even drink water.
     answer: उसने पानी तक नहीं पिया।
-    wrong: ही
+    wrong: वह
     why: The particle *तक* follows the least that you would expect.
   it-cold-delhi-too:
     order: It is cold in Delhi too.
@@ -78,12 +78,12 @@ exercises:
     why: The particle comes after the whole phrase *दिल्ली में*.
   i-speak-hindi-too:
     translate: I speak Hindi too. (as well as English)
-    answer: (मैं) (हिंदी/हिन्दी) भी (बोलता/बोलती) (हूँ/हूं)।
+    answer: (मैं) (हिंदी/हिन्दी) भी (बोलता/बोलती) (हूँ/हूं)। | (मुझे/मुझको) (हिंदी/हिन्दी) भी आती है। | (मैं) (हिंदी/हिन्दी) भी बोल (सकता/सकती/लेता/लेती) (हूँ/हूं)।
     wrong: ही
     why: Hindi is what is being added, so *भी* follows it.
   i-want-this-very-one:
     translate: I want this very one.
-    answer: (मुझे/मुझको) (यही/यह ही) (/वाला/वाली) (चाहिए/चाहिये)।
+    answer: (मुझे/मुझको) (यही/यह ही) (/वाला/वाली) (चाहिए/चाहिये)। | मैं यही (/वाला/वाली) (चाहता/चाहती) (हूँ/हूं)। | यही (/वाला/वाली) (चाहिए/चाहिये)।
     wrong: यहीं | भी
     why: The pronoun *यह* fuses with *ही*, with no nasal.
   anyone-can-come:

@@ -60,7 +60,7 @@ exercises:
     why: The marker *को* blocks agreement, leaving the masculine singular.
   girl-ate-three-bananas:
     gap: लड़की ने तीन केले ___। = The girl ate three bananas. = laṛkī ne tīn kele ___.
-    answer: (खाए/खाये/खा लिए/खा लिये)
+    answer: (खाए/खाये/खा लिए/खा लिये) (/थे)
     wrong: खाई | खाया
     why: The verb matches masculine plural *केले*.
   what-did-they-say:
@@ -75,7 +75,7 @@ exercises:
     why: The thing given is feminine *चाबी*, so *देना* becomes *दी*.
   my-brother-bought-car:
     order: My brother bought a car.
-    answer: मेरे भाई ने एक गाड़ी ख़रीदी।
+    answer: मेरे भाई ने (एक) गाड़ी ख़रीदी।
     wrong: मेरा | ख़रीदा
     why: The doer is oblique before *ने*, and the verb matches the car.
   what-did-you-do-yesterday:
@@ -85,16 +85,16 @@ exercises:
     why: The verb *करना* needs *ने* and has the irregular past *किया*.
   i-drank-water:
     translate: I drank water.
-    answer: मैंने पानी (पिया/पी लिया) (/था)।
+    answer: (मैंने/मैं ने) पानी (पिया/पी लिया)(/ था)।
     wrong: मैं | पी
     why: The noun *पानी* is masculine, so everyone says *पिया*.
   we-watched-film:
     translate: We watched a film.
-    answer: (हमने/हम ने) (/एक) (फ़िल्म/फिल्म) देखी (/थी)।
+    answer: (हमने/हम ने/हम लोगों ने) (/एक) (फ़िल्म/फिल्म/पिक्चर/मूवी) देखी(/ थी)।
     wrong: हम | देखे
     why: The verb agrees with feminine *फ़िल्म*, not with "we".
   she-made-tea:
     translate: She made tea.
-    answer: (उसने/इसने/उन्होंने/उस ने) चाय (बनाई/बनायी) (/थी)।
+    answer: (उसने/इसने/उन्होंने/उस ने) चाय (बनाई/बनायी)(/ थी)।
     wrong: वह | बनाया
     why: The verb is feminine because of *चाय*, not because of "she".

@@ -16,7 +16,7 @@ note: |
 
   **Unlike English**, you do not write that vowel. Put *क* (ka) and *म* (ma) together and you have *कम* (kam), "less".
 
-  **Watch out:** the built-in a is silent at the end of a word, so *बस* (bas) is never "basa". Our readings leave out every silent a.
+  **Watch out:** the built-in a is nearly always silent at the end of a word, so *बस* (bas) is never "basa". Our readings leave out every silent a.
 
   Two very common words are said more loosely than they are spelt. *यह* (yah), "this", usually sounds like "ye", and *वह* (vah), "that", like "vo". Both go before their noun, as in English.
 vocabulary:

@@ -28,6 +28,7 @@ vocabulary:
   - होगा = will be = hogā
   - लेना = to take = lenā
   - देना = to give = denā
+  - बाहर = outside = bāhar
 examples:
   - <मैं|I|subject> <कल|tomorrow|time> <आपको|you|recipient> <फ़ोन करूँगी|will phone|verb>। = I will phone you tomorrow. (a woman speaking) = maĩ kal āpko fon karū̃gī.
   - <हम|we|subject> <अगले साल|next year|time> <भारत|India|place> <जाएँगे|will go|verb>। = We will go to India next year. = ham agle sāl bhārat jāẽge.
@@ -74,12 +75,12 @@ exercises:
     why: The future is complete in one word, with no *है*.
   what-will-you-have:
     order: What will you have? (to a woman)
-    answer: आप क्या लेंगी? | क्या लेंगी आप?
+    answer: आप क्या लेंगी? | क्या लेंगी आप? | क्या लेंगी?
     wrong: लेगी
     why: Offers use *लेना*, in the feminine plural for *आप*.
   we-will-meet-again:
     translate: We will meet again.
-    answer: (हम) (फिर/फिर से/दोबारा) (मिलेंगे/मिलेंगी)।
+    answer: (हम/हम लोग/) (फिर/फिर से/दोबारा/दुबारा) (मिलेंगे/मिलेंगी)।
     wrong: मिलेगा
     why: The subject *हम* takes the plural ending.
   i-will-not-go:
@@ -89,6 +90,6 @@ exercises:
     why: Put *नहीं* before the form for *मैं*.
   he-will-definitely-come:
     translate: He will definitely come.
-    answer: (वह/वो/यह) (ज़रूर/जरूर/अवश्य/पक्का) (आएगा/आयेगा)। | (वह/वो/यह) (आएगा/आयेगा) (ज़रूर/जरूर/अवश्य/पक्का)। | (वे/वो) (ज़रूर/जरूर) (आएँगे/आएंगे/आयेंगे)।
+    answer: (वह/वो/यह/ये) (ज़रूर/जरूर/अवश्य/पक्का) (आएगा/आयेगा)। | (वह/वो/यह/ये) (आएगा/आयेगा) (ज़रूर/जरूर/अवश्य/पक्का)। | (वे/वो) (ज़रूर/जरूर) (आएँगे/आएंगे/आयेंगे)।
     wrong: आएगी
     why: One other man takes -egā, written with a full letter after *आ*.

@@ -91,11 +91,11 @@ exercises:
     why: A man says *बोलता* (boltā) and a woman *बोलती* (boltī), both with *हूँ* (hū̃).
   we-live-in-india:
     translate: We live in India.
-    answer: (हम) (/लोग) (भारत/इंडिया) में (रहते/रहती) हैं।
+    answer: (हम/हम लोग/) (भारत/इंडिया/हिंदुस्तान/हिन्दुस्तान) में (रहते/रहती) हैं।
     wrong: रहता | है
     why: The subject *हम* (ham) takes a plural ending and *हैं* (haĩ).
   she-does-not-drink-milk:
     translate: She does not drink milk.
-    answer: (वह/वो/यह) दूध नहीं पीती (/है)।
+    answer: (वह/वो/यह/ये) दूध नहीं पीती(/ है)। | (वे/वो/ये) दूध नहीं (पीतीं/पीती हैं)।
     wrong: पीता
     why: The verb is feminine, with *नहीं* (nahī̃) right before it.

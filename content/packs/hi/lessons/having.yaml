@@ -63,12 +63,12 @@ exercises:
     why: Children are relatives, and masculine plural *बच्चे* (bacce) takes *के* (ke).
   we-do-not-have-time:
     order: We do not have time.
-    answer: हमारे पास समय नहीं है। | समय हमारे पास नहीं है।
+    answer: हमारे पास समय नहीं है। | समय हमारे पास नहीं है। | हमारे पास समय नहीं।
     wrong: हम
     why: Time is treated like a possession, with *हमारे पास* (hamāre pās).
   do-you-have-ticket:
     order: Do you have a ticket? (to a friend)
-    answer: क्या तुम्हारे पास टिकट है? | तुम्हारे पास टिकट है क्या?
+    answer: (क्या) तुम्हारे पास टिकट है? | तुम्हारे पास टिकट है क्या? | (क्या) टिकट है तुम्हारे पास?
     wrong: हो
     why: The verb agrees with the ticket, not with "you".
   i-do-not-have-money:

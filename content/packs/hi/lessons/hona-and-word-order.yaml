@@ -81,7 +81,7 @@ exercises:
     why: The subject *हम* (ham) takes *हैं* (haĩ), which closes the sentence.
   i-am-doctor:
     translate: I am a doctor.
-    answer: (मैं) (/एक) डॉक्टर (हूँ/हूं)।
+    answer: (मैं) (/एक) (डॉक्टर/डाक्टर) (हूँ/हूं)।
     wrong: है
     why: Say "I doctor am". No word for "a" is needed.
   tea-is-hot:

@@ -26,7 +26,6 @@ vocabulary:
   - आसान = easy = āsān
   - मुश्किल = difficult = muśkil
   - सब्ज़ी = vegetable = sabzī
-  - बाहर = outside = bāhar
 examples:
   - <मैं|I|subject> <हिंदी|Hindi|object> <सीखना चाहती हूँ|want to learn|verb>। = I want to learn Hindi. (a woman speaking) = maĩ hindī sīkhnā cāhtī hū̃.
   - <वह|he|subject> <दूध ख़रीदने|to buy milk|detail> <गया|went|verb>। = He went to buy milk. = vah dūdh k͟harīdne gayā.
@@ -73,7 +72,7 @@ exercises:
     why: The infinitive follows its object and acts as the subject.
   what-you-want-eat:
     order: What do you want to eat?
-    answer: आप क्या खाना चाहते हैं? | क्या खाना चाहते हैं आप?
+    answer: आप क्या खाना चाहते हैं? | क्या खाना चाहते हैं आप? | क्या खाना चाहते हैं?
     wrong: चाहिए
     why: The infinitive comes first, and "want" closes the sentence.
   i-want-to-sleep:
@@ -88,6 +87,6 @@ exercises:
     why: The activity is what is pleasing, so it is a plain infinitive.
   she-wants-to-drink-tea:
     translate: She wants to drink tea. (use cāhnā)
-    answer: (वह/वो/यह) चाय पीना चाहती है।
+    answer: (वह/वो/यह/ये) चाय पीना चाहती है। | (वे/वो/ये) चाय पीना चाहती हैं।
     wrong: उसे | पीने
     why: The order is object, infinitive, then feminine *चाहती है*.

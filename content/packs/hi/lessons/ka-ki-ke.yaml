@@ -2,7 +2,7 @@ title: Whose is it? Kā, kī and ke
 note: |
   The postposition *का* (kā) works like the English apostrophe-s. The owner comes first and the thing owned comes last: *राम का घर* (rām kā ghar), "Ram's house".
 
-  It is the one postposition that changes its ending, and it agrees with the **thing owned**.
+  Unlike the postpositions that you have met so far, it changes its ending to agree with the **thing owned**.
 
   | Thing owned | Form | Example |
   |---|---|---|
@@ -26,7 +26,7 @@ vocabulary:
   - बच्चे = children, child (before a postposition) = bacce
   - बच्चों = children (before a postposition) = baccõ
   - स्कूल = school = skūl
-  - रंग = colour = raṅg
+  - रंग = colour (masculine) = raṅg
 examples:
   - <यह|this|subject> <राम की गाड़ी|Ram's car|complement> <है|is|verb>। = This is Ram's car. = yah rām kī gāṛī hai.
   - <लड़के का नाम|the boy's name|subject> <क्या|what|question> <है|is|verb>? = What is the boy's name? = laṛke kā nām kyā hai?

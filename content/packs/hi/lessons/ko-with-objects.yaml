@@ -85,11 +85,11 @@ exercises:
     why: A named person cannot be an object without *को*.
   ask-them:
     translate: Please ask them. (polite)
-    answer: (/कृपया/आप) (उनसे/इनसे/उन से) (पूछिए/पूछिये/पूछें/पूछ लीजिए/पूछ लीजिये)।
+    answer: (/कृपया/ज़रा/जरा/आप/कृपया आप) (उनसे/इनसे/उन से) (पूछिए/पूछिये/पूछें/पूछ लीजिए/पूछ लीजिये)।
     wrong: वे
     why: The person asked takes *से*, so *वे* becomes *उनसे*.
   bring-water:
     translate: Please bring water. (polite)
-    answer: (/कृपया/आप) पानी (लाइए/लाइये/ले आइए/ले आइये/लाएँ/लाएं)।
+    answer: (/कृपया/ज़रा/जरा/आप/कृपया आप) पानी (लाइए/लाइये/ले आइए/ले आइये/लाएँ/लाएं)।
     wrong: को
     why: Water is not a particular person, so it takes no marker.

@@ -45,7 +45,7 @@ exercises:
     choice: Which "you" suits an older stranger?
     answer: आप
     wrong: तुम | तू
-    why: Strangers and elders are always addressed as *आप* (āp).
+    why: Both age and unfamiliarity call for the respectful *आप* (āp).
   how-are-you-man:
     choice: आप ___ हैं? = How are you? (to a man) = āp ___ haĩ?
     answer: कैसे
@@ -68,7 +68,7 @@ exercises:
     why: The verb *हो* (ho) belongs with *तुम* (tum).
   how-is-father:
     order: How is Father?
-    answer: पिता जी कैसे हैं?
+    answer: पिता जी कैसे हैं? | कैसे हैं पिता जी?
     wrong: है
     why: A parent is spoken of in the plural, with *जी* (jī) after the title.
   you-are-here:

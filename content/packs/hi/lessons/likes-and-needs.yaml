@@ -17,7 +17,7 @@ note: |
 
   The same pattern with *चाहिए* (cāhie) means "want" or "need": *मुझे पानी चाहिए* (mujhe pānī cāhie). It takes no *है* (hai) after it. With *पता* (patā), it means "know": *मुझे पता है* (mujhe patā hai), "I know".
 
-  **Watch out:** English makes you want to begin with *मैं* (maĩ). With liking, needing and knowing in these patterns, always begin with *मुझे* (mujhe).
+  **Watch out:** English makes you want to begin with *मैं* (maĩ). With liking, needing and knowing in these patterns, use *मुझे* (mujhe) instead.
 tip: Hosts expect a guest to refuse food once or twice out of politeness, and will insist. If you really have had enough, hold a hand over your plate and say *बस* (bas), "enough".
 vocabulary:
   - पसंद = pleasing, liked = pasand
@@ -28,7 +28,7 @@ vocabulary:
   - उसे = to him, to her = use
   - हमें = to us = hamẽ
   - उन्हें = to them = unhẽ
-  - पता = known = patā
+  - पता = knowledge, address = patā
   - मदद = help = madad
   - कॉफ़ी = coffee = kôfī
 examples:
@@ -72,7 +72,7 @@ exercises:
     why: With *पता* (patā), the fact is known "to me".
   do-you-like-this-city:
     order: Do you like this city? (to a friend)
-    answer: क्या तुम्हें यह शहर पसंद है? | क्या यह शहर तुम्हें पसंद है? | तुम्हें यह शहर पसंद है क्या?
+    answer: (क्या) तुम्हें यह शहर पसंद है? | (क्या) यह शहर तुम्हें पसंद है? | तुम्हें यह शहर पसंद है क्या? | यह शहर तुम्हें पसंद है क्या?
     wrong: तुम
     why: The friend is *तुम्हें* (tumhẽ), and the verb agrees with the city.
   i-do-not-want-sugar:

@@ -78,7 +78,7 @@ exercises:
     why: Like most nouns in -ā, *कमरा* (kamrā) is masculine.
   this-is-my-book:
     translate: This is my book.
-    answer: (यह/ये) मेरी किताब है। | यह किताब मेरी है।
+    answer: (यह/ये) मेरी (किताब/पुस्तक) है। | (यह/ये) (किताब/पुस्तक) मेरी है।
     wrong: मेरा
     why: The noun *किताब* (kitāb) is feminine, whoever owns it.
   that-is-my-house:

@@ -64,7 +64,7 @@ exercises:
     why: It happened by itself, so the stem before *गया* is *हो*.
   we-decided-go-india:
     order: We decided to go to India.
-    answer: हमने भारत जाने का फ़ैसला किया।
+    answer: हमने भारत जाने का फ़ैसला किया। | भारत जाने का फ़ैसला हमने किया।
     wrong: की
     why: Masculine *फ़ैसला* controls both the link and the verb.
   when-my-phone-be-fixed:

@@ -16,7 +16,7 @@ note: |
 
   To ask a price, say *इसका दाम क्या है* (iskā dām kyā hai), "What is its price?", or use the market phrase *यह कितने का है* (yah kitne kā hai).
 
-  **Watch out:** *रुपया* (rupayā) is a masculine noun in -ā. Any amount above one rupee needs *रुपये* (rupaye).
+  **Watch out:** *रुपया* (rupayā) is a masculine noun in -ā. From two rupees upwards, use the plural *रुपये* (rupaye).
 tip: India counts large sums in units of *लाख* (lākh), a hundred thousand, and *करोड़* (karoṛ), ten million. The commas follow suit, so one lakh is written 1,00,000.
 vocabulary:
   - चार = four = cār
@@ -64,14 +64,14 @@ exercises:
     gap: ये बीस ___ हैं। = These are twenty rupees. = ye bīs ___ haĩ.
     answer: (रुपये/रुपए)
     wrong: रुपया | दाम
-    why: More than one rupee needs the plural in -e.
+    why: Two or more rupees take the plural in -e.
   there-are-four-of-us:
     gap: हम ___ लोग हैं। = There are four of us. = ham ___ log haĩ.
     answer: चार
     wrong: छह | पाँच
     why: Hindi says "we are four people", with *चार* (cār) before the noun.
   how-much-milk-is-there:
-    gap: ___ दूध है? = How much milk is there? = ___ dūdh hai?
+    gap: ___ दूध है? = How much milk is there? (dūdh is masculine) = ___ dūdh hai?
     answer: कितना
     wrong: कितनी | कितने
     why: The noun *दूध* (dūdh) is masculine singular.

@@ -10,7 +10,7 @@ note: |
 
   Change the last word to change the time: *जाना था*, "was meant to go", and *जाना पड़ा*, "had to go". For a regular chore, use *जाना पड़ता है*. "Should have gone" is *जाना चाहिए था*.
 
-  If the action has an object, the infinitive and the last verb both agree with it: *मुझे दवा लेनी है*, "I have to take medicine", and *मुझे कपड़े धोने हैं*, "I have to wash clothes".
+  If the action has an object without *को*, the infinitive and the last verb normally agree with it: *मुझे दवा लेनी है*, "I have to take medicine", and *मुझे कपड़े धोने हैं*, "I have to wash clothes".
 
   **Unlike English**, the person is not the grammatical subject, so never begin with *मैं*.
 

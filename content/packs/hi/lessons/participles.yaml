@@ -23,6 +23,8 @@ vocabulary:
   - उतरना = to get off = utarnā
   - दीवार = wall = dīvār
   - पहनना = to put on, to wear = pahannā
+  - घंटा = hour = ghaṇṭā
+  - सिर्फ़ = only = sirf
 examples:
   - <चलती हुई ट्रेन से|from a moving train|place> <मत|don't|negation> <उतरिए|get off|verb>। = Do not get off a moving train. = caltī huī ṭren se mat utrie.
   - <घर पहुँचते ही|as soon as reaching home|time> <मुझे|me|recipient> <फ़ोन करना|phone|verb>। = Phone me as soon as you get home. = ghar pahũcte hī mujhe fon karnā.
@@ -70,7 +72,7 @@ exercises:
   we-got-tired-from-walking:
     order: We got tired from walking on and on.
     answer: हम चलते-चलते थक गए। | चलते-चलते हम थक गए।
-    wrong: ही
+    wrong: हमने
     why: Doubling the participle shows a long action leading to a result.
   what-is-written-on-wall:
     translate: What is written on the wall?
@@ -79,11 +81,11 @@ exercises:
     why: The writing is a resulting state, so use *लिखा हुआ*.
   dont-go-without-asking:
     translate: Don't go without asking. (to a friend)
-    answer: (/तुम) (बिना/बग़ैर/बगैर) पूछे मत (जाओ/जाना/जा)। | (/तुम) पूछे (बिना/बग़ैर/बगैर) मत (जाओ/जाना/जा)।
+    answer: (/तुम) (बिना/बग़ैर/बगैर) पूछे (मत/न) (जाओ/जाना)। | (/तुम) पूछे (बिना/बग़ैर/बगैर) (मत/न) (जाओ/जाना)। | (/तू) (बिना/बग़ैर/बगैर) पूछे मत जा। | (/तू) पूछे (बिना/बग़ैर/बगैर) मत जा।
     wrong: पूछना
     why: The word *बिना* pairs with the past participle *पूछे*.
   she-is-sitting-outside:
     translate: She is sitting outside.
-    answer: (वह/वो/यह) बाहर बैठी (हुई) है।
+    answer: (वह/वो/यह/ये) बाहर बैठी (हुई) है। | (वे/वो/ये) बाहर बैठी (हुई) हैं।
     wrong: रही | बैठ
     why: She is already seated, so Hindi uses *बैठी*.

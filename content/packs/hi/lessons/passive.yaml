@@ -11,7 +11,7 @@ note: |
 
   A person affected often keeps *को*, and the verb is then masculine singular: *उन्हें बुलाया गया*, "they were invited". The doer is usually left out. Formal writing adds one with *द्वारा*, and *ने* is never used.
 
-  **Unlike English**, a negative passive with *से* expresses that someone cannot bear or bring themselves to do something. It works even with verbs that have no object: *मुझसे चला नहीं जाता*, "I just can't walk".
+  **Unlike English**, a negative passive with *से* expresses that someone is unable to do something or cannot bring themselves to. It works even with verbs that have no object: *मुझसे चला नहीं जाता*, "I just can't walk".
 
   **Watch out:** a bare stem before *जाना* is a compound verb, not a passive. *खा गया* is "ate up", but *खाया गया* is "was eaten".
 tip: Official announcements favour the passive. At railway stations, listen for *यात्रियों को सूचित किया जाता है*, "passengers are hereby informed".
@@ -27,6 +27,9 @@ vocabulary:
   - नियम = rule = niyam
   - रद्द = cancelled = radd
   - सड़क = road (feminine) = saṛak
+  - इतना = this much, so much = itnā
+  - नया = new = nayā
+  - नई = new (feminine) = naī
 examples:
   - <दिवाली|Diwali|subject> <पूरे भारत में|all over India|place> <मनाई जाती है|is celebrated|verb>। = Diwali is celebrated all over India. = divālī pūre bhārat mẽ manāī jātī hai.
   - <मुझसे|by me|detail> <यह शोर|this noise|subject> <नहीं|not|negation> <सहा जाता|is borne|verb>। = I cannot bear this noise. = mujhse yah śor nahī̃ sahā jātā.
@@ -82,12 +85,12 @@ exercises:
     wrong: बोलती | जाता
     why: A general fact uses the habitual of *जाना* after *बोली*.
   letter-was-written-in-hindi:
-    translate: The letter was written in Hindi.
-    answer: चिट्ठी (हिंदी/हिन्दी) में लिखी (गई/गयी) (/थी)। | (पत्र/ख़त/खत) (हिंदी/हिन्दी) में लिखा गया (/था)।
+    translate: The letter was written in Hindi. (use the passive)
+    answer: चिट्ठी (हिंदी/हिन्दी) में लिखी (गई/गयी)(/ थी)। | (पत्र/ख़त/खत) (हिंदी/हिन्दी) में लिखा गया(/ था)।
     wrong: लिख | ने
     why: Both verbs agree with feminine *चिट्ठी*.
   what-can-be-done:
-    translate: What can be done?
+    translate: What can be done? (use saknā)
     answer: क्या किया जा सकता है? | क्या हो सकता है?
     wrong: कर | गया
     why: The passive *किया जाना* is cut to its stem before *सकता है*.

@@ -67,26 +67,26 @@ exercises:
     why: The verb matches masculine singular *घर*.
   bus-has-not-come-yet:
     order: The bus has not come yet.
-    answer: बस अभी तक नहीं आई है। | अभी तक बस नहीं आई है। | बस अभी तक आई नहीं है। | अभी तक बस आई नहीं है।
+    answer: बस अभी (तक) नहीं आई (है)। | अभी (तक) बस नहीं आई (है)। | बस अभी (तक) आई नहीं (है)। | अभी (तक) बस आई नहीं (है)।
     wrong: आया
     why: "\"Not yet\" is *अभी तक नहीं*, and the verb matches feminine *बस*."
   i-had-given-you-key:
     order: I had given you the key.
-    answer: मैंने आपको चाबी दी थी। | मैंने चाबी आपको दी थी।
+    answer: मैंने आपको चाबी दी थी। | मैंने चाबी आपको दी थी। | चाबी मैंने आपको दी थी।
     wrong: था
     why: Both verb words agree with feminine *चाबी*.
   i-have-read-this-book:
     translate: I have read this book.
-    answer: मैंने (यह/ये) किताब (पढ़ी/पढ़ ली) है। | (यह/ये) किताब मैंने (पढ़ी/पढ़ ली) है।
+    answer: मैंने (यह/ये) (किताब/पुस्तक) (पढ़ी/पढ़ ली) है। | (यह/ये) (किताब/पुस्तक) मैंने (पढ़ी/पढ़ ली) है। | मैंने इस (किताब/पुस्तक) को (पढ़ा/पढ़ लिया) है। | मैं (यह/ये) (किताब/पुस्तक) पढ़ (चुका/चुकी) (हूँ/हूं)।
     wrong: हूँ | पढ़ा
     why: With *मैंने*, both words follow *किताब*.
   she-has-gone-to-market:
     translate: She has gone to the market.
-    answer: (वह/वो/यह) (बाज़ार/बाजार) (गई/गयी/चली गई/चली गयी/गई हुई/गयी हुई) है।
+    answer: (वह/वो/यह/ये) (बाज़ार/बाजार) (गई/गयी/चली गई/चली गयी/गई हुई/गयी हुई) है। | (वे/वो/ये) (बाज़ार/बाजार) (/चली) (गई/गयी) हैं।
     wrong: उसने | गया
     why: Going takes no *ने*, so the verb matches "she".
   what-had-he-said:
     translate: What had he said?
-    answer: (उसने/इसने/उन्होंने) क्या कहा था?
+    answer: (उसने/इसने/उन्होंने/उस ने) क्या (कहा/बोला) था?
     wrong: वह | है
     why: The verb *कहना* takes *ने*, and "had" is *था*.

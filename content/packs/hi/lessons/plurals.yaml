@@ -85,7 +85,7 @@ exercises:
     why: Both the noun and the verb show the plural.
   where-are-chairs:
     translate: Where are the chairs?
-    answer: (कुर्सियाँ/कुर्सियां) (कहाँ/कहां/किधर) हैं?
+    answer: (कुर्सियाँ/कुर्सियां) (कहाँ/कहां/किधर) हैं? | (कहाँ/कहां/किधर) हैं (कुर्सियाँ/कुर्सियां)?
     wrong: कुर्सी | है
     why: Feminine *कुर्सी* (kursī) becomes *कुर्सियाँ* (kursiyā̃).
   these-are-mangoes:

@@ -69,7 +69,7 @@ exercises:
     why: The possessive of *तुम* (tum) takes -ī before feminine *किताब* (kitāb).
   is-this-room-yours:
     gap: क्या यह कमरा ___ है? = Is this room yours? (polite) = kyā yah kamrā ___ hai?
-    answer: आपका
+    answer: (आपका/आप का)
     wrong: आपकी | आप
     why: "\"Yours\" is the same word as \"your\" and still agrees with *कमरा* (kamrā)."
   our-family-is-big:
@@ -94,6 +94,6 @@ exercises:
     why: The noun *बहन* (bahan) is feminine, so "his" ends in -ī.
   where-is-your-house:
     translate: Where is your house? (polite)
-    answer: आपका (घर/मकान) (कहाँ/कहां/किधर) है?
+    answer: (आपका/आप का) (घर/मकान) (कहाँ/कहां/किधर) है? | (कहाँ/कहां/किधर) है आपका (घर/मकान)?
     wrong: आपकी | आप
     why: Masculine singular *घर* (ghar) takes *आपका* (āpkā).

@@ -72,21 +72,21 @@ exercises:
     why: "\"At home\" is the block *घर पर* (ghar par)."
   there-is-hotel-in-market:
     order: There is a hotel in the market.
-    answer: बाज़ार में एक होटल है। | एक होटल बाज़ार में है।
+    answer: बाज़ार में एक होटल है। | एक होटल बाज़ार में है। | बाज़ार में होटल है।
     wrong: तक
     why: Starting with the place gives the sense of "there is".
   we-are-in-india:
     translate: We are in India.
-    answer: (हम) (/लोग) (भारत/इंडिया/हिंदुस्तान) में हैं।
+    answer: (हम/हम लोग/) (भारत/इंडिया/हिंदुस्तान/हिन्दुस्तान) में हैं।
     wrong: मैं | से
     why: The place and *में* (mẽ) come between the subject and the verb.
   key-is-on-table:
     translate: The key is on the table.
-    answer: (चाबी/चाभी) (मेज़/मेज/टेबल) (पर/पे) है।
+    answer: (चाबी/चाभी) (मेज़/मेज/टेबल) (पर/पे/के ऊपर) है।
     wrong: में
     why: The key is already known, so it comes first.
   she-is-from-delhi:
     translate: She is from Delhi.
-    answer: (वह/वो/यह) दिल्ली (से/की) है। | (वे/वो/ये) दिल्ली (से/की) हैं।
+    answer: (वह/वो/यह/ये) दिल्ली (से/की) है। | (वे/वो/ये) दिल्ली (से/की) हैं।
     wrong: तक | पर
     why: Say "she Delhi from is", with *से* (se) after the city.

@@ -2,7 +2,7 @@ title: "Must be, must have: making guesses"
 note: |
   The future of *होना* has a second job: it marks a confident guess. *वह घर पर होगा* can mean "He must be at home" or "He is probably at home", right now.
 
-  Take any sentence that ends in *है*, and replace that word with *होगा, होगी, होंगे* or *होंगी*.
+  Take a statement of fact that ends in *है* or *हैं*, and replace that word with *होगा, होगी, होंगे* or *होंगी*.
 
   | Fact | Guess | Meaning |
   |---|---|---|
@@ -74,12 +74,12 @@ exercises:
     why: This "must" is a guess about the present, so use *होगी*.
   she-must-be-at-home:
     translate: She must be at home. (a guess)
-    answer: (वह/वो/यह) (/ज़रूर/जरूर) घर (पर/में/पे) (/ही) होगी।
+    answer: (वह/वो/यह/ये) (/ज़रूर/जरूर) घर (पर/में/पे) (/ही) होगी। | (वे/वो/ये) (/ज़रूर/जरूर) घर (पर/में/पे) (/ही) होंगी।
     wrong: चाहिए | होगा
     why: Replace *है* with the feminine future of *होना*.
   he-must-have-forgotten:
     translate: He must have forgotten.
-    answer: (वह/वो/यह) (/ज़रूर/जरूर) भूल गया होगा। | (वे/वो) भूल (गए/गये) होंगे।
+    answer: (वह/वो/यह/ये) (/ज़रूर/जरूर) भूल गया होगा। | (वे/वो) भूल (गए/गये) होंगे।
     wrong: उसने | होता
     why: The compound *भूल गया* takes no *ने*, and *होगा* makes it a guess.
   they-must-be-waiting:

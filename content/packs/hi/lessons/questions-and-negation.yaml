@@ -14,9 +14,9 @@ note: |
 
   To make a sentence negative, put *नहीं* (nahī̃) before the verb: *मैं डॉक्टर नहीं हूँ* (maĩ ḍôkṭar nahī̃ hū̃). The polite short answers are *जी हाँ* (jī hā̃), "yes", and *जी नहीं* (jī nahī̃), "no".
 
-  **Unlike English**, the subject and verb never swap places, and the question word does not move to the front.
+  **Unlike English**, the subject and verb do not need to swap places, and the question word does not need to move to the front.
 
-  **Watch out:** the position of *क्या* (kyā) decides its meaning. At the start it only signals a question. Before the verb it means "what", as in *यह क्या है* (yah kyā hai), "What is this?"
+  **Watch out:** the position of *क्या* (kyā) decides its meaning. In front of a complete statement it only signals a question. Before the verb it means "what", as in *यह क्या है* (yah kyā hai), "What is this?"
 vocabulary:
   - क्या = what = kyā
   - कौन = who = kaun
@@ -84,7 +84,7 @@ exercises:
     why: Meaning "what", *क्या* (kyā) goes just before the verb.
   are-you-doctor:
     translate: Are you a doctor? (polite)
-    answer: (क्या) आप (/एक) डॉक्टर हैं? | आप डॉक्टर हैं क्या?
+    answer: (क्या) आप (/एक) (डॉक्टर/डाक्टर) हैं? | आप (/एक) (डॉक्टर/डाक्टर) हैं क्या?
     wrong: है | कौन
     why: Keep the order of the statement and add *क्या* (kyā) in front.
   water-is-not-hot:

@@ -27,6 +27,7 @@ vocabulary:
   - टैक्सी = taxi = ṭaiksī
   - छूटना = to be missed, to be left behind = chūṭnā
   - देर = delay = der
+  - भी = also, too = bhī
 examples:
   - <अगर|if|connector> <बारिश|rain|subject> <हुई|happened|verb>, <तो|then|connector> <हम|we|subject> <घर पर|at home|place> <रहेंगे|will stay|verb>। = If it rains, we will stay at home. = agar bāriś huī, to ham ghar par rahẽge.
   - <समय|time|subject> <हो|be|verb> <तो|then|connector> <ज़रूर|definitely|detail> <आइए|please come|verb>। = Do come if you have time. = samay ho to zarūr āie.
@@ -65,15 +66,15 @@ exercises:
     gap: भूख लगे ___ मुझे बताना। = Tell me if you get hungry. = bhūkh lage ___ mujhe batānā.
     answer: तो
     wrong: कि | और
-    why: With *अगर* left out, *तो* alone marks the condition.
+    why: With *अगर* left out, *तो* alone marks the condition. The infinitive *बताना* serves as a familiar request for later.
   if-it-cheap-i-buy:
     order: If it is cheap, I will buy it.
-    answer: अगर यह सस्ता होगा तो मैं ख़रीदूँगा। | यह अगर सस्ता होगा तो मैं ख़रीदूँगा।
+    answer: (अगर) यह सस्ता होगा तो (मैं) ख़रीदूँगा। | यह अगर सस्ता होगा तो (मैं) ख़रीदूँगा। | (अगर) सस्ता होगा तो मैं (यह) ख़रीदूँगा।
     wrong: कि
     why: Hindi can use the future in both halves.
   if-you-need-help-phone:
     order: If you need help, phone me.
-    answer: अगर मदद चाहिए तो मुझे फ़ोन कीजिए। | मदद चाहिए अगर तो मुझे फ़ोन कीजिए।
+    answer: (अगर) मदद चाहिए तो (मुझे) फ़ोन कीजिए।
     wrong: वरना
     why: A request can be the result, and it still follows *तो*.
   if-ram-comes-sita-go:
@@ -88,6 +89,6 @@ exercises:
     why: A present state takes *है*, and the request follows *तो*.
   if-there-time-tomorrow-sita:
     translate: If there is time tomorrow, Sita will come.
-    answer: (अगर/यदि/) कल (समय/वक़्त/वक्त) (होगा/हुआ/मिला), तो सीता (आएगी/आयेगी)। | कल अगर समय (होगा/हुआ/मिला), तो सीता (आएगी/आयेगी)।
+    answer: (अगर/यदि/) कल (समय/वक़्त/वक्त) (होगा/हुआ/हो/मिला/मिले/मिलेगा), तो सीता (आएगी/आयेगी)। | कल (अगर/यदि) (समय/वक़्त/वक्त) (होगा/हुआ/हो/मिला/मिले/मिलेगा), तो सीता (आएगी/आयेगी)।
     wrong: था
     why: The free time lies in the future, so Hindi says "if there will be time".

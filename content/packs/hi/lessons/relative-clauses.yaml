@@ -30,6 +30,7 @@ vocabulary:
   - जिसने = who (with a past action) = jisne
   - खड़ा = standing = khaṛā
   - औरत = woman = aurat
+  - गाना = to sing = gānā
 examples:
   - <जो लड़का|which boy|subject> <वहाँ|there|place> <खड़ा है|is standing|verb>, <वह|he|subject> <मेरा भाई|my brother|complement> <है|is|verb>। = The boy who is standing there is my brother. = jo laṛkā vahā̃ khaṛā hai, vah merā bhāī hai.
   - <जब|when|connector> <मैं|I|subject> <छोटी|small|complement> <थी|was|verb>, <तब|then|connector> <हम|we|subject> <दिल्ली में|in Delhi|place> <रहते थे|used to live|verb>। = When I was little, we lived in Delhi. = jab maĩ choṭī thī, tab ham dillī mẽ rahte the.
@@ -71,26 +72,26 @@ exercises:
     why: Linking "whose" agrees with feminine *गाड़ी*.
   do-as-i-say:
     order: Do as I say.
-    answer: जैसा मैं कहता हूँ वैसा करो। | मैं जैसा कहता हूँ वैसा करो। | वैसा करो जैसा मैं कहता हूँ।
+    answer: जैसा मैं कहता हूँ वैसा करो। | मैं जैसा कहता हूँ वैसा करो। | वैसा करो जैसा मैं कहता हूँ। | जैसा कहता हूँ वैसा करो।
     wrong: कैसा
     why: The manner is set by *जैसा* and picked up by *वैसा*.
   what-you-said-is-right:
     order: What you said is right.
-    answer: जो आपने कहा वह ठीक है। | आपने जो कहा वह ठीक है। | वह ठीक है जो आपने कहा।
+    answer: जो आपने कहा (वह) ठीक है। | आपने जो कहा (वह) ठीक है। | वह ठीक है जो आपने कहा।
     wrong: क्या
     why: "\"What\" meaning \"that which\" is *जो*."
   this-book-i-want:
     translate: This is the book that I want.
-    answer: (यह/ये) (वह/वो/वही) किताब है जो (मुझे चाहिए/मुझे चाहिये/मैं चाहता हूँ/मैं चाहता हूं/मैं चाहती हूँ/मैं चाहती हूं)। | यही (/वह/वो) किताब है जो मुझे (चाहिए/चाहिये)।
+    answer: (यह/ये) (वह/वो/वही) किताब है जो (मुझे चाहिए/मुझे चाहिये/मैं चाहता हूँ/मैं चाहता हूं/मैं चाहती हूँ/मैं चाहती हूं)। | यही (/वह/वो) किताब है जो मुझे (चाहिए/चाहिये)। | यही (/वह/वो) किताब है जो मैं (चाहता/चाहती) (हूँ/हूं)। | (यह/ये) (वह/वो/वही) किताब है जिसे मैं (चाहता/चाहती) (हूँ/हूं)। | (जो किताब मुझे/मुझे जो किताब) (चाहिए/चाहिये), (वह/वो) (यह/ये/यही) है।
     wrong: कौन | जिस
     why: The clause after the noun opens with *जो*, which cannot be dropped.
   when-he-came-i-sleeping:
     translate: When he came, I was sleeping.
-    answer: जब (वह/वो) आया, (तब/तो/) मैं सो (रहा था/रही थी)। | (वह/वो) जब आया, (तब/तो/) मैं सो (रहा था/रही थी)।
+    answer: जब (वह/वो) आया, (तब/तो/) मैं सो (रहा था/रही थी)। | (वह/वो) जब आया, (तब/तो/) मैं सो (रहा था/रही थी)। | जब (वे/वो) (आए/आये), (तब/तो/) मैं सो (रहा था/रही थी)। | मैं सो (रहा था/रही थी), जब (वह/वो) आया।
     wrong: कब
     why: Linking "when" is *जब*, answered by *तब* or *तो*.
   boy-who-lives-here-my:
     translate: The boy who lives here is my friend.
-    answer: जो लड़का (यहाँ/यहां) रहता है, (वह/वो/) मेरा (दोस्त/मित्र) है। | लड़का जो (यहाँ/यहां) रहता है, (वह/वो/) मेरा (दोस्त/मित्र) है। | (वह/वो) लड़का जो (यहाँ/यहां) रहता है, मेरा दोस्त है। | (वह/वो) लड़का मेरा दोस्त है जो (यहाँ/यहां) रहता है। | (यहाँ/यहां) रहने वाला लड़का मेरा दोस्त है।
+    answer: जो लड़का (यहाँ/यहां) रहता है, (वह/वो/) मेरा (दोस्त/मित्र) है। | लड़का जो (यहाँ/यहां) रहता है, (वह/वो/) मेरा (दोस्त/मित्र) है। | (वह/वो) लड़का जो (यहाँ/यहां) रहता है, मेरा दोस्त है। | (वह/वो) लड़का मेरा दोस्त है जो (यहाँ/यहां) रहता है। | (यहाँ/यहां) रहने वाला लड़का मेरा दोस्त है। | (यहाँ/यहां) जो लड़का रहता है, (वह/वो/) मेरा (दोस्त/मित्र) है।
     wrong: कौन
     why: Open with *जो लड़का*, then point back to him with *वह*.

@@ -2,7 +2,7 @@ title: Reporting what people say
 note: |
   To report words or thoughts, use *कि*, "that", after verbs such as *कहना, बताना, पूछना* and *सोचना*. The reported clause comes **after** the verb, unlike other objects.
 
-  **Unlike English**, Hindi does not shift the tense back. Keep the tense that the speaker used.
+  **Unlike English**, Hindi does not normally shift the tense back. Keep the tense that the speaker used.
 
   | English | Hindi |
   |---|---|
@@ -69,17 +69,17 @@ exercises:
     why: A request is reported with an infinitive, so no *कि* is needed.
   i-heard-you-ill:
     order: I have heard that you are ill.
-    answer: मैंने सुना है कि आप बीमार हैं।
+    answer: (मैंने) सुना है (कि) आप बीमार हैं।
     wrong: की
     why: The reporting verb comes first, and the *कि* clause follows.
   she-said-she-happy:
-    translate: She said that she was happy.
-    answer: (उसने/इसने) (कहा/बताया) (कि) (वह ख़ुश है/वह खुश है/वो ख़ुश है/वो खुश है/मैं ख़ुश हूँ/मैं ख़ुश हूं/मैं खुश हूँ/मैं खुश हूं)।
+    translate: She said that she was happy. (happy at the time of speaking)
+    answer: (उसने/इसने) (कहा/बताया) (कि) (वह ख़ुश है/वह खुश है/वो ख़ुश है/वो खुश है/मैं ख़ुश हूँ/मैं ख़ुश हूं/मैं खुश हूँ/मैं खुश हूं)। | उन्होंने (कहा/बताया) (कि) (वे/वो) (ख़ुश/खुश) हैं। | उन्होंने (कहा/बताया) (कि) मैं (ख़ुश/खुश) (हूँ/हूं)।
     wrong: की
     why: She said "I am happy", so the report stays in the present.
   i-think-he-come:
     translate: I think that he will come.
-    answer: (मुझे लगता है/मेरा ख़याल है/मेरा खयाल है/मैं सोचता हूँ/मैं सोचता हूं/मैं सोचती हूँ/मैं सोचती हूं) (कि) (वह/वो) (आएगा/आयेगा)।
+    answer: (मुझे लगता है/मेरा ख़याल है/मेरा खयाल है/मैं सोचता हूँ/मैं सोचता हूं/मैं सोचती हूँ/मैं सोचती हूं) (कि) (वह/वो) (आएगा/आयेगा)। | मुझे लगता है (कि) (वे/वो) (आएँगे/आएंगे/आयेंगे)। | मेरे (ख़याल/खयाल/ख़्याल/ख्याल) (से/में) (वह/वो) (आएगा/आयेगा)।
     wrong: अगर
     why: Open with *मुझे लगता है* and add the thought after *कि*.
   i-know-this-true:

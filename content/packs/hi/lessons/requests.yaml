@@ -67,12 +67,12 @@ exercises:
     why: The pronoun *तुम* (tum) takes the -o form, *पियो* (piyo).
   come-in:
     gap: अंदर ___। = Please come in. (polite) = andar ___.
-    answer: (आइए/आइये/आ जाइए/आ जाइये)
+    answer: (आइए/आइये/आ जाइए/आ जाइये/आएँ/आएं/आयें)
     wrong: आओ | जाइए
     why: After a vowel, the polite ending is written with full letters.
   take-one-more-roti:
     gap: एक रोटी और ___। = Please take one more roti. (polite) = ek roṭī aur ___.
-    answer: (लीजिए/लीजिये/ले लीजिए/ले लीजिये)
+    answer: (लीजिए/लीजिये/ले लीजिए/ले लीजिये/लें/ले लें)
     wrong: लो | दीजिए
     why: The verb *लेना* (lenā) has the irregular polite form *लीजिए* (lījie).
   do-this-job:
@@ -87,17 +87,17 @@ exercises:
     why: "\"To close\" is *बंद करना* (band karnā), and the verb comes last."
   give-me-two-tickets:
     order: Please give me two tickets.
-    answer: मुझे दो टिकट दीजिए। | दो टिकट मुझे दीजिए।
+    answer: मुझे दो टिकट दीजिए। | दो टिकट मुझे दीजिए। | दो टिकट दीजिए(/ मुझे)।
     wrong: लीजिए
     why: The receiver comes first, then the thing, then the verb.
   speak-slowly:
     translate: Please speak slowly. (polite)
-    answer: (/कृपया/ज़रा/जरा/आप) (धीरे/धीरे-धीरे) (बोलिए/बोलिये/बोलें)।
+    answer: (/कृपया/ज़रा/जरा/आप/कृपया आप) (/थोड़ा) (धीरे/धीरे-धीरे/धीरे धीरे/आहिस्ता) (बोलिए/बोलिये/बोलें)।
     wrong: बोलो
     why: The ending of *बोलिए* (bolie) already means "please".
   dont-go-there:
     translate: Please don't go there. (polite)
-    answer: (/कृपया/आप) (वहाँ/वहां/उधर) (मत/न) (जाइए/जाइये/जाएँ/जाएं/जायें)।
+    answer: (/कृपया/आप/कृपया आप) (वहाँ/वहां/उधर) (मत/न) (जाइए/जाइये/जाएँ/जाएं/जायें)।
     wrong: जाओ | आइए
     why: Put *मत* (mat) directly before the polite verb.
   come-here:

@@ -1,6 +1,6 @@
 title: Doing one thing, then another
 note: |
-  When one person does two things in a row, Hindi rarely joins them with "and". It adds -kar to the stem of the first verb: *मैं नहाकर नाश्ता करता हूँ*, "I bathe and then have breakfast".
+  When one person does two things in a row, Hindi often does without "and". It adds -kar to the stem of the first verb: *मैं नहाकर नाश्ता करता हूँ*, "I bathe and then have breakfast".
 
   | Verb | Form | Meaning |
   |---|---|---|
@@ -63,7 +63,7 @@ exercises:
     why: The -kar form gives the cause of her feeling.
   child-came-at-run:
     gap: बच्चा ___ आया। = The child came at a run. (use -kar) = baccā ___ āyā.
-    answer: (दौड़कर/दौड़ कर/दौड़के/भागकर/भाग कर)
+    answer: (दौड़कर/दौड़ कर/दौड़के/दौड़ के/भागकर/भाग कर/भागके/भाग के)
     wrong: दौड़ना | दौड़ेगा
     why: Here *दौड़कर* tells how he came.
   sit-down-and-talk:
@@ -78,12 +78,12 @@ exercises:
     why: The final verb *देना* calls for *उसने*.
   i-go-home-sleep:
     translate: I will go home and sleep. (use -kar)
-    answer: (मैं) घर (जाकर/जा कर/जाके) (सोऊँगा/सोऊंगा/सोऊँगी/सोऊंगी/सो जाऊँगा/सो जाऊंगा/सो जाऊँगी/सो जाऊंगी)।
+    answer: (मैं) घर (जाकर/जा कर/जाके) (सोऊँगा/सोऊंगा/सोऊँगी/सोऊंगी/सो जाऊँगा/सो जाऊंगा/सो जाऊँगी/सो जाऊंगी)। | घर (जाकर/जा कर/जाके) मैं (सोऊँगा/सोऊंगा/सोऊँगी/सोऊंगी/सो जाऊँगा/सो जाऊंगा/सो जाऊँगी/सो जाऊंगी)।
     wrong: और
     why: The form *जाकर* replaces "and", and the future goes on the last verb.
   eat-and-then-go:
     translate: Eat and then go. (polite, use -kar)
-    answer: (/आप) (खाना) (खाकर/खा कर/खाके) (जाइए/जाइये)।
+    answer: (/आप/कृपया) (खाना) (खाकर/खा कर/खाके/खा के) (जाइए/जाइये/जाएँ/जाएं)।
     wrong: खाइए
     why: The first action becomes *खाकर*, and the request comes last.
   he-came-and-drank-tea:

@@ -58,17 +58,17 @@ exercises:
     why: Rain is an event, and *बारिश* is feminine.
   my-phone-fell-in-water:
     gap: मेरा फ़ोन पानी में ___। = My phone fell in the water. = merā fon pānī mẽ ___.
-    answer: (गिरा/गिर गया)
+    answer: (गिरा/गिर गया/गिर पड़ा) (/था)
     wrong: गिरी | गिरता
     why: Masculine *फ़ोन* puts -ā on the stem of *गिरना*.
   boy-slept-early:
-    gap: बच्चा जल्दी ___। = The boy slept early. = baccā jaldī ___.
-    answer: (सोया/सो गया)
+    gap: बच्चा जल्दी ___। = The child went to sleep early. = baccā jaldī ___.
+    answer: (सोया/सो गया) (/था)
     wrong: सोई | सोता
     why: The stem *सो* ends in a vowel, so y comes before -ā.
   we-stayed-in-hotel:
     order: We stayed in a hotel.
-    answer: हम एक होटल में रुके। | एक होटल में हम रुके।
+    answer: हम (एक) होटल में रुके। | एक होटल में हम रुके।
     wrong: रुका
     why: The subject *हम* takes the plural -e.
   my-sister-got-up-early:
@@ -78,16 +78,16 @@ exercises:
     why: The verb agrees with the sister and needs no "to be".
   what-happened:
     translate: What happened?
-    answer: क्या (हुआ/हो गया)?
+    answer: क्या (हुआ/हो गया) (/था)?
     wrong: था
     why: An event takes the irregular past of *होना*.
   she-went-to-delhi:
     translate: She went to Delhi.
-    answer: (वह/वो/यह) दिल्ली (गई/गयी/चली गई/चली गयी) (/थी)।
+    answer: (वह/वो/यह/ये) दिल्ली (गई/गयी/चली गई/चली गयी)(/ थी)। | (वे/वो/ये) दिल्ली (/चली) (गईं/गयीं/गई थीं/गयी थीं)।
     wrong: गया | जाती
     why: The feminine past of *जाना* is *गई*.
   they-did-not-come:
     translate: They did not come.
-    answer: (वे/वो/ये) (/लोग) नहीं (आए/आये/आईं/आयीं)।
+    answer: (वे/वो/ये) (/लोग) नहीं (आए/आये/आईं/आयीं/आए थे/आये थे/आई थीं/आयी थीं)।
     wrong: आया | मत
     why: Put *नहीं* before the plural past form.

@@ -9,7 +9,7 @@ note: |
   | *वह* | *करे* | *जाए* |
   | *हम, आप, वे* | *करें* | *जाएँ* |
 
-  The verb *होना* has *हो* in the singular and *हों* in the plural.
+  The verb *होना* has *हो* with *वह* and *तुम*, *हों* with *हम, आप* and *वे*, and *होऊँ* with *मैं*.
 
   Use it to ask for instructions, as in *मैं क्या करूँ*, "What shall I do?", and to make suggestions, as in *चलें*, "Shall we go?" It is also usual after *शायद*, "perhaps", and required after *ताकि*, "so that", and *ज़रूरी है कि*, "it is necessary that".
 
@@ -49,10 +49,10 @@ exercises:
     choice: ज़रूरी है कि बच्चा दूध ___। = It is necessary that the child drink milk. = zarūrī hai ki baccā dūdh ___.
     answer: पिए
     wrong: पीता | पिएगा
-    why: A requirement is not yet a fact, so it takes the subjunctive.
+    why: A requirement is not yet a fact, so it takes the subjunctive. The stem *पी* shortens before the ending.
   speak-slowly-so-i-can:
     gap: धीरे बोलिए ताकि मैं समझ ___। = Speak slowly so that I can understand. = dhīre bolie tāki maĩ samajh ___.
-    answer: (सकूँ/सकूं/पाऊँ/पाऊं)
+    answer: (सकूँ/सकूं/पाऊँ/पाऊं/जाऊँ/जाऊं/लूँ/लूं)
     wrong: सकता | सके
     why: A purpose after *ताकि* takes the subjunctive for *मैं*.
   may-your-journey-be-good:
@@ -61,32 +61,32 @@ exercises:
     wrong: है | होगी
     why: A wish uses the subjunctive of *होना*.
   where-shall-we-meet:
-    gap: हम कहाँ ___? = Where shall we meet? = ham kahā̃ ___?
+    gap: हम कहाँ ___? = Where shall we meet? (use the subjunctive) = ham kahā̃ ___?
     answer: मिलें
     wrong: मिले | मिलूँ
     why: The form for *हम* is nasal. Without the dot it would mean "met".
   i-want-you-learn-hindi:
     order: I want you to learn Hindi.
-    answer: मैं चाहता हूँ कि तुम हिंदी सीखो।
+    answer: मैं चाहता हूँ (कि) तुम हिंदी सीखो।
     wrong: सीखना
     why: The second clause has its own subject and a subjunctive verb.
   perhaps-it-will-rain-tomorrow:
     order: Perhaps it will rain tomorrow.
-    answer: शायद कल बारिश हो। | कल शायद बारिश हो।
+    answer: शायद कल बारिश हो। | कल शायद बारिश हो। | शायद बारिश कल हो।
     wrong: है
     why: After *शायद*, the subjunctive *हो* keeps it uncertain.
   what-shall-i-do:
-    translate: What shall I do?
+    translate: What shall I do? (asking for advice)
     answer: (मैं) क्या (करूँ/करूं)?
     wrong: करूँगा | करे
     why: Asking for advice takes the subjunctive, not the future.
   shall-we-go-now:
     translate: Shall we go now?
-    answer: (/क्या) अब (/हम) (चलें/जाएँ/जाएं/जायें)? | (/क्या) (/हम) अब (चलें/जाएँ/जाएं/जायें)? | चलें अब?
+    answer: (/क्या) (अब/अभी) (/हम) (चलें/जाएँ/जाएं/जायें)? | (/क्या) (/हम) (अब/अभी) (चलें/जाएँ/जाएं/जायें)? | (/हम) (अब/अभी) चलें क्या? | चलें अब?
     wrong: चलूँ
     why: A suggestion that includes you both uses the plural subjunctive.
   she-wants-me-to-come:
     translate: She wants me to come.
-    answer: (वह/वो/यह) चाहती है कि मैं (आऊँ/आऊं/आ जाऊँ/आ जाऊं)।
+    answer: (वह/वो/यह/ये) चाहती है (कि) मैं (आऊँ/आऊं/आ जाऊँ/आ जाऊं)। | (वे/वो/ये) चाहती हैं (कि) मैं (आऊँ/आऊं/आ जाऊँ/आ जाऊं)।
     wrong: मुझे | आना
     why: Say "she wants that I come", with *मैं* as a new subject.

@@ -92,6 +92,6 @@ exercises:
     why: The word *बजे* already means "at".
   she-came-half-past-three:
     translate: She came at half past three.
-    answer: (वह/वो/यह) साढ़े तीन बजे (आई/आयी) (/थी)।
+    answer: (वह/वो/यह/ये) साढ़े तीन बजे (आई/आयी)(/ थी)। | (वे/वो/ये) साढ़े तीन बजे (आईं/आयीं/आई थीं/आयी थीं)। | साढ़े तीन बजे (वह/वो) (आई/आयी)(/ थी)।
     wrong: ढाई | सवा
     why: From three upwards, "half past" is *साढ़े* before the hour.

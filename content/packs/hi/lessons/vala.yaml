@@ -75,16 +75,16 @@ exercises:
     why: A noun plus *वाला* names the person who deals in it.
   it-is-about-to-rain:
     translate: It is about to rain.
-    answer: बारिश (होने/आने) (/ही) वाली है।
+    answer: बारिश (होने/आने) (/ही) वाली है। | बारिश (होनेवाली/आनेवाली) है। | बारिश शुरू होने (/ही) वाली है।
     wrong: होना | वाला
     why: Rain is "about to happen", and *बारिश* is feminine.
   i-want-big-one:
     translate: I want the big one. (a room)
-    answer: (मुझे) बड़ा वाला (/कमरा) (चाहिए/चाहिये)।
+    answer: (मुझे/मुझको/) (बड़ा वाला/बड़ावाला) (/कमरा) (चाहिए/चाहिये)। | मैं बड़ा वाला (/कमरा) (चाहता/चाहती) (हूँ/हूं)।
     wrong: वाली | एक
     why: Both words are masculine because they stand for *कमरा*.
   i-was-about-to-phone:
     translate: I was about to phone.
-    answer: (मैं) (फ़ोन/फोन) करने (/ही) (वाला था/वाली थी)।
+    answer: (मैं) (फ़ोन/फोन) करने (/ही) (वाला था/वाली थी)। | (मैं) (फ़ोन/फोन) (करनेवाला था/करनेवाली थी)।
     wrong: करना | मैंने
     why: Put the past of "to be" after *करने वाला*.

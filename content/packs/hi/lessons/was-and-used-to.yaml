@@ -9,7 +9,7 @@ note: |
 
   So a man says *मैं घर पर था*, "I was at home", and a woman says *मैं घर पर थी*.
 
-  Swap this word for the present of "to be", and every pattern you know moves into the past.
+  Put this word in place of the present of "to be", and the patterns you know move into the past.
 
   | Present | Past | Meaning |
   |---|---|---|
@@ -78,12 +78,12 @@ exercises:
     why: A past habit of a respected man takes *करते थे*.
   there-was-shop-here:
     order: There was a shop here.
-    answer: यहाँ एक दुकान थी। | एक दुकान यहाँ थी।
+    answer: यहाँ एक दुकान थी। | एक दुकान यहाँ थी। | यहाँ दुकान थी।
     wrong: था
     why: The noun *दुकान* is feminine, so "was" is *थी*.
   we-used-live-delhi:
     translate: We used to live in Delhi.
-    answer: (हम) (/लोग/पहले) दिल्ली में (रहते थे/रहती थीं/रहा करते थे)।
+    answer: (हम/हम लोग/) (/पहले) दिल्ली में (रहते थे/रहती थीं/रहा करते थे/रहा करती थीं)। | पहले हम (/लोग) दिल्ली में (रहते थे/रहती थीं/रहा करते थे/रहा करती थीं)।
     wrong: हैं | था
     why: "\"Used to\" is the habitual form plus the past of \"to be\"."
   tea-was-cold:
@@ -93,6 +93,6 @@ exercises:
     why: Both the adjective and the verb match feminine *चाय*.
   he-was-reading-book:
     translate: He was reading a book.
-    answer: (वह/वो/यह) (/एक) किताब पढ़ रहा था।
+    answer: (वह/वो/यह/ये) (/एक) (किताब/पुस्तक) पढ़ रहा था। | (वे/वो/ये) (/एक) (किताब/पुस्तक) पढ़ रहे थे।
     wrong: थी | पढ़ता
     why: The reading was in progress, so use the stem with *रहा था*.

@@ -18,7 +18,7 @@ dialogue:
   - partner: <एक ट्रेन|one train|subject> <सुबह छह बजे|at six in the morning|time> <चलती है|leaves|verb>। <उसमें|in it|place> <जगह|room|subject> <है|is|verb>। = There is a train at six in the morning. It has seats free. = ek ṭren subah chah baje caltī hai. usmẽ jagah hai.
   - learner: <वह|it|subject> <कितने बजे|at what time|question> <पहुँचेगी|will arrive|verb>? = What time will it arrive? = vah kitne baje pahũcegī?
     goal: ask-arrival
-  - partner: <दोपहर डेढ़ बजे|at half past one in the afternoon|time>। <आपको|to you|recipient> <कौन-सी सीट|which seat|question> <चाहिए|is wanted|verb>? = At half past one in the afternoon. Which seat would you like? = dophar ḍeṛh baje. āpko kaun-sī sīṭ cāhie?
+  - partner: <दोपहर डेढ़ बजे|at half past one in the afternoon|time>। <आपको|to you|recipient> <कौन-सी सीट|which seat|question> <चाहिए|is wanted|verb>? = At half past one in the afternoon. Which seat would you like? = dopahar ḍeṛh baje. āpko kaun-sī sīṭ cāhie?
   - learner: <खिड़की के पास|near the window|place> <सीट|seat|subject> <मिलेगी|will be available|verb>? = Can I get a seat by the window? = khiṛkī ke pās sīṭ milegī?
     goal: choose-seat
   - partner: <जी हाँ|yes|expression>। <इस फ़ॉर्म पर|on this form|place> <अपना नाम और उम्र|your name and age|object> <लिखिए|please write|verb>। = Yes. Write your name and age on this form. = jī hā̃. is fôrm par apnā nām aur umr likhie.

@@ -26,7 +26,7 @@ words:
     noun: चावल = rice = cāval
     gender: m
     forms: { plural: चावल }
-    example: <हम|we|subject> <रात को|at night|time> <चावल|rice|object> <खाते हैं|eat|verb>। = We eat rice in the evening. = ham rāt ko cāval khāte haĩ.
+    example: <हम|we|subject> <रात को|at night|time> <चावल|rice|object> <खाते हैं|eat|verb>। = We eat rice at night. = ham rāt ko cāval khāte haĩ.
     lesson: habitual-present
   dal:
     noun: दाल = lentils, dal = dāl

@@ -77,7 +77,7 @@ words:
     verb: सोना = to sleep = sonā
     forms: { habitual: सोता, past: सोया, polite request: सोइए }
     note: As a masculine noun, the same word means "gold".
-    example: <दादी|grandmother|subject> <दोपहर में|in the afternoon|time> <सोती हैं|sleeps|verb>। = Grandmother sleeps in the afternoon. = dādī dophar mẽ sotī haĩ.
+    example: <दादी|grandmother|subject> <दोपहर में|in the afternoon|time> <सोती हैं|sleeps|verb>। = Grandmother sleeps in the afternoon. = dādī dopahar mẽ sotī haĩ.
     lesson: habitual-present
   uthna:
     verb: उठना = to get up = uṭhnā
@@ -123,7 +123,7 @@ words:
   khelna:
     verb: खेलना = to play = khelnā
     forms: { habitual: खेलता, past: खेला, polite request: खेलिए }
-    note: It is for games only. Playing an instrument is *बजाना* (bajānā).
+    note: It is for games and sports. Playing an instrument is *बजाना* (bajānā).
     example: <मेरी बेटी|my daughter|subject> <क्रिकेट|cricket|object> <खेलती है|plays|verb>। = My daughter plays cricket. = merī beṭī krikeṭ kheltī hai.
     lesson: habitual-present
   kholna:

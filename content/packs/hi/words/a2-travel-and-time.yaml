@@ -105,9 +105,9 @@ words:
     example: <मुझे|to me|recipient> <कल|tomorrow|time> <छुट्टी|day off|object> <लेनी पड़ेगी|will have to take|verb>। = I will have to take tomorrow off. = mujhe kal chuṭṭī lenī paṛegī.
     lesson: obligation
   dophar:
-    noun: दोपहर = midday, early afternoon = dophar
+    noun: दोपहर = midday, early afternoon = dopahar
     gender: f
-    example: <दोपहर को|in the afternoon|time> <ढाई बजे|at half past two|time> <आइए|please come|verb>। = Come at half past two in the afternoon. = dophar ko ḍhāī baje āie.
+    example: <दोपहर को|in the afternoon|time> <ढाई बजे|at half past two|time> <आइए|please come|verb>। = Come at half past two in the afternoon. = dopahar ko ḍhāī baje āie.
     lesson: telling-time
   daftar:
     noun: दफ़्तर = office = daftar
