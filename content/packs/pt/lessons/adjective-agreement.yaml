@@ -75,7 +75,7 @@ exercises:
     why: Masculine plural *livros* takes *bons*, while *muito* stays as it is.
   blue-house:
     translate: It is a blue house.
-    answer: É uma casa azul.
+    answer: É uma casa azul. | (Isso/Isto) é uma casa azul.
     why: A colour follows its noun, and *azul* is the same for both genders.
   beaches-small:
     translate: The beaches are small.

@@ -15,7 +15,7 @@ note: |
 
   For "the most", add the article: *a praia mais bonita*. The four special forms usually come before the noun: *o melhor hotel*. **Unlike English**, the group is introduced by *de*: *a maior cidade do Brasil*, "the biggest city in Brazil".
 
-  **Watch out:** Brazilians say *maior*, never *mais grande*, and *melhor* takes no extra *mais*.
+  **Watch out:** "bigger" is *maior*, not *mais grande*, and *melhor* takes no extra *mais*.
 vocabulary:
   - mais = more
   - menos = less

@@ -49,7 +49,7 @@ exercises:
     why: This "would" means "used to", so it is the imperfect.
   would-be:
     gap: Sem você, a festa não ___ tão boa. = Without you, the party would not be as good. (ser)
-    answer: seria | ia ser
+    answer: seria | ia ser | iria ser
     why: Even *ser* is regular here and adds *-ia* to its infinitive.
   we-would-like:
     gap: Nós ___ de ver o quarto. = We would like to see the room. (gostar)
@@ -61,7 +61,7 @@ exercises:
     why: Like *fazer* and *dizer*, *trazer* loses its *ze*.
   should-rest:
     order: You should rest more.
-    answer: Você deveria descansar mais.
+    answer: Você deveria descansar mais. | Deveria descansar mais.
     wrong: descansaria
     why: Gentle advice is *deveria* followed by an infinitive.
   never-say:

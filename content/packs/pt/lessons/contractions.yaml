@@ -74,7 +74,7 @@ exercises:
     why: The country is *o Brasil*, so "in Brazil" is *no Brasil*.
   he-from-brazil:
     translate: He is from Brazil.
-    answer: (Ele) é do Brasil.
+    answer: (Ele) é do Brasil. | (Ele) vem do Brasil.
     why: Origin is *ser de*, and *de* merges with the article of *o Brasil*.
   i-at-beach:
     translate: I am at the beach.

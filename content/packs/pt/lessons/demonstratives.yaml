@@ -74,7 +74,7 @@ exercises:
     why: Masculine *bolo* takes *esse* in speech or *este* in careful writing.
   this-is-good:
     translate: This is very good. (something you have not named)
-    answer: (Isso/Isto) (/aqui) (é/está) muito bom.
+    answer: (Isso/Isto) (/aqui) (é/está) muito bom. | (Isso/Isto) (/aqui) tá muito bom.
     why: With no noun, use the neutral form, which takes a masculine adjective.
   these-keys:
     translate: These keys are new.

@@ -56,7 +56,7 @@ exercises:
     why: Where people are takes *estar*, and *nós* has the ending *-mos*.
   voces-sono:
     gap: Vocês ___ com sono? = Are you all sleepy?
-    answer: estão
+    answer: estão | estão todos | todos estão | estão todas | todas estão
     why: Sleepiness takes *estar com*, and plural *vocês* needs *estão*.
   em-manaus:
     gap: Pedro está ___ Manaus. = Pedro is in Manaus.

@@ -63,7 +63,7 @@ exercises:
     why: The preterite of *vir* is *vieram*, which gives *vier*.
   if-you-want:
     order: We can go out if you want.
-    answer: Podemos sair se você quiser. | Se você quiser, podemos sair.
+    answer: Podemos sair se você quiser. | Se você quiser, podemos sair. | Podemos sair se quiser. | Se quiser, podemos sair.
     wrong: querer
     why: An open condition with *querer* uses the stem of *quiseram*.
   call-when-can:
@@ -73,11 +73,11 @@ exercises:
     why: A command looks ahead, so *quando* takes the future subjunctive.
   if-rains:
     translate: If it rains, I will stay at home.
-    answer: Se chover, (eu) (vou ficar/fico/ficarei) em casa. | (Eu) (vou ficar/fico/ficarei) em casa se chover.
+    answer: Se chover, (eu) (vou ficar/fico/ficarei) em casa. | (Eu) (vou ficar/fico/ficarei) em casa(/,) se chover.
     why: The verb *chover* is regular, so its future subjunctive looks like the infinitive.
   if-have-time:
     translate: I will go if I have time.
-    answer: (Eu) (vou/irei) se (/eu) tiver tempo. | Se (eu) tiver tempo, (eu) (vou/irei).
+    answer: (Eu) (vou/irei/vou ir)(/,) se (/eu) tiver tempo. | Se (eu) tiver tempo, (eu) (vou/irei/vou ir).
     why: English "have" refers to the future here, so it becomes *tiver*.
   when-we-arrive:
     translate: We will eat when we arrive. (use nós)

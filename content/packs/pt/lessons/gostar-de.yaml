@@ -9,11 +9,11 @@ note: |
   | an action | *Gosto de dançar.* | I like dancing. |
   | a person | *Gosto dela.* | I like her. |
 
-  As always, *de* merges with an article, and with *ele* and *ela*. **Unlike English**, an action after it is always an infinitive, never an "-ing" form. For "a lot", put *muito* right after the verb: *Gosto muito de samba*.
+  As always, *de* merges with a word for "the", and with *ele* and *ela*. **Unlike English**, an action after it is always an infinitive, never an "-ing" form. For "a lot", put *muito* right after the verb: *Gosto muito de samba*.
 
-  *Precisar*, "to need", takes *de* before a noun too: *Preciso de ajuda*. Before a verb, Brazilians leave it out: *Preciso trabalhar*.
+  *Precisar*, "to need", takes *de* before a noun too: *Preciso de ajuda*. Before a verb, Brazilians usually leave it out: *Preciso trabalhar*.
 
-  **Watch out:** forgetting *de* is the classic slip. It disappears only when nothing follows, as in the short answer *Gosto*.
+  **Watch out:** forgetting *de* is the classic slip. *Gostar* needs it before any noun, pronoun or infinitive, but drops it when nothing follows, as in the short answer *Gosto*.
 vocabulary:
   - gostar de = to like
   - precisar de = to need
@@ -80,5 +80,5 @@ exercises:
     why: English "travelling" becomes *de* plus the infinitive.
   i-need-help:
     translate: I need help.
-    answer: (Eu) (preciso/estou precisando) de ajuda.
+    answer: (Eu) (preciso/estou precisando) de ajuda. | (Eu) preciso de uma ajuda.
     why: The word *ajuda* is a noun, so *preciso* takes *de*.

@@ -7,7 +7,7 @@ note: |
   | present | *Moro aqui há dois anos.* | I have lived here for two years. |
   | preterite | *Cheguei há dois anos.* | I arrived two years ago. |
 
-  In speech, *faz* often replaces *há*. Either can open the sentence, followed by *que*: *Faz dois anos que moro aqui*. Both stay singular, whatever the number. For "ago" you can also put *atrás* after the time: *dois anos atrás*.
+  In speech, *faz* often replaces *há*. Either can open the sentence, followed by *que*: *Faz dois anos que moro aqui*. Both stay singular, whatever the number. For "ago" you can put *atrás* after the time instead: *dois anos atrás*. You will hear *há* and *atrás* together, but standard Portuguese uses only one.
 
   To name the starting point instead of the length, use *desde*, "since": *Moro aqui desde 2020*. The question is *Há quanto tempo...?*
 
@@ -58,7 +58,7 @@ exercises:
     why: When the time phrase opens the sentence, *que* links it to the verb.
   how-long:
     order: How long have you lived here?
-    answer: Há quanto tempo você mora aqui? | Você mora aqui há quanto tempo?
+    answer: Há quanto tempo você mora aqui? | Você mora aqui há quanto tempo? | Há quanto tempo mora aqui? | Mora aqui há quanto tempo?
     wrong: morou
     why: The person still lives here, so ask with present-tense *mora*.
   ill-since:
@@ -68,11 +68,11 @@ exercises:
     why: Yesterday is when it began, so use *desde* with the present.
   arrived-week-ago:
     translate: I arrived a week ago.
-    answer: (Eu) cheguei (há/faz/tem) uma semana. | (Eu) cheguei uma semana atrás. | (Faz/Há/Tem) uma semana que (eu) cheguei.
+    answer: (Eu) cheguei (há/faz/tem) uma semana. | (Eu) cheguei uma semana atrás. | (Faz/Há/Tem) uma semana que (eu) cheguei. | (Há uma semana/Uma semana atrás), (eu) cheguei.
     why: The preterite with *há* or *faz* gives the meaning "ago".
   lived-two-years:
     translate: She has lived here for two years.
-    answer: (Ela) (mora/vive/está morando) aqui (há/faz/tem) (dois/2) anos. | (Faz/Há/Tem) (dois/2) anos que ela (mora/vive/está morando) aqui.
+    answer: (Ela) (mora/vive/está morando) aqui (há/faz/tem) (dois/2) anos. | (Faz/Há/Tem) (dois/2) anos que ela (mora/vive/está morando) aqui. | Há (dois/2) anos, ela (mora/vive/está morando) aqui.
     why: She is still here, so use the present with *há* or *faz*.
   here-since-saturday:
     translate: I have been here since Saturday.

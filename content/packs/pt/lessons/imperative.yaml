@@ -9,7 +9,7 @@ note: |
   | *faço* | *faça* | *façam* |
   | *venho* | *venha* | *venham* |
 
-  *Ir* gives *vá* and *ser* gives *seja*. Spelling protects the sound in *fique* and *pague*. For "don't", just add *não*: *Não fale*.
+  *Ir* gives *vá* (plural *vão*) and *ser* gives *seja*. Spelling protects the sound in *fique* and *pague*. For "don't", just add *não*: *Não fale*.
 
   These are the forms of signs, recipes and polite instructions. In casual speech, much of Brazil uses the plain *ele* form instead: *Fala devagar*, *Vem aqui*. Both are normal, and *por favor* softens either.
 
@@ -71,13 +71,13 @@ exercises:
     why: The reflexive *se* stays between *não* and the command.
   close-door:
     translate: Close the door. (to one person)
-    answer: (Feche/Fecha) a porta.
+    answer: (Feche/Fecha) a porta. | (Feche/Fecha) a porta, por favor. | Por favor, (feche/fecha) a porta.
     why: The verb *fechar* switches to *feche*, or stays *fecha* in casual speech.
   turn-left:
     translate: Turn left. (to one person)
-    answer: (Vire/Vira/Dobre/Dobra) (à/para a/pra) esquerda.
+    answer: (Vire/Vira/Dobre/Dobra) (à/para a/pra) esquerda. | (Vire/Vira) à esquerda, por favor. | Por favor, (vire/vira) à esquerda.
     why: Directions use the command form, and *virar* takes *-e*.
   wait-here:
     translate: Wait here. (to several people)
-    answer: (Esperem/Aguardem) aqui.
+    answer: (Esperem/Aguardem) aqui. | (Esperem/Aguardem) aqui, por favor. | Por favor, (esperem/aguardem) aqui.
     why: For *vocês*, the command *espere* adds *-m*.

@@ -74,13 +74,13 @@ exercises:
     why: The "there is" word *tem* becomes *tinha* for how things used to be.
   had-dog:
     translate: I used to have a dog.
-    answer: (Eu) (tinha/costumava ter) um (cachorro/cão). | Antes(/,) (eu) tinha um (cachorro/cão).
+    answer: (Eu) (tinha/costumava ter) um (cachorro/cão). | Antes(/,) (eu) tinha um (cachorro/cão). | (Eu) (tinha/costumava ter) uma cachorra. | (Eu) tinha um (cachorro/cão) antes.
     why: One word, *tinha*, covers "used to have".
   she-ate-meat:
     translate: She used to eat meat.
-    answer: (Ela) (comia/costumava comer) carne. | Antes(/,) ela comia carne.
+    answer: (Ela) (comia/costumava comer) carne. | Antes(/,) ela comia carne. | Ela comia carne antes. | Ela antes comia carne.
     why: A past habit with an *-er* verb takes *-ia*.
   were-friends:
     translate: We used to be friends.
-    answer: (Nós) éramos (amigos/amigas). | A gente era (amigo/amiga/amigos/amigas). | Antes(/,) (nós) éramos (amigos/amigas).
+    answer: (Nós) éramos (amigos/amigas). | A gente era (amigo/amiga/amigos/amigas). | Antes(/,) (nós) éramos (amigos/amigas). | (Nós) costumávamos ser (amigos/amigas). | (Nós) éramos (amigos/amigas) antes.
     why: The imperfect of *ser* for *nós* is *éramos*.

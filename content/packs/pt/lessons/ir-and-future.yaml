@@ -49,11 +49,11 @@ exercises:
     why: A means of transport is introduced by *de*.
   eles-vao:
     gap: Meus pais ___ comprar uma casa. = My parents are going to buy a house.
-    answer: vão
+    answer: vão | irão
     why: The parents are "they", so the future starts with *vão*.
   gente-vai:
     gap: A gente ___ a pé. = We are going on foot. (ir)
-    answer: vai
+    answer: vai | está indo | tá indo
     why: The subject *a gente* takes the singular form.
   lets-dance:
     gap: ___ dançar! = Let's dance!
@@ -66,12 +66,12 @@ exercises:
     why: The *não* goes before *vai*, and the infinitive comes straight after it.
   they-to-party:
     order: They are going to the party.
-    answer: Elas vão à festa.
+    answer: Elas vão à festa. | Vão à festa.
     wrong: ao
     why: Before feminine *festa*, the preposition and the article merge into *à*.
   work-tomorrow:
     translate: I am going to work tomorrow. (use trabalhar)
-    answer: (Eu) (vou trabalhar/trabalho) amanhã. | Amanhã(/,) (eu) (vou trabalhar/trabalho).
+    answer: (Eu) (vou trabalhar/trabalho) amanhã. | Amanhã(/,) (eu) (vou trabalhar/trabalho). | (Eu) (trabalharei/irei trabalhar) amanhã. | Amanhã(/,) (eu) (trabalharei/irei trabalhar).
     why: A plan is *vou* plus the infinitive.
   going-home:
     translate: She is going home.
@@ -79,5 +79,5 @@ exercises:
     why: One's own home is *para casa*, with no article.
   what-eat:
     translate: What are you going to eat? (você)
-    answer: O que (/é que) (você) vai comer? | Você vai comer o quê?
+    answer: O que (/é que) (você) vai comer? | Você vai comer o quê? | O que que você vai comer?
     why: After *o que*, keep the statement order *você vai comer*.

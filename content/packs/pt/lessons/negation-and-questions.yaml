@@ -80,5 +80,5 @@ exercises:
     why: Nothing swaps places in a question, and *casada* agrees with *ela*.
   car-not-cheap:
     translate: The car is not cheap.
-    answer: O carro não é barato.
+    answer: O carro não é barato. | O carro não está barato.
     why: The word *não* sits between the subject and the verb.

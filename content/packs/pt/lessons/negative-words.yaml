@@ -82,5 +82,5 @@ exercises:
     why: The subject *ninguém* is singular and is negative enough by itself.
   never-cooks:
     translate: He never cooks.
-    answer: (Ele) nunca cozinha. | (Ele) não cozinha nunca.
+    answer: (Ele) nunca cozinha. | (Ele) não cozinha nunca. | (Ele) jamais cozinha.
     why: Put *nunca* before the verb, or after it together with *não*.

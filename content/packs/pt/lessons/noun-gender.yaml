@@ -77,9 +77,9 @@ exercises:
     why: The noun *mapa* is one of the masculine words in *-a*.
   the-photo:
     translate: It is the photo.
-    answer: É a foto.
+    answer: É a foto. | É a fotografia.
     why: No word for "it" is needed, and *foto* is feminine.
   she-the-teacher:
     translate: She is the teacher.
-    answer: Ela é a professora. | A professora é ela.
+    answer: Ela é a professora. | A professora é ela. | É a professora.
     why: For a woman, both the article and the noun become feminine.

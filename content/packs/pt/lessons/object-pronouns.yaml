@@ -70,11 +70,11 @@ exercises:
     why: With two verbs, *te* stands just before the infinitive.
   help-me:
     translate: Can you help me? (você)
-    answer: (Você) (pode/poderia/consegue) (me ajudar/ajudar-me)?
+    answer: (Você) (pode/poderia/consegue) (me ajudar/ajudar-me)? | (Você) me ajuda?
     why: In Brazil, *me* sits between *pode* and the infinitive.
   love-you:
     translate: I love you.
-    answer: (Eu) te amo. | (Eu) amo você. | (Eu) amo-te.
+    answer: (Eu) te amo. | (Eu) amo você. | (Eu) amo-te. | (Eu) amo vocês. | Eu (o/a) amo.
     why: Use *te* before the verb or *você* after it.
   lives-with-me:
     translate: My brother lives with me.

@@ -10,7 +10,7 @@ note: |
 
   If the result belongs to the present, use the simple conditional: *Se eu tivesse dormido, não estaria cansado agora*. In speech, *tinha* often stands in for *teria*.
 
-  Regrets and reproaches use the infinitive *ter*: *Você deveria ter ligado* (you should have called), *Eu poderia ter ajudado* (I could have helped). Conversation shortens these to *devia ter* and *podia ter*.
+  Regrets and reproaches use the infinitive *ter*: *Você deveria ter ligado* (you should have called), *Eu poderia ter ajudado* (I could have helped). Conversation often uses the imperfect instead: *devia ter* and *podia ter*.
 
   **Watch out:** English "had gone" is both a fact and a supposition. Portuguese separates the fact *tinha ido* from the supposition *se tivesse ido*.
 vocabulary:
@@ -75,5 +75,5 @@ exercises:
     why: Only *dever* changes for the person; *ter ficado* stays fixed.
   if-had-called:
     translate: If she had called, I would have gone.
-    answer: Se ela tivesse (ligado/telefonado/chamado), eu (teria/tinha) ido. | (Eu) (teria/tinha) ido se ela tivesse (ligado/telefonado/chamado).
+    answer: Se ela tivesse (/me) (ligado/telefonado/chamado), eu (teria/tinha) ido. | (Eu) (teria/tinha) ido(/,) se ela tivesse (/me) (ligado/telefonado/chamado).
     why: Neither thing happened, so both halves use *ter* with a participle.

@@ -72,13 +72,13 @@ exercises:
     why: The ending *-mos* on the infinitive shows who is to wait.
   better-you-stay:
     translate: It is better for you to stay. (vocês, without que)
-    answer: É melhor (/para/pra) vocês ficarem.
+    answer: É melhor (/para/pra) vocês ficarem. | É melhor ficarem.
     why: After *é melhor*, the subject and its infinitive follow directly.
   important-we-do:
     translate: It is important for us to do this. (nós, without que)
-    answer: É importante (nós/para nós/) fazermos (isso/isto).
+    answer: É importante (nós/para nós/) fazermos (isso/isto). | É importante (para/pra) nós fazer (isso/isto). | Para nós, é importante (fazer/fazermos) (isso/isto).
     why: The ending goes on the unchanged infinitive, giving *fazermos* and not *fizermos*.
   for-them-eat:
     translate: I bought bread for them to eat. (without que)
-    answer: (Eu) comprei pão (para/pra) (eles/elas) comerem.
+    answer: (Eu) comprei (pão/pães) (para/pra) (eles/elas/) comerem.
     why: The eaters differ from the buyer, so *comer* gets its own subject and ending.

@@ -65,12 +65,12 @@ exercises:
     why: The word *nunca* goes before both *tinha* and the participle.
   meeting-finished:
     order: The meeting had already finished.
-    answer: A reunião já tinha terminado. | Já tinha terminado a reunião. | A reunião tinha já terminado.
+    answer: A reunião já tinha terminado. | Já tinha terminado a reunião. | A reunião tinha já terminado. | A reunião tinha terminado já.
     wrong: terminada
     why: The word *já* normally precedes *tinha*, and the participle stays in *-o*.
   had-eaten:
     translate: I had already eaten.
-    answer: (Eu) já (tinha/havia) comido.
+    answer: (Eu) já (tinha/havia) comido. | (Eu) (tinha/havia) (comido já/já comido).
     why: Put *já* first, then *tinha* and the participle in *-ido*.
   had-sold:
     translate: They had sold the house.
@@ -78,5 +78,5 @@ exercises:
     why: Only the helper is plural; *vendido* does not change.
   had-not-seen:
     translate: She had not seen the message.
-    answer: (Ela) não (tinha/havia) visto a mensagem.
+    answer: (Ela) não (tinha/havia) visto a mensagem. | (Ela) não (tinha/havia) visto o recado.
     why: The *não* precedes the helper, and *ver* has the participle *visto*.

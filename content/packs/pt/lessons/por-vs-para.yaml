@@ -13,7 +13,7 @@ note: |
   | *por* | price | *Comprei por dez reais.* |
   | *por* | rate, duration | *duas vezes por dia* |
 
-  *Por* always merges with the article, and the result looks quite different: *pelo, pela, pelos, pelas*. So "through the park" is *pelo parque*.
+  *Por* merges with the words for "the", and the result looks quite different: *pelo, pela, pelos, pelas*. So "through the park" is *pelo parque*.
 
   **Watch out:** when English "to" means "in order to", Portuguese needs *para* before the infinitive. And thanks are always given with *por*, because they look back at a cause.
 vocabulary:
@@ -74,7 +74,7 @@ exercises:
     why: The beach is on the route and is not the destination.
   thanks-present:
     translate: Thank you for the present.
-    answer: (Obrigado/Obrigada) pelo presente.
+    answer: (Obrigado/Obrigada) pelo presente. | (Muito obrigado/Muito obrigada/Valeu) pelo presente.
     why: The present is the cause of your thanks, and *por* plus *o* gives *pelo*.
   work-to-travel:
     translate: I work in order to travel.

@@ -63,7 +63,7 @@ exercises:
     why: The *não* comes before both parts of the verb.
   they-drinking:
     order: They are drinking juice.
-    answer: Eles estão bebendo suco.
+    answer: Eles estão bebendo suco. | Estão bebendo suco.
     wrong: bebem
     why: After *estão*, the verb *beber* takes its gerund form.
   learning:

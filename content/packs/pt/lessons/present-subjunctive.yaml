@@ -10,7 +10,7 @@ note: |
   | *nós* | *falemos* | *tenhamos* |
   | *vocês, eles, elas* | *falem* | *tenham* |
 
-  A few must be learned: *seja* (*ser*), *esteja* (*estar*), *vá* (*ir*), *saiba* (*saber*), *queira* (*querer*) and *dê* (*dar*).
+  A few must be learned: *seja* (*ser*), *esteja* (*estar*), *vá* (*ir*), *saiba* (*saber*), *queira* (*querer*) and *dê* (*dar*). The plurals of *vá* are *vamos* and *vão*, and those of *dê* are *demos* and *deem*.
 
   Common triggers are *querer que*, *esperar que*, *pedir que*, *preferir que*, *é importante que* and the very Brazilian *tomara que*, "let's hope". If the subject does not change, use an infinitive: *Quero ir*.
 
@@ -66,7 +66,7 @@ exercises:
     why: English "me to study" becomes a clause, *que eu estude*.
   hope-have-time:
     order: I hope you have time.
-    answer: Espero que você tenha tempo.
+    answer: Espero que você tenha tempo. | Espero que tenha tempo.
     wrong: tem
     why: After *espero que*, the verb is built on *tenho*.
   want-you-stay:

@@ -71,7 +71,7 @@ exercises:
     why: The extra *e* makes *vieram* "came" instead of "saw".
   trip-great:
     translate: The trip was great.
-    answer: A viagem foi (ótima/excelente/muito boa/maravilhosa/incrível).
+    answer: A viagem foi (ótima/excelente/muito boa/maravilhosa/incrível). | A viagem foi (muito legal/fantástica/demais).
     why: To sum up a finished event, use the preterite of *ser*.
   we-had-problem:
     translate: We had a problem. (it came up yesterday)

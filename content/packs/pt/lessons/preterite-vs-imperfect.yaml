@@ -12,7 +12,7 @@ note: |
 
   English "was" and "had" can be either tense, so ask yourself whether the verb answers "what happened?" or "what were things like?"
 
-  **Watch out:** length does not decide. A period with stated limits is a finished whole and takes the preterite, however long: *Morei dez anos no Rio*.
+  **Watch out:** length does not decide. A single period with stated limits is a finished whole and takes the preterite, however long: *Morei dez anos no Rio*.
 vocabulary:
   - ligar = to phone
   - tocar = to ring
@@ -44,7 +44,7 @@ exercises:
     choice: Ontem eu ___ das oito às cinco. = Yesterday I worked from eight to five.
     answer: trabalhei
     wrong: trabalhava | trabalho
-    why: A period with a stated start and end is a finished whole.
+    why: One day's work with a stated start and end is a finished whole; *trabalhava* would describe a routine.
   suddenly:
     gap: De repente, alguém ___ a janela. = Suddenly someone opened the window. (abrir)
     answer: abriu
@@ -77,5 +77,5 @@ exercises:
     why: Here the rain is itself the event being reported, so it takes the preterite.
   did-not-go:
     translate: She did not go because she was ill.
-    answer: (Ela) não foi porque (/ela) (estava/tava) doente.
+    answer: Ela não foi(/,) (porque/pois) (/ela) (estava/tava) doente. | Não foi(/,) (porque/pois) (estava/tava) doente.
     why: Not going is what happened, while the illness is the background reason.

@@ -61,7 +61,7 @@ exercises:
     why: The *nós* form of *poder* is regular.
   voces-querem:
     gap: Vocês ___ jantar agora? = Do you all want to have dinner now?
-    answer: querem
+    answer: querem | todos querem | todas querem
     why: With *vocês*, the verb *querer* takes the regular *-em*.
   cannot-travel:
     order: She cannot travel.
@@ -70,7 +70,7 @@ exercises:
     why: The *não* goes before *pode*, and *viajar* stays in the infinitive.
   what-want-do:
     order: What do you want to do?
-    answer: O que você quer fazer?
+    answer: O que você quer fazer? | O que quer fazer?
     wrong: faz
     why: Only *quer* changes for the person; *fazer* follows unchanged.
   i-want-eat:

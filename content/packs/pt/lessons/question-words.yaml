@@ -69,12 +69,12 @@ exercises:
     why: The preposition *com* must stand directly before *quem*.
   what-sell:
     order: What do they sell?
-    answer: O que eles vendem?
+    answer: O que eles vendem? | O que vendem eles? | O que vendem?
     wrong: qual
     why: An open "what" is *o que*, followed by the subject and the verb.
   where-work:
     translate: Where do you work? (você)
-    answer: Onde (/é que) (você) trabalha? | Você trabalha onde?
+    answer: Onde (/é que) (você) trabalha? | Você trabalha onde? | Onde que você trabalha?
     why: After *onde*, the subject and verb keep their usual order.
   book-cost:
     translate: How much does the book cost?
@@ -82,5 +82,5 @@ exercises:
     why: For a price, use unchanging *quanto* with *custar*.
   how-old-he:
     translate: How old is he?
-    answer: (Quantos anos/Que idade) (ele) tem? | Ele tem quantos anos? | Qual (é) a idade dele?
+    answer: (Quantos anos/Que idade) (ele) tem? | Ele tem quantos anos? | Qual (é) a idade dele? | (Quantos anos/Que idade) tem ele?
     why: Age uses *ter*, so you ask how many years he has.

@@ -65,7 +65,7 @@ exercises:
     why: The pronoun stays next to the verb, and *não* goes before both.
   going-have-fun:
     order: You are all going to have fun.
-    answer: Vocês vão se divertir.
+    answer: Vocês vão se divertir. | Vão se divertir.
     wrong: nos
     why: The pronoun for *vocês* is *se*, placed between the two verbs.
   i-feel-well:
@@ -74,9 +74,9 @@ exercises:
     why: How you feel is reflexive, and *sentir* has the *eu* form *sinto*.
   know-each-other:
     translate: They know each other.
-    answer: (Eles/Elas) (se conhecem/conhecem-se).
+    answer: (Eles/Elas) (se conhecem/conhecem-se). | (Se conhecem/Conhecem-se). | Eles (/se) conhecem (um ao outro/uns aos outros). | Elas (/se) conhecem (uma à outra/umas às outras).
     why: With a plural subject, *se* can mean "each other".
   he-is-called:
     translate: He is called Bruno.
-    answer: Ele (se chama/chama-se/chama) Bruno. | O nome dele é Bruno.
+    answer: Ele (se chama/chama-se/chama) Bruno. | O nome dele é Bruno. | (Se chama/Chama-se) Bruno. | (Seu/O seu) nome é Bruno.
     why: Literally he "calls himself" Bruno, with *se* before the verb.

@@ -49,8 +49,8 @@ exercises:
     why: The word agrees with *livros*, the things owned, and no article follows.
   neighbourhood-where:
     gap: O bairro ___ eu moro é tranquilo. = The neighbourhood where I live is quiet.
-    answer: onde | em que | no qual
-    why: The clause says what happens in a place, so use *onde*.
+    answer: onde | em que | no qual | que
+    why: The clause says what happens in a place, so use *onde* or *em que*. Plain *que* is conversational.
   photos-sent:
     gap: Gostei das fotos ___ você mandou. = I liked the photos you sent.
     answer: que

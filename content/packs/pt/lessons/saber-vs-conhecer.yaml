@@ -77,8 +77,8 @@ exercises:
   know-my-mother:
     translate: Do you know my mother? (você)
     answer: (Você) conhece (a) minha mãe?
-    why: A person can only be the object of *conhecer*.
+    why: Knowing a person is familiarity, not information, so the verb is *conhecer*.
   can-swim:
     translate: I know how to swim.
-    answer: (Eu) sei nadar.
-    why: A skill is *saber* plus the infinitive.
+    answer: (Eu) sei nadar. | (Eu) sei como nadar.
+    why: A skill is *saber* plus the infinitive, and needs no word for "how".

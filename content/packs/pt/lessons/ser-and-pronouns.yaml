@@ -13,9 +13,9 @@ note: |
 
   For where someone is from, add *de*: *Sou de Salvador*.
 
-  **Unlike English**, there is no "a" before a job: *Ela é dentista*.
+  **Unlike English**, there is normally no "a" before a job: *Ela é dentista*.
 
-  **Watch out:** *você* means "you" but takes the same form as "he" and "she". And the accent matters: *é* means "is", while *e* means "and".
+  **Watch out:** *você* means "you" but takes the same form as "he" and "she". And the accent matters: *é* means "is", while *e* means "and". To type *é*, *ê*, *ó* or *ã* on a phone, hold down the plain letter.
 tip: Brazilians say *você* to almost everyone. For an older person, use *o senhor* (to a man) or *a senhora* (to a woman), with the same verb form. In several regions, such as the far south, you will also hear *tu*.
 vocabulary:
   - estudante = student
@@ -73,13 +73,13 @@ exercises:
     why: Two people joined by *e* make a plural subject, so the verb is *são*.
   i-dentist:
     translate: I am a dentist.
-    answer: (Eu) sou dentista.
-    why: The form *sou* already means "I am", and no word for "a" comes before a job.
+    answer: (Eu) sou dentista. | (Eu) sou (um/uma) dentista.
+    why: The form *sou* already means "I am", and a job normally has no word for "a" before it.
   we-from-sao-paulo:
     translate: We are from São Paulo.
     answer: (Nós somos/Somos/A gente é) de São Paulo.
     why: Origin is *ser de*, and *nós* takes *somos*.
   he-student:
     translate: He is a student.
-    answer: (Ele) é (estudante/aluno).
-    why: With *ele* the verb is *é*, and the occupation follows with no article.
+    answer: (Ele) é (estudante/aluno). | (Ele) é um (estudante/aluno).
+    why: With *ele* the verb is *é*, and the occupation normally follows with no article.

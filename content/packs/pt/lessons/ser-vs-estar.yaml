@@ -10,7 +10,7 @@ note: |
 
   With many adjectives both verbs work, and the meaning changes. *Ele é calmo* describes a calm person; *ele está calmo* says that he is calm at the moment. *A comida é boa* recommends a restaurant; *a comida está boa* praises what is on your plate.
 
-  **Watch out:** "permanent or temporary" is only a rough guide. You may be a student for a single term, but it is still *sou estudante*. And buildings, which cannot move, normally take *ser* for location: *O hotel é no centro*.
+  **Watch out:** "permanent or temporary" is only a rough guide. You may be a student for a single term, but it is still *sou estudante*. And buildings, which cannot move, usually take *ser* for location, or *ficar*, which comes later: *O hotel é no centro*.
 vocabulary:
   - doente = ill
   - quente = hot
@@ -70,7 +70,7 @@ exercises:
     why: Size is a characteristic of the country, so it takes *ser*.
   busy-today:
     translate: I am busy today.
-    answer: (Eu) (estou/tô) (ocupado/ocupada) hoje. | Hoje(/,) (eu) (estou/tô) (ocupado/ocupada).
+    answer: (Eu) (estou/tô) (ocupado/ocupada) hoje. | Hoje(/,) (eu) (estou/tô) (ocupado/ocupada). | Eu hoje (estou/tô) (ocupado/ocupada).
     why: Being busy is today's situation, so use *estou*.
   she-brazilian:
     translate: She is Brazilian.

@@ -78,11 +78,11 @@ exercises:
     why: The conjunction *mesmo que* needs the subjunctive, spelled with *qu*.
   although-tired:
     translate: Although he is tired, he is going to work. (start with embora)
-    answer: Embora (/ele) esteja cansado, (ele) (vai/irá) trabalhar. | Embora cansado, ele vai trabalhar.
+    answer: Embora (/ele) esteja cansado, (ele) (vai/irá) trabalhar. | Embora cansado, ele vai trabalhar. | Embora (/ele) esteja cansado, (ele) está indo trabalhar. | Embora (/ele) esteja cansado, (ele) (vai/está indo) (para o/ao/pro) trabalho.
     why: Tiredness takes *estar*, which becomes *esteja* after *embora*.
   unless-she-goes:
     translate: I will not go unless she goes.
-    answer: (Eu) não (vou/irei), (a não ser que/a menos que) ela vá. | (A não ser que/A menos que) ela vá, (eu) não (vou/irei).
+    answer: (Eu) não (vou/irei), (a não ser que/a menos que) ela vá. | (A não ser que/A menos que) ela vá, (eu) não (vou/irei). | (Eu) só (vou/irei) se ela for. | (Eu) não (vou/irei) se ela não for.
     why: Both phrases for "unless" take the subjunctive, and *ir* gives *vá*.
   even-if-expensive:
     translate: I want to go, even if it is expensive. (use mesmo que)

@@ -64,7 +64,7 @@ exercises:
     why: After *talvez*, the verb *poder* becomes *possa*, from *posso*.
   think-expensive:
     order: I think this hotel is expensive.
-    answer: Acho que esse hotel é caro.
+    answer: Acho que esse hotel é caro. | Acho esse hotel caro. | Acho caro esse hotel.
     wrong: sejam
     why: An opinion with *acho que* takes the indicative.
   maybe-rain:

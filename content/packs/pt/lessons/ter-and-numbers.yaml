@@ -80,7 +80,7 @@ exercises:
     answer: (Ele) tem (vinte/20) anos (/de idade).
     why: Give an age with *ter*, the number and *anos*.
   two-houses:
-    translate: I have two houses.
+    translate: I have two houses. (in words)
     answer: (Eu) tenho duas casas.
     why: The noun *casa* is feminine, so the number is *duas*.
   hotel-here:

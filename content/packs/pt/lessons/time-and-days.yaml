@@ -68,7 +68,7 @@ exercises:
     why: The noun *meio-dia* is masculine singular, so "at" is *ao*.
   bank-closes:
     order: The bank closes at four o'clock.
-    answer: O banco fecha às quatro horas. | Às quatro horas o banco fecha.
+    answer: O banco fecha às quatro horas. | Às quatro horas o banco fecha. | O banco fecha às quatro. | Às quatro o banco fecha.
     wrong: são
     why: To say when something happens, use *às*; *são* only tells the time.
   what-time:

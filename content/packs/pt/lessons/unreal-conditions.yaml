@@ -63,18 +63,18 @@ exercises:
     why: The unlikely win takes *ganhasse*, and the result takes *faria*.
   would-come:
     order: She would come if she had time.
-    answer: Ela viria se tivesse tempo. | Se tivesse tempo, ela viria. | Se ela tivesse tempo, viria. | Viria se ela tivesse tempo.
+    answer: Ela viria se tivesse tempo. | Se tivesse tempo, ela viria. | Se ela tivesse tempo, viria.
     wrong: teria
     why: The conditional stays out of the *se* half, which needs *tivesse*.
   if-could-help:
     translate: If I could, I would help.
-    answer: Se (eu) pudesse, (/eu) (ajudaria/ajudava/ia ajudar/iria ajudar). | (Eu) (ajudaria/ajudava/ia ajudar/iria ajudar) se (eu) pudesse.
+    answer: Se (eu) pudesse, (/eu) (ajudaria/ajudava/ia ajudar/iria ajudar). | (Eu) (ajudaria/ajudava/ia ajudar/iria ajudar)(/,) se (eu) pudesse.
     why: You cannot help, so pair *pudesse* with the conditional.
   if-i-were-you:
     translate: If I were you, I would wait.
-    answer: Se (eu) fosse você, (/eu) (esperaria/esperava/ia esperar/aguardaria). | (Eu) (esperaria/esperava/ia esperar/aguardaria) se (eu) fosse você.
+    answer: Se (eu) fosse você, (/eu) (esperaria/esperava/ia esperar/aguardaria). | (Eu) (esperaria/esperava/ia esperar/aguardaria)(/,) se (eu) fosse você. | (No/Em) seu lugar, (eu) (esperaria/esperava/aguardaria).
     why: Advice starts from the unreal *se eu fosse você*.
   if-spoke:
     translate: He would understand if he spoke Portuguese.
-    answer: (Ele) (entenderia/compreenderia/entendia/ia entender) se (/ele) falasse português. | Se (ele) falasse português, (ele) (entenderia/compreenderia/entendia/ia entender).
+    answer: Ele (entenderia/compreenderia/entendia/ia entender)(/,) se (/ele) falasse português. | (Entenderia/Compreenderia) se falasse português. | Se (ele) falasse português, (ele) (entenderia/compreenderia/entendia/ia entender).
     why: English "spoke" is not a real past here, so it becomes *falasse*.

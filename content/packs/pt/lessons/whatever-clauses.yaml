@@ -14,7 +14,7 @@ note: |
   | *custe o que custar* | whatever it costs |
   | *digam o que disserem* | whatever they say |
 
-  **"However much"** is *por mais que* with the present subjunctive, or the *-sse* form for the past: *Por mais que eu tente, não consigo*. An adjective goes in the middle: *por mais difícil que seja*.
+  **"However much"** is *por mais que* with the present subjunctive, or the *-sse* form for the past: *Por mais que eu tente, não consigo*. An adjective usually goes in the middle: *por mais difícil que seja*.
 
   **Watch out:** in the doubled pattern the order of the tenses is fixed, and both verbs have the same subject.
 vocabulary:
@@ -73,11 +73,11 @@ exercises:
     why: The adjective sits between *por mais* and *que*, followed by the subjunctive.
   eat-whatever:
     translate: Eat whatever you want. (você)
-    answer: (Coma/Come/Pode comer) (/tudo) o que (/você) quiser.
+    answer: (Coma/Come/Pode comer) (/tudo) o que (/você) quiser. | (Coma/Come/Pode comer) tudo que (/você) quiser.
     why: The choice is left open, so *o que* takes *quiser*.
   whatever-happens:
     translate: Whatever happens, I will stay.
-    answer: (Aconteça o que acontecer/Haja o que houver), (eu) (vou ficar/fico/ficarei). | (Eu) (vou ficar/fico/ficarei), (aconteça o que acontecer/haja o que houver).
+    answer: (Aconteça o que acontecer/Haja o que houver/O que quer que aconteça/Não importa o que aconteça/Não importa o que acontecer), (eu) (vou ficar/fico/ficarei). | (Eu) (vou ficar/fico/ficarei), (aconteça o que acontecer/haja o que houver/o que quer que aconteça/não importa o que aconteça/não importa o que acontecer).
     why: Use *acontecer* twice, first in the present subjunctive and then in the future subjunctive.
   invite-whoever:
     translate: You can invite whoever you want. (você)

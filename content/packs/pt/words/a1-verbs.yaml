@@ -65,7 +65,7 @@ words:
   precisar:
     verb: precisar = to need
     forms: { I (present): preciso, he or she (present): precisa, I (past): precisei }
-    note: Add *de* before a noun, but not before a verb.
+    note: Add *de* before a noun. Before a verb, Brazilians usually leave it out.
     example: <Você|you|subject> <precisa|need|verb> <de uma sacola|of a bag|object>? = Do you need a bag?
     lesson: gostar-de
   comer:
