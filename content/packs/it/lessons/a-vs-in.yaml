@@ -72,13 +72,13 @@ exercises:
     why: The phrase *in banca* needs no article.
   go-to-rome:
     translate: I am going to Rome.
-    answer: (Io) (vado/sto andando) a Roma.
+    answer: (/Io) (vado/sto andando) a Roma.
     why: Rome is a city, so it takes *a*.
   live-in-france:
     translate: They live in France.
-    answer: (Loro) (abitano/vivono) in Francia.
+    answer: (/Loro) (abitano/vivono) in Francia.
     why: France is a country, so it takes *in*.
   we-in-florence:
     translate: We are in Florence.
-    answer: (Noi) siamo a Firenze.
+    answer: (/Noi) siamo a Firenze.
     why: A city keeps *a* when you are already there.

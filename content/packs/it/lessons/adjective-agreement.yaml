@@ -9,7 +9,7 @@ note: |
   | masculine plural | *piccoli* | *grandi* |
   | feminine plural | *piccole* | *grandi* |
 
-  **Unlike English**, the adjective usually follows the noun, and colours and nationalities always do: *una macchina rossa*. A few common ones, such as *bello*, often come first. The adjective also agrees after *essere*, and a mixed group counts as masculine.
+  **Unlike English**, the adjective usually follows the noun, and colours and nationalities almost always do: *una macchina rossa*. A few common ones, such as *bello*, often come first. The adjective also agrees after *essere*, and a mixed group counts as masculine.
 
   When you describe yourself, the ending shows your own gender: a man says *sono stanco* and a woman *sono stanca*. Nationalities have no capital letter.
 

@@ -79,7 +79,7 @@ exercises:
     why: The preposition *su* plus *la* gives *sulla*, with a double l.
   at-airport:
     translate: We are at the airport.
-    answer: (Noi) siamo (all'aeroporto/in aeroporto).
+    answer: (/Noi) siamo (all'aeroporto/in aeroporto).
     why: It is *l'aeroporto*, so *a* becomes *all'*.
   to-museum:
     translate: Anna goes to the museum.

@@ -15,7 +15,7 @@ note: |
 
   For age you "have years", and the word *anni* is needed: *Luca ha dieci anni*.
 
-  **Watch out:** English "I am" tempts you to start with *sono*. "I am hungry" is always *ho fame*, and *sono freddo* would mean that you are cold to the touch, or unfriendly.
+  **Watch out:** English "I am" tempts you to start with *sono*. But *fame* always takes *avere*, as in *ho fame*, and *sono freddo* would mean that you are cold to the touch, or unfriendly.
 vocabulary:
   - fame = hunger
   - sete = thirst
@@ -75,7 +75,7 @@ exercises:
     why: The form *abbiamo* already includes "we".
   i-thirsty:
     translate: I am thirsty.
-    answer: (Io) ho sete.
+    answer: (/Io) ho sete.
     why: Italian says "I have thirst", with no article.
   sara-ten:
     translate: Sara is ten years old.
@@ -83,5 +83,5 @@ exercises:
     why: Sara "has ten years", with no word for "old".
   you-hungry:
     translate: Are you hungry? (to a friend)
-    answer: (Tu) hai fame?
+    answer: (/Tu) hai fame?
     why: A friend takes *hai*, followed by the noun *fame*.

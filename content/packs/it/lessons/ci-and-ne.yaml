@@ -69,13 +69,13 @@ exercises:
     why: The phrase is *avere bisogno di*, so "it" becomes *ne*.
   have-three:
     translate: I have three of them.
-    answer: (Io) ne ho (tre/3). | (Io) ce ne ho tre.
+    answer: (/Io) ne ho (tre/3). | (/Io) ce ne ho tre.
     why: The words "of them" become *ne*, before *ho*.
   go-there-tomorrow:
     translate: We are going there tomorrow. (use ci)
-    answer: (Noi) ci (andiamo/andremo) domani. | Domani (noi) ci (andiamo/andremo).
+    answer: (/Noi) ci (andiamo/andremo) domani. | Domani (noi) ci (andiamo/andremo).
     why: A place already mentioned becomes *ci*, before the verb.
   want-go-there:
     translate: I want to go there. (use ci)
-    answer: (Io) (voglio andarci/ci voglio andare).
+    answer: (/Io) (voglio andarci/ci voglio andare).
     why: The word *ci* joins the infinitive or goes before *voglio*.

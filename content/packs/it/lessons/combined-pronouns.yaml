@@ -74,9 +74,9 @@ exercises:
     why: Both pronouns join the short command *da'*, which doubles the m.
   explain-to-her:
     translate: I explain it to her. (il problema)
-    answer: (Io) glielo spiego. | (Io) lo spiego a lei.
+    answer: (/Io) glielo spiego. | (/Io) lo spiego a lei.
     why: The receiver *le* becomes *glie-*, and *problema* is masculine.
   can-send-it:
     translate: Can you send it to me? (la foto, to a friend)
-    answer: (Tu) (me la puoi mandare/puoi mandarmela/me la mandi/me la puoi inviare/puoi inviarmela)?
+    answer: (/Tu) (me la puoi mandare/puoi mandarmela/me la mandi/me la puoi inviare/puoi inviarmela)? | (/Tu) (me la puoi spedire/puoi spedirmela/me la invii)?
     why: The pair stays together, either before *puoi* or on the infinitive.

@@ -74,7 +74,7 @@ exercises:
     why: Italian says "more big", followed by *di*.
   feel-better:
     translate: I feel better.
-    answer: (Io) (mi sento/sto) meglio.
+    answer: (/Io) (mi sento/sto) meglio.
     why: The comparative of *bene* is *meglio*.
   easier-book:
     translate: This book is easier.

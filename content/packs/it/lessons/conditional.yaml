@@ -22,6 +22,7 @@ vocabulary:
   - accettare = to accept
   - vivere = to live
   - di più = more
+  - ma = but
 examples:
   - <Potresti chiudere|could you close|verb> <la finestra|the window|object>? = Could you close the window?
   - <Al posto tuo|in your place|detail> <cambierei|I would change|verb> <lavoro|job|object>. = In your place I would change jobs.
@@ -70,13 +71,13 @@ exercises:
     why: The words *non* and *mai* surround the one-word conditional.
   could-help:
     translate: Could you help me? (polite, to one person)
-    answer: (Lei) (potrebbe aiutarmi/mi potrebbe aiutare/può aiutarmi/mi può aiutare)?
+    answer: (/Lei) (potrebbe aiutarmi/mi potrebbe aiutare/può aiutarmi/mi può aiutare)?
     why: The *Lei* form *potrebbe* makes the request softer than *può*.
   should-study:
     translate: I should study.
-    answer: (Io) dovrei studiare.
+    answer: (/Io) dovrei studiare.
     why: The conditional turns *devo*, "I must", into "I should".
   would-like-table:
     translate: We would like a table.
-    answer: (Noi) vorremmo un tavolo.
+    answer: (/Noi) vorremmo un tavolo. | Ci piacerebbe (/avere) un tavolo.
     why: The plural of *vorrei* is *vorremmo*, with a double m.

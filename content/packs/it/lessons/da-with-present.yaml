@@ -10,7 +10,7 @@ note: |
   | *da lunedì* | since Monday |
   | *dalle otto* | since eight o'clock |
   | *dal 2020* | since 2020 |
-  | *da poco* | not for long |
+  | *da poco* | for a short time so far |
 
   Clock times and years have an article, which merges with *da*. To ask how long something has been going on, say *Da quanto tempo?* A negative tells how long it has not happened: *Non vedo Luca da un mese*.
 
@@ -62,7 +62,7 @@ exercises:
     why: The friendship continues, so "have been" is simply *siamo*.
   how-long-live:
     order: How long have you lived here?
-    answer: Da quanto tempo abiti qui? | Abiti qui da quanto tempo?
+    answer: Da quanto tempo abiti qui? | Abiti qui da quanto tempo? | Da quanto abiti qui?
     wrong: per
     why: The question opens with *da*, and the verb stays in the present.
   not-seen-anna:
@@ -72,11 +72,11 @@ exercises:
     why: The gap is still going on, so the negative verb is in the present.
   studying-year:
     translate: I have been studying Italian for a year.
-    answer: (Io) (studio/sto studiando) (l'italiano/italiano) da un anno. | (Da un anno/È un anno che/È da un anno che) studio (l'italiano/italiano).
+    answer: (/Io) (studio/sto studiando) (l'italiano/italiano) da un anno. | (Da un anno/È un anno che/È da un anno che) studio (l'italiano/italiano).
     why: Three English verbs become the one present form *studio*.
   waiting-twenty:
     translate: We have been waiting for twenty minutes.
-    answer: (Noi) (aspettiamo/stiamo aspettando) da (venti/20) minuti. | (Sono/È da) venti minuti che aspettiamo.
+    answer: (/Noi) (aspettiamo/stiamo aspettando) da (venti/20) minuti. | (Sono/È da) venti minuti che aspettiamo.
     why: The wait is not over, so use the present with *da*.
   since-yesterday:
     translate: Luca has been here since yesterday.

@@ -67,13 +67,13 @@ exercises:
     why: The object *mi* goes directly before *chiama*.
   love-you:
     translate: I love you. (to your partner)
-    answer: (Io) ti amo.
+    answer: (/Io) ti amo.
     why: The object *ti* comes first, and the ending of *amo* means "I".
   help-me:
     translate: Can you help me? (to a friend)
-    answer: (Tu) (puoi aiutarmi/mi puoi aiutare/mi aiuti)?
+    answer: (/Tu) (puoi aiutarmi/mi puoi aiutare/mi aiuti)?
     why: The pronoun joins the infinitive or goes before *puoi*.
   invited-him:
     translate: I invited him.
-    answer: (Io) (l'ho/lo ho) invitato. | L'ho invitato io.
+    answer: (/Io) (l'ho/lo ho) invitato. | L'ho invitato io. | (/Io) ho invitato lui.
     why: The pronoun *lo* shortens before *ho*, and the participle stays masculine.

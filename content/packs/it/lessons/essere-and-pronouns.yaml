@@ -73,13 +73,13 @@ exercises:
     why: A group that you talk about is *loro*, which takes *sono*.
   i-from-rome:
     translate: I am from Rome.
-    answer: (Io) sono di Roma. | (Io) vengo da Roma.
+    answer: (/Io) sono di Roma. | (/Io) vengo da Roma.
     why: A home town follows *sono di*, and *io* can be left out.
   we-here:
     translate: We are here.
-    answer: (Noi) siamo (qui/qua).
+    answer: (/Noi) siamo (qui/qua).
     why: The form *siamo* already means "we are".
   you-from-naples:
     translate: You are from Naples. (to a friend)
-    answer: (Tu) sei di Napoli. | (Tu) vieni da Napoli.
+    answer: (/Tu) sei di Napoli. | (/Tu) vieni da Napoli.
     why: A friend is *tu*, which takes *sei*.

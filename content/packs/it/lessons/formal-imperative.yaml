@@ -9,7 +9,7 @@ note: |
   | *sentire* | *senti* | *senta* |
   | *finire* | *finisci* | *finisca* |
 
-  For most irregular verbs, take the *io* form and change *-o* to *-a*: *vado* gives *vada*, *vengo* gives *venga*, *faccio* gives *faccia* and *dico* gives *dica*. Learn four exceptions: *sia* (*essere*), *abbia* (*avere*), *dia* (*dare*) and *stia* (*stare*).
+  For most irregular verbs, take the *io* form and change *-o* to *-a*: *vado* gives *vada*, *vengo* gives *venga*, *faccio* gives *faccia* and *dico* gives *dica*. Learn five exceptions: *sia* (*essere*), *abbia* (*avere*), *sappia* (*sapere*), *dia* (*dare*) and *stia* (*stare*).
 
   For the negative, just add *non*. The word *pure* turns a command into permission: *Entri pure* is "do come in".
 
@@ -61,7 +61,7 @@ exercises:
   give-document:
     gap: Mi ___ un documento, per favore. = Give me some ID, please. (dare, polite command)
     answer: dia
-    why: The verb *dare* is one of the four exceptions.
+    why: The polite command of *dare* is irregular, and cannot be built from *do*.
   call-this-evening:
     order: Call me this evening. (polite)
     answer: Mi chiami stasera. | Stasera mi chiami.
@@ -74,7 +74,7 @@ exercises:
     why: The polite negative keeps the command form instead of using the infinitive.
   sign-here:
     translate: Sign here. (polite command)
-    answer: Firmi (pure) (qui/qua). | Firmi qui, per favore.
+    answer: Firmi (/pure) (qui/qua). | Firmi qui, per favore. | Per favore, firmi (qui/qua).
     why: The *-are* verb *firmare* ends in *-i* for *Lei*.
   dont-worry:
     translate: Don't worry. (polite command)
@@ -82,5 +82,5 @@ exercises:
     why: The order is *non*, then *si*, then the verb in *-i*.
   open-door:
     translate: Open the door. (polite command)
-    answer: Apra (pure) la porta. | Apra la porta, per favore.
+    answer: Apra (/pure) la porta. | Apra la porta, per favore. | Per favore, apra la porta.
     why: The *-ire* verb *aprire* ends in *-a* for *Lei*.

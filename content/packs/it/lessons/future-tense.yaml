@@ -1,6 +1,6 @@
 title: The future tense
 note: |
-  Italian has no word for "will". Drop the last *-e* of the infinitive and add the future endings. Verbs in *-are* also change their a to e.
+  Italian has no word for "will". Drop the last *-e* of the infinitive and add the future endings. Verbs in *-are* also change their a to e, except *fare*, *dare* and *stare*.
 
   | Person | Parlare | Partire |
   |---|---|---|
@@ -11,7 +11,7 @@ note: |
   | *voi* | *parlerete* | *partirete* |
   | *loro* | *parleranno* | *partiranno* |
 
-  The endings never vary, but some stems do: *sarò* (*essere*), *avrò* (*avere*), *andrò* (*andare*), *farò* (*fare*), *potrò* (*potere*), *dovrò* (*dovere*), *vedrò* (*vedere*) and *verrò* (*venire*). Verbs in *-care* and *-gare* add an h: *pagherò*.
+  The endings never vary, but some stems do: *sarò* (*essere*), *avrò* (*avere*), *andrò* (*andare*), *farò* (*fare*), *potrò* (*potere*), *dovrò* (*dovere*), *vedrò* (*vedere*) and *verrò* (*venire*). Verbs in *-care* and *-gare* add an h (*pagherò*), and most in *-ciare* and *-giare* lose their i (*mangerò*).
 
   Use the future for predictions, promises and distant plans. For a fixed plan, the present is enough. The future also makes a guess about now: *Sarà a casa* means "he is probably at home".
 
@@ -74,9 +74,9 @@ exercises:
     why: A forecast takes the future, with an accent on the last vowel.
   will-go-rome:
     translate: I will go to Rome. (use the future)
-    answer: (Io) andrò a Roma.
+    answer: (/Io) andrò a Roma.
     why: The verb *andare* shortens to the stem *andr-*.
   will-arrive:
     translate: They will arrive at nine. (use the future)
-    answer: (Loro) arriveranno alle (nove/9).
+    answer: (/Loro) arriveranno alle (nove/9).
     why: The stem is *arriver-*, and the "they" ending has a double n.

@@ -1,6 +1,6 @@
 title: Telling friends what to do
 note: |
-  The imperative gives instructions, advice and invitations. Between friends it is not rude. It looks like the present tense, with one exception: the *tu* form of *-are* verbs ends in *-a*.
+  The imperative gives instructions, advice and invitations. Between friends it is not rude. In regular verbs it looks like the present tense, with one exception: the *tu* form of *-are* verbs ends in *-a*.
 
   | Person | Aspettare | Prendere |
   |---|---|---|
@@ -11,7 +11,7 @@ note: |
 
   Pronouns join the end of the verb: *aspettami, prendilo, alzati*.
 
-  Five verbs have a short *tu* form: *va', fa', da', sta'* and *di'*. The first four can also be *vai, fai, dai* and *stai*. After a short form, every pronoun except *gli* doubles its first consonant: *dimmi* is "tell me" and *dammi* is "give me".
+  Five verbs have a short *tu* form: *va', fa', da', sta'* and *di'*. The first four can also be *vai, fai, dai* and *stai*. After a short form, every pronoun except *gli* doubles its first consonant: *dimmi* is "tell me" and *dammi* is "give me". *Essere* and *avere* have their own forms: *sii, siate* and *abbi, abbiate*.
 
   **Watch out:** to tell one friend not to do something, use *non* with the infinitive: *Non parlare!* The *noi* and *voi* forms simply add *non*.
 tip: You will hear *Dai!* all day. It is literally "give", but it means "come on", whether to encourage someone, hurry them or show disbelief.

@@ -63,7 +63,7 @@ exercises:
     why: An impression in the past takes this form, with *-ssero* for "they".
   didnt-think-cold:
     order: I didn't think it was cold.
-    answer: Non pensavo che facesse freddo. | Pensavo che non facesse freddo.
+    answer: Non pensavo che facesse freddo. | Pensavo che non facesse freddo. | Non pensavo facesse freddo.
     wrong: faccia
     why: After *pensavo*, *faceva* becomes *facesse*.
   left-before:
@@ -73,13 +73,13 @@ exercises:
     why: In a past sentence, *prima che* takes the imperfect subjunctive.
   thought-difficult:
     translate: I thought that it was difficult.
-    answer: (Io) (pensavo/credevo/ho pensato) (che) fosse difficile.
+    answer: (/Io) (pensavo/credevo/ho pensato) (che) fosse difficile.
     why: A past opinion turns *era* into *fosse*.
   would-like-marco:
     translate: I would like Marco to study.
-    answer: (Vorrei/Io vorrei/Mi piacerebbe) che Marco studiasse.
+    answer: (Vorrei/Io vorrei/Mi piacerebbe) che Marco studiasse. | (Vorrei/Io vorrei/Mi piacerebbe) che studiasse Marco.
     why: The conditional wish has a new subject, so use *che* and *studiasse*.
   thought-lived:
     translate: We thought that they lived here.
-    answer: (Noi) (pensavamo/credevamo) (che) (loro) (abitassero/vivessero) (qui/qua).
+    answer: (/Noi) (pensavamo/credevamo) (che) (/loro) (abitassero/vivessero) (qui/qua). | (/Noi) abbiamo (pensato/creduto) (che) (/loro) (abitassero/vivessero) qui.
     why: Both verbs are in the past, and "they" takes *-ssero*.

@@ -74,13 +74,13 @@ exercises:
     why: Age still uses *avere* in the past.
   had-dog:
     translate: I used to have a dog.
-    answer: (Io) avevo un cane. | (Una volta/Prima) avevo un cane.
+    answer: (/Io) avevo un cane. | (Una volta/Prima) avevo un cane.
     why: The verb *avere* is regular in the *imperfetto*.
   we-tired:
     translate: We were tired.
-    answer: (Noi) eravamo (stanchi/stanche).
+    answer: (/Noi) eravamo (stanchi/stanche).
     why: A past state takes the *imperfetto*, here the irregular *eravamo*.
   they-spoke:
     translate: They used to speak Italian.
-    answer: (Loro) parlavano (italiano/l'italiano/in italiano).
+    answer: (/Loro) parlavano (italiano/l'italiano/in italiano).
     why: The ending *-vano* shows both "they" and "used to".

@@ -12,7 +12,7 @@ note: |
 
   A reflexive verb already has a *si*. To avoid saying it twice, the first one becomes *ci*: *Ci si alza presto*, "people get up early".
 
-  **Watch out:** in the past, this construction always takes *essere*, even with a verb that normally takes *avere*: *Si è mangiato bene*.
+  **Watch out:** in the *passato prossimo*, this construction always takes *essere*, even with a verb that normally takes *avere*: *Si è mangiato bene*.
 tip: In Italy *il cappuccino si beve la mattina*. Nobody will refuse you one after dinner, but locals end a meal with an espresso.
 vocabulary:
   - cassa = till, checkout
@@ -45,7 +45,7 @@ exercises:
     choice: Si ___ parlato molto di questo film. = People have talked a lot about this film.
     answer: è
     wrong: ha | hanno
-    why: Impersonal *si* always forms its past with *essere*.
+    why: Impersonal *si* always forms its *passato prossimo* with *essere*.
   see-the-sea:
     gap: Da qui si ___ il mare. = From here you can see the sea. (vedere)
     answer: vede | può vedere

@@ -73,13 +73,13 @@ exercises:
     why: The book is the direct object, so she is the indirect *le*.
   write-to-him:
     translate: I write to him.
-    answer: (Io) gli scrivo. | (Io) scrivo a lui.
+    answer: (/Io) gli scrivo. | (/Io) scrivo a lui.
     why: The one word *gli* means "to him".
   spoke-to-her:
     translate: I spoke to her.
-    answer: (Io) le ho parlato. | (Io) ho parlato (con/a) lei. | (Io) ci ho parlato.
+    answer: (/Io) le ho parlato. | (/Io) ho parlato (con/a) lei. | (/Io) ci ho parlato.
     why: Put *le* before *ho* and leave the participle unchanged.
   anna-brings:
     translate: Anna brings me a coffee.
-    answer: Anna mi porta un caffè.
+    answer: Anna mi porta un caffè. | Anna porta un caffè a me.
     why: The receiver *mi* precedes the verb, and the thing follows it.

@@ -1,6 +1,6 @@
 title: Andare, fare, stare and venire
 note: |
-  Four of the most useful verbs are irregular: *andare* (to go), *fare* (to do or make), *stare* (to stay) and *venire* (to come). The first three largely rhyme with *avere*. The rows run from *io* to *loro*.
+  Four of the most useful verbs are irregular: *andare* (to go), *fare* (to do or make), *stare* (to stay) and *venire* (to come). Several forms of the first three rhyme with *hai*, *ha* and *hanno*. The rows run from *io* to *loro*.
 
   | Andare | Fare | Stare |
   |---|---|---|
@@ -62,7 +62,7 @@ exercises:
     why: Breakfast goes with *fare*, whose *io* form is *faccio*.
   they-go:
     gap: Anna e Luca ___ a casa. = Anna and Luca are going home. (andare)
-    answer: vanno
+    answer: vanno | stanno andando
     why: The *loro* form *vanno* has a double n, like *hanno*.
   take-a-walk:
     order: We take a walk.
@@ -76,13 +76,13 @@ exercises:
     why: How someone feels is expressed with *stare*.
   i-fine:
     translate: I am fine.
-    answer: (Io) sto bene.
+    answer: (/Io) sto bene.
     why: The word *bene* pairs with *stare*, not with *essere*.
   we-go-home:
     translate: We are going home.
-    answer: (Noi) (andiamo/stiamo andando/torniamo) a casa.
+    answer: (/Noi) (andiamo/stiamo andando/torniamo) a casa.
     why: The *noi* form is the regular *andiamo*, and "home" is *a casa*.
   sara-comes:
     translate: Sara is coming tomorrow.
-    answer: Sara (viene/arriva) domani. | Domani (viene/arriva) Sara. | Domani Sara viene.
+    answer: Sara (viene/arriva) domani. | Domani (viene/arriva) Sara. | Domani Sara viene. | Domani Sara arriva.
     why: One other person takes *viene*, and the present also covers plans.

@@ -72,13 +72,13 @@ exercises:
     why: Only *deve* shows the person, so *andare* stays in the infinitive.
   would-like-coffee:
     translate: I would like a coffee.
-    answer: (Io) vorrei un caffè.
+    answer: (/Io) vorrei un caffè.
     why: The form *vorrei* makes the request polite.
   must-study:
     translate: I have to study.
-    answer: (Io) devo studiare.
-    why: Obligation uses *dovere*, not *avere*.
+    answer: (/Io) devo studiare. | (/Io) ho da studiare.
+    why: English "have to" is normally *dovere*, followed directly by the infinitive.
   can-pay:
     translate: Can we pay?
-    answer: (Noi) possiamo pagare?
+    answer: (/Noi) possiamo pagare?
     why: Use the *noi* form *possiamo* and then the infinitive.

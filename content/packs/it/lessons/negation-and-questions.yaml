@@ -72,7 +72,7 @@ exercises:
     why: With no subject word, *non* opens the sentence.
   not-english:
     translate: I am not English.
-    answer: (Io) non sono inglese.
+    answer: (/Io) non sono inglese.
     why: The negation comes before *sono*, and *inglese* serves both genders.
   museum-open:
     translate: Is the museum open?
@@ -80,5 +80,5 @@ exercises:
     why: The subject goes first or last, not between *è* and the adjective.
   from-milan:
     translate: Are you from Milan? (to a friend)
-    answer: (Tu) sei di Milano? | Sei di Milano tu? | (Tu) vieni da Milano?
+    answer: (/Tu) sei di Milano? | Sei di Milano tu? | (/Tu) vieni da Milano?
     why: Only the question mark separates this from the statement.

@@ -77,7 +77,7 @@ exercises:
     why: Because *nessuno* follows the verb, *non* is needed too.
   understand-nothing:
     translate: I don't understand anything.
-    answer: (Io) non (capisco/ci capisco) (niente/nulla).
+    answer: (/Io) non (capisco/ci capisco) (niente/nulla).
     why: Italian says "I don't understand nothing".
   never-cooks:
     translate: Marco never cooks.

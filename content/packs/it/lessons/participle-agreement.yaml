@@ -68,14 +68,14 @@ exercises:
     order: The city has changed a lot.
     answer: La città è cambiata molto. | La città è molto cambiata. | È cambiata molto la città.
     wrong: ha
-    why: With no object, *cambiare* takes *essere* and agrees with the city.
+    why: The city itself changes, so *cambiare* takes *essere* and the participle agrees.
   liked-exhibition:
     translate: I liked the exhibition.
-    answer: (Mi/A me) è piaciuta la mostra. | La mostra mi è piaciuta.
+    answer: (Mi/A me) è piaciuta la mostra. | La mostra mi è piaciuta. | (Mi/A me) è piaciuta l'esposizione. | L'esposizione mi è piaciuta.
     why: The participle agrees with its subject, *la mostra*.
   wrote-them:
     translate: I wrote them. (le lettere)
-    answer: (Io) le ho scritte. | Le ho scritte io.
+    answer: (/Io) le ho scritte. | Le ho scritte io.
     why: The direct pronoun *le* gives the participle its *-e*.
   anna-finished:
     translate: Anna has finished the letter.

@@ -78,7 +78,7 @@ exercises:
     why: The verb *dire* gives *disse*, with the usual double negative.
   had-three-children:
     translate: They had three sons. (use the passato remoto)
-    answer: (Loro) ebbero (tre/3) (figli/figli maschi).
+    answer: (/Loro) ebbero (tre/3) (figli/figli maschi).
     why: The verb *avere* gives *ebbe*, and "they" adds *-ro*.
   anna-opened:
     translate: Anna opened the door. (use the passato remoto)

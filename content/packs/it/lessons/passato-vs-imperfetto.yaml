@@ -9,7 +9,7 @@ note: |
   | an action in progress | *imperfetto* | *Dormivo.* |
   | a description or habit | *imperfetto* | *Faceva caldo.* |
 
-  The two often meet in one sentence, when an event interrupts something: *Mentre dormivo, è arrivato Luca*. In the past, *mentre* (while) is followed by the *imperfetto*.
+  The two often meet in one sentence, when an event interrupts something: *Mentre dormivo, è arrivato Luca*. In the past, *mentre* (while) is normally followed by the *imperfetto*.
 
   **Watch out:** the English simple past can be either tense, so ask what the verb does in the story. Length does not decide it. Even twenty years take the *passato prossimo* if you present them as a finished whole: *Ha lavorato qui per vent'anni*.
 vocabulary:
@@ -20,6 +20,7 @@ vocabulary:
   - suonare = to ring, to play (music)
   - volta = time, occasion
   - malato = ill
+  - poi = then, afterwards
 examples:
   - <Mentre|while|connector> <dormivo|I was sleeping|verb>, <è arrivato|arrived|verb> <Luca|Luca|subject>. = While I was sleeping, Luca arrived.
   - <Siamo restati|we stayed|verb> <a casa|at home|place> <perché|because|connector> <pioveva|it was raining|verb>. = We stayed at home because it was raining.
@@ -68,11 +69,11 @@ exercises:
     why: Opening is one action, while the heat was already there.
   ate-because:
     translate: I ate because I was hungry.
-    answer: (Io) ho mangiato perché (avevo fame/ero affamato/ero affamata).
+    answer: (/Io) ho mangiato perché (avevo fame/ero affamato/ero affamata).
     why: Eating is the event, and hunger is the state behind it.
   slept-ten-hours:
     translate: I slept for ten hours.
-    answer: (Io) ho dormito (per) (dieci/10) ore.
+    answer: (/Io) ho dormito (per) (dieci/10) ore.
     why: A measured, finished period takes the *passato prossimo*.
   two-in-progress:
     translate: Anna was reading while Marco was cooking.

@@ -12,7 +12,7 @@ note: |
 
   *Venire* makes clear that you mean an action, so it is common for procedures. *Andare* is typical of rules and instructions. In these meanings both are limited to one-word tenses, such as the present, *imperfetto* and future.
 
-  **Watch out:** for a finished event, "was built" takes three words, *è stato costruito*, and both participles agree. *Era costruito* would only describe a state.
+  **Watch out:** in the *passato prossimo*, "was built" takes three words, *è stato costruito*, and both participles agree. *Era costruito* would only describe a state.
 tip: A paper ticket for a regional train *va convalidato*. Stamp it in a machine at the station before you board, or you risk a fine even though you have paid.
 vocabulary:
   - costruire = to build
@@ -83,5 +83,5 @@ exercises:
     why: The future is a one-word tense, so both *essere* and *venire* work.
   bill-must-be-paid:
     translate: The bill must be paid. (use andare)
-    answer: Il conto va pagato. | La (bolletta/fattura) va pagata.
+    answer: Il conto va pagato. | La (bolletta/fattura) va pagata. | Va pagato il conto.
     why: The one word *va* carries the meaning of "must be".

@@ -60,7 +60,7 @@ exercises:
     why: A reflexive verb takes *essere*, here in the conditional for *tu*.
   what-would-have-done:
     order: What would you have done without my help?
-    answer: Che cosa avresti fatto senza il mio aiuto? | Senza il mio aiuto che cosa avresti fatto?
+    answer: Che cosa avresti fatto senza il mio aiuto? | Senza il mio aiuto che cosa avresti fatto? | (Cosa/Che) avresti fatto senza il mio aiuto? | Senza il mio aiuto (cosa/che) avresti fatto?
     wrong: saresti
     why: The phrase with *senza* stands in for the condition, and *fare* takes *avere*.
   if-sara-had-come:
@@ -70,13 +70,13 @@ exercises:
     why: Both verbs take *essere*, and both participles agree with Sara.
   would-have-paid:
     translate: I would have paid.
-    answer: (Io) avrei pagato. | Avrei pagato io.
+    answer: (/Io) avrei pagato. | Avrei pagato io.
     why: Put the *ho* of *ho pagato* into the conditional.
   could-have-phoned:
     translate: You could have phoned. (to a friend)
-    answer: (Tu) (avresti potuto/potevi) (telefonare/chiamare).
+    answer: (/Tu) (avresti potuto/potevi) (telefonare/chiamare).
     why: The phrase *avresti potuto* is followed by an infinitive.
   had-understood:
     translate: If I had understood, I would have waited.
-    answer: Se (io) avessi capito, avrei (aspettato/atteso). | (Io) avrei (aspettato/atteso), se avessi capito.
+    answer: Se (/io) avessi capito, avrei (aspettato/atteso). | (/Io) avrei (aspettato/atteso), se avessi capito. | Se (/io) (l'avessi/lo avessi) capito, avrei (aspettato/atteso).
     why: The condition takes *avessi* and the result takes *avrei*, each with a participle.

@@ -20,7 +20,7 @@ note: |
   | *vedere, bere* | *visto, bevuto* |
   | *aprire, chiudere* | *aperto, chiuso* |
 
-  English can say just "I ate", but Italian always needs both words.
+  English can say just "I ate", but this tense always needs both words.
 vocabulary:
   - vendere = to sell
   - perdere = to lose, to miss
@@ -77,13 +77,13 @@ exercises:
     why: The word *già* usually sits between the helping verb and the participle.
   ate-pizza:
     translate: I ate a pizza.
-    answer: (Io) ho mangiato una pizza.
+    answer: (/Io) ho mangiato una pizza.
     why: The single English word "ate" becomes *ho mangiato*.
   didnt-understand:
     translate: I didn't understand.
-    answer: (Io) non ho capito.
+    answer: (/Io) non ho capito. | (/Io) non capivo.
     why: The participle of *capire* is regular, with no *-isc-*.
   saw-film:
     translate: We saw a film.
-    answer: (Noi) abbiamo (visto/guardato) un film.
+    answer: (/Noi) abbiamo (visto/guardato) un film.
     why: The usual participle of *vedere* is *visto*.

@@ -74,7 +74,7 @@ exercises:
     why: The verb *tornare* takes *essere*, with *-o* for Marco.
   we-went-italy:
     translate: We went to Italy.
-    answer: (Noi) siamo (andati/andate/stati/state) in Italia.
+    answer: (/Noi) siamo (andati/andate/stati/state) in Italia.
     why: After *siamo*, the participle must be plural.
   sister-went-out:
     translate: My sister went out.

@@ -71,7 +71,7 @@ exercises:
     why: Coffee in general still needs its article.
   like-reading:
     translate: Do you like reading? (to a friend)
-    answer: (Ti/A te) piace leggere?
+    answer: (Ti/A te) piace leggere? | Leggere ti piace? | (Ti/A te) piace la lettura?
     why: The English -ing form becomes the infinitive *leggere*.
   like-these-shoes:
     translate: I like these shoes.

@@ -50,7 +50,7 @@ exercises:
   you-pay:
     choice: Oggi ___ tu. = You're paying today.
     answer: paghi
-    wrong: pagi | paga
+    wrong: pagi | pago
     why: The h keeps the hard g of *pagare* before the *tu* ending.
   we-listen:
     gap: Noi ___ la radio. = We listen to the radio. (ascoltare)
@@ -76,13 +76,13 @@ exercises:
     why: Put *non* before *parla*; there is no word for "does".
   i-study:
     translate: I study Italian.
-    answer: (Io) studio (italiano/l'italiano).
+    answer: (/Io) studio (italiano/l'italiano).
     why: Remove *-are* from *studiare* and add *-o*.
   we-live-here:
     translate: We live here.
-    answer: (Noi) (abitiamo/viviamo) (qui/qua).
+    answer: (/Noi) (abitiamo/viviamo) (qui/qua).
     why: The ending *-iamo* shows that the subject is "we".
   they-wait:
     translate: They are waiting for Marco.
-    answer: (Loro) (aspettano/stanno aspettando) Marco.
+    answer: (/Loro) (aspettano/stanno aspettando) Marco.
     why: The verb *aspettare* includes "for", so Marco follows directly.

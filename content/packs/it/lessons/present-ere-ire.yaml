@@ -13,7 +13,7 @@ note: |
 
   Many *-ire* verbs, including *capire*, *finire* and *preferire*, insert *-isc-* in every form except *noi* and *voi*. The infinitive does not show this, so learn each one with its *io* form. The letters sc sound like "sk" in *capisco* and like "sh" in *capisci*.
 
-  **Watch out:** when you order food or drink, English "have" is *prendere*, not *avere*: *Prendo un caffè*.
+  **Watch out:** when you order food or drink, English "I'll have" is *prendere*, not *avere*: *Prendo un caffè*.
 tip: Ask for *un caffè* and you get an espresso. Ask for *un latte* and you get a glass of milk, so say *caffellatte* if you want coffee in it.
 vocabulary:
   - prendere = to take, to have (food or drink)
@@ -53,7 +53,7 @@ exercises:
     why: The *noi* form never has *-isc-*.
   you-write:
     gap: Tu ___ un messaggio. = You are writing a message. (scrivere)
-    answer: scrivi
+    answer: scrivi | stai scrivendo
     why: The *tu* ending is *-i* in all three families.
   you-all-leave:
     gap: Voi ___ oggi? = Are you all leaving today? (partire)
@@ -75,7 +75,7 @@ exercises:
     why: The *io* form of *vedere* is *vedo*, with *non* before it.
   dont-understand:
     translate: I don't understand.
-    answer: (Io) non capisco.
+    answer: (/Io) non capisco.
     why: The *io* form of *capire* has *-isc-*.
   train-leaves:
     translate: The train leaves tomorrow.
@@ -83,5 +83,5 @@ exercises:
     why: The verb *partire* has no *-isc-*, so the form is *parte*.
   we-read:
     translate: We are reading a book.
-    answer: (Noi) (leggiamo/stiamo leggendo) un libro.
+    answer: (/Noi) (leggiamo/stiamo leggendo) un libro.
     why: The plain present *leggiamo* also means "we are reading".

@@ -75,7 +75,7 @@ exercises:
     why: Weather has no subject word, and *piovere* takes *-endo*.
   i-cooking:
     translate: I am cooking. (use stare)
-    answer: (Io) sto cucinando.
+    answer: (/Io) sto cucinando.
     why: The *-are* verb *cucinare* takes *-ando*.
   cat-sleeping:
     translate: The cat is sleeping. (use stare)

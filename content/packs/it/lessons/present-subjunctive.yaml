@@ -57,7 +57,7 @@ exercises:
     why: A judgement takes the subjunctive, built on *capisco*.
   hope-you-all-well:
     gap: Spero che voi ___ bene. = I hope you are all well. (stare)
-    answer: stiate
+    answer: stiate | stiate (tutti/tutte)
     why: The *voi* subjunctive always ends in *-iate*.
   want-you-come:
     order: I want you to come with us.
@@ -66,18 +66,18 @@ exercises:
     why: Italian says "I want that you come", with the subjunctive.
   dont-think-cold:
     order: I don't think it's cold.
-    answer: Non penso che faccia freddo. | Penso che non faccia freddo.
+    answer: Non penso che faccia freddo. | Penso che non faccia freddo. | Non penso faccia freddo.
     wrong: fa
     why: After an opinion, *fa freddo* becomes *faccia freddo*.
   think-true:
     translate: I think that it is true.
-    answer: (Io) (penso/credo) (che) sia vero.
-    why: An opinion turns *è* into *sia*, however sure you feel.
+    answer: (/Io) (penso/credo) (che) sia vero.
+    why: An opinion after *penso che* turns *è* into *sia*.
   hope-anna-comes:
     translate: I hope that Anna comes.
-    answer: (Io) spero (che) (Anna venga/venga Anna). | (Io) spero che Anna verrà.
+    answer: (/Io) spero (che) (Anna venga/venga Anna). | (/Io) spero che Anna verrà. | (/Io) spero (che) (Anna arrivi/arrivi Anna).
     why: A hope takes the subjunctive, built on *vengo*.
   think-they-speak:
     translate: I think that they speak Italian.
-    answer: (Io) (penso/credo) (che) (loro) parlino (italiano/l'italiano).
+    answer: (/Io) (penso/credo) (che) (/loro) parlino (italiano/l'italiano).
     why: Add *-no* to the singular subjunctive *parli*.

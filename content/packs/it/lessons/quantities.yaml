@@ -1,6 +1,6 @@
 title: Some, a lot and too much
 note: |
-  For "some", join *di* to the noun's article: *del pane, della frutta, dei pomodori, delle mele*. With things that you cannot count, *un po' di*, "a bit of", is just as common. In a negative sentence, use the bare noun: *Non ho soldi*.
+  For "some", join *di* to the noun's article: *del pane, della frutta, dei pomodori, delle mele*. With things that you cannot count, *un po' di*, "a bit of", is just as common. A negative sentence normally has the bare noun: *Non ho soldi*.
 
   After a measure, use plain *di* with no article: *un chilo di mele, un bicchiere di vino*.
 
@@ -81,7 +81,7 @@ exercises:
     why: A container is a measure, so it takes plain *di*.
   not-much-time:
     translate: I don't have much time.
-    answer: (Io) non ho (molto/tanto) tempo. | (Io) ho poco tempo.
+    answer: (/Io) non ho (molto/tanto) tempo. | (/Io) ho poco tempo.
     why: Masculine singular *tempo* takes *molto*.
   many-shops:
     translate: There are many shops.

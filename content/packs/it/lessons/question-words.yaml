@@ -83,5 +83,5 @@ exercises:
     why: The words *dove* and *è* join as *dov'è*.
   where-from:
     translate: Where are you from? (to a friend)
-    answer: (Tu) di dove sei? | Di dove sei tu? | (Tu) da dove vieni?
+    answer: (/Tu) di dove sei? | Di dove sei tu? | (/Tu) da dove vieni?
     why: The preposition *di* moves to the front of the question.

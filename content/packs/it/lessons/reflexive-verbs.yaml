@@ -68,18 +68,18 @@ exercises:
     why: The pronoun stays next to the verb, with *non* before both.
   what-time-wake:
     order: What time do you wake up?
-    answer: A che ora ti svegli?
+    answer: A che ora ti svegli? | Ti svegli a che ora?
     wrong: si
     why: The *tu* form *svegli* needs *ti*.
   my-name:
     translate: My name is Paolo. (use chiamarsi)
-    answer: (Io) mi chiamo Paolo.
+    answer: (/Io) mi chiamo Paolo.
     why: Italian says "I call myself Paolo".
   luca-early:
     translate: Luca gets up early.
-    answer: Luca si (alza/sveglia) presto.
+    answer: Luca si alza presto.
     why: Without *si*, *alza* would mean that he lifts something.
   we-have-fun:
     translate: We have fun.
-    answer: (Noi) ci divertiamo.
+    answer: (/Noi) ci divertiamo.
     why: The verb *divertirsi* is "to amuse oneself", and *noi* takes *ci*.

@@ -70,13 +70,13 @@ exercises:
     why: English drops "that" here, but Italian must keep *che*.
   book-i-bought:
     translate: It is the book I bought.
-    answer: È il libro che (io) ho (comprato/acquistato/preso).
+    answer: È il libro che (/io) ho (comprato/acquistato/preso).
     why: The book is the direct object, so the link is *che*.
   brother-who-lives:
     translate: I have a brother who lives in Milan.
-    answer: (Io) ho un fratello che (abita/vive/sta) a Milano.
+    answer: (/Io) ho un fratello che (abita/vive/sta) a Milano.
     why: The brother is the subject of the second verb, so use *che*.
   girl-study-with:
     translate: She is the girl I study with.
-    answer: (Lei) è la ragazza con (cui/la quale) (io) studio.
+    answer: (/Lei) è la ragazza con (cui/la quale) (/io) studio.
     why: The preposition moves from the end to stand before *cui*.

@@ -70,13 +70,13 @@ exercises:
     why: The question keeps its own word *dove*, and the present becomes the *imperfetto*.
   marco-would-pay:
     translate: Marco said that he would pay.
-    answer: Marco (ha detto/disse/aveva detto) che avrebbe (pagato/pagato lui).
+    answer: Marco (ha detto/disse/aveva detto) che avrebbe (pagato/pagato lui). | Marco (ha detto/disse) che lui avrebbe pagato.
     why: After a past verb, English "would pay" becomes *avrebbe pagato*.
   told-him-wait:
     translate: I told him to wait.
-    answer: (Io) gli (ho detto/dissi) di (aspettare/attendere).
+    answer: (/Io) gli (ho detto/dissi) di (aspettare/attendere). | (/Io) (ho detto/dissi) a lui di (aspettare/attendere).
     why: The listener is the indirect *gli*, and the command becomes *di aspettare*.
   anna-was-hungry:
     translate: Anna said that she was hungry.
-    answer: Anna (ha detto/disse) (che aveva fame/di avere fame/di aver fame/che era affamata).
+    answer: Anna (ha detto/disse) (che aveva fame/di avere fame/di aver fame/che era affamata). | Anna (ha detto/disse) che lei (aveva fame/era affamata). | Anna (ha detto/disse) di essere affamata.
     why: Her *ho fame* steps back to *aveva fame*.

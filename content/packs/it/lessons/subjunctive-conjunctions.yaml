@@ -13,7 +13,7 @@ note: |
 
   The *non* in *a meno che non* does not make the verb negative. When both verbs share a subject, *prima che* becomes *prima di* and *senza che* becomes *senza*, each with an infinitive: *Ti chiamo prima di partire*.
 
-  *Perché* changes its meaning with the verb form. With the indicative it means "because", and with the subjunctive it means "so that".
+  *Perché* changes its meaning with the verb form. With the indicative it means "because", and with the subjunctive it usually means "so that".
 
   **Watch out:** *anche se*, the everyday way to say "even though", takes the indicative. So do *dopo che* and *mentre*. Compare *anche se piove* with *benché piova*.
 tip: Before an exam or interview, wish someone *in bocca al lupo*, "into the wolf's mouth". The traditional reply is *crepi*, a subjunctive meaning "may it die".
@@ -76,13 +76,13 @@ exercises:
     why: Luca is the subject of both verbs, so *senza* takes the infinitive.
   although-expensive:
     translate: I'm buying it although it is expensive. (il vino, use benché)
-    answer: (Io) lo compro, benché sia (caro/costoso). | Benché sia (caro/costoso), (io) lo compro.
+    answer: (/Io) lo compro, benché sia (caro/costoso). | Benché sia (caro/costoso), (/io) lo compro. | (/Io) lo sto comprando, benché sia (caro/costoso). | (/Io) lo (acquisto/prendo), benché sia (caro/costoso).
     why: After *benché*, *è* becomes *sia*.
   before-it-rains:
     translate: Let's go home before it rains.
-    answer: (Andiamo/Torniamo) a casa prima che (piova/cominci a piovere/inizi a piovere).
+    answer: (Andiamo/Torniamo) a casa prima che (piova/cominci a piovere/inizi a piovere). | Prima che piova, (andiamo/torniamo) a casa.
     why: The subject changes, so use *prima che* with the subjunctive *piova*.
   read-before-sleep:
     translate: I read before I sleep.
-    answer: (Io) leggo prima di (dormire/addormentarmi/andare a dormire). | Prima di (dormire/addormentarmi), (io) leggo.
+    answer: (/Io) leggo prima di (dormire/addormentarmi/andare a dormire). | Prima di (dormire/addormentarmi), (/io) leggo.
     why: One person does both things, so *prima di* takes the infinitive.

@@ -54,8 +54,8 @@ exercises:
     answer: sia
     why: The subject changes from "I" to "you", so the feeling takes the subjunctive.
   better-to-book:
-    gap: È meglio ___ un tavolo. = It's better to book a table. (prenotare)
-    answer: prenotare
+    gap: È meglio ___ un tavolo. = It's better to book a table.
+    answer: prenotare | riservare
     why: General advice names nobody, so it takes the bare infinitive.
   marco-thinks-right:
     order: Marco thinks that he himself is right.
@@ -64,18 +64,18 @@ exercises:
     why: Marco is the subject of both verbs, so the second is an infinitive.
   mother-wants:
     order: My mother wants me to study.
-    answer: Mia madre vuole che io studi. | Mia madre vuole che studi io.
+    answer: Mia madre vuole che io studi. | Mia madre vuole che studi io. | Mia madre vuole che studi.
     wrong: studiare
     why: She wants and I study, so "me" becomes the subject *io* after *che*.
   hope-we-arrive:
     translate: We hope we arrive early.
-    answer: (Noi) speriamo di arrivare (presto/in anticipo).
+    answer: (/Noi) speriamo di arrivare (presto/in anticipo).
     why: Both verbs have the subject "we", so use *di arrivare*.
   want-anna-drive:
     translate: I want Anna to drive.
-    answer: (Io) voglio che (Anna guidi/guidi Anna/sia Anna a guidare).
+    answer: (/Io) voglio che (Anna guidi/guidi Anna/sia Anna a guidare).
     why: Anna is a new subject, so *guidare* goes into the subjunctive.
   think-i-understand:
     translate: I think I understand.
-    answer: (Io) (penso/credo) di (capire/aver capito/avere capito).
+    answer: (/Io) (penso/credo) di (capire/aver capito/avere capito).
     why: The second "I" disappears into *di* and an infinitive.

@@ -65,7 +65,7 @@ exercises:
     why: A quarter of an hour is *un quarto*, not to be confused with *quattro*.
   what-time-train:
     order: At what time does the train leave?
-    answer: A che ora parte il treno? | Il treno a che ora parte?
+    answer: A che ora parte il treno? | Il treno a che ora parte? | Il treno parte a che ora?
     wrong: alle
     why: The question phrase *a che ora* is followed directly by the verb.
   half-past-ten:
@@ -75,13 +75,13 @@ exercises:
     why: The hour comes first, then *e mezza*.
   five-oclock:
     translate: It is five o'clock.
-    answer: Sono le (cinque/5/diciassette).
+    answer: Sono le (cinque/5/diciassette). | Sono le (cinque/5) in punto. | Sono le 17.
     why: Use *sono le* and the number, with no word for "o'clock".
   arrive-at-eight:
     translate: I arrive at eight.
-    answer: (Io) arrivo alle (otto/8/venti).
+    answer: (/Io) arrivo alle (otto/8/venti).
     why: A clock time takes *alle*, even before a vowel.
   leave-monday:
     translate: We leave on Monday.
-    answer: (Noi) partiamo lunedì. | Lunedì (noi) partiamo.
+    answer: (/Noi) partiamo lunedì. | Lunedì (noi) partiamo.
     why: One particular Monday needs no preposition or article.

@@ -10,7 +10,7 @@ note: |
   | 16 to 20 | *sedici, diciassette, diciotto, diciannove, venti* |
   | 30, 40, 50, 100 | *trenta, quaranta, cinquanta, cento* |
 
-  Larger numbers are written as one word: *ventidue, trentacinque*. Before a noun, *uno* behaves like the article: *un letto, una camera*.
+  Larger numbers are written as one word: *ventidue, trentacinque*. The tens lose their last vowel before *uno* and *otto*: *ventuno, trentotto*. Before a noun, *uno* behaves like the article: *un letto, una camera*.
 
   **Watch out:** casual English allows "there's two rooms", but Italian needs the plural, *ci sono due camere*. To say where a known thing is, use plain *è*.
 tip: Italy's unlucky number is 17 rather than 13, and the day that superstitious people dread is *venerdì 17*, Friday the 17th.
@@ -80,5 +80,5 @@ exercises:
     why: Several books need *ci sono* and the plural *libri*.
   museum-nearby:
     translate: Is there a museum near here?
-    answer: C'è un museo (qui/qua) vicino? | (Qui/Qua) vicino c'è un museo?
+    answer: C'è un museo (qui/qua) vicino? | (Qui/Qua) vicino c'è un museo? | C'è un museo (vicino a qui/vicino/nelle vicinanze)?
     why: To ask whether one thing exists, use *c'è* as a question.

@@ -24,6 +24,7 @@ vocabulary:
   - neve = snow (feminine)
   - spettacolo = show
   - addormentarsi = to fall asleep
+  - promesso = promised (from promettere)
 examples:
   - <Alle otto|at the eight|time> <il treno|the train|subject> <era già partito|had already left|verb>. = By eight the train had already left.
   - <Avevo|I had|verb> <fame|hunger|object> <perché|because|connector> <non|not|negation> <avevo pranzato|I had lunched|verb>. = I was hungry because I hadn't had lunch.
@@ -57,7 +58,7 @@ exercises:
     answer: arrivate
     why: After *erano*, the participle agrees with the sisters.
   you-had-promised:
-    gap: Ma tu me lo ___! = But you had promised me! (promettere, participle promesso)
+    gap: Ma tu me lo ___! = But you had promised me! (promettere)
     answer: avevi promesso
     why: The earlier promise needs *avevi* and the participle.
   never-seen-snow:
@@ -69,10 +70,10 @@ exercises:
     order: The show had already begun.
     answer: Lo spettacolo era già cominciato. | Era già cominciato lo spettacolo.
     wrong: aveva
-    why: With no object, *cominciare* takes *essere*.
+    why: The show itself begins, so *cominciare* takes *essere*.
   already-eaten:
     translate: I had already eaten.
-    answer: (Io) avevo già mangiato. | (Io) avevo mangiato già.
+    answer: (/Io) avevo già mangiato. | (/Io) avevo mangiato già.
     why: Change the *ho* of *ho mangiato* to *avevo*.
   luca-gone-home:
     translate: Luca had gone home.
@@ -80,5 +81,5 @@ exercises:
     why: English "had" is *era* here, because *andare* takes *essere*.
   they-had-sold:
     translate: They had sold the house.
-    answer: (Loro) avevano venduto (la) casa.
+    answer: (/Loro) avevano venduto (la) casa.
     why: Use *avevano* with the unchanged participle *venduto*.

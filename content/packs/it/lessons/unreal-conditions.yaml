@@ -47,7 +47,7 @@ exercises:
     why: This "could" follows *se*, so it is subjunctive rather than conditional.
   won-lottery:
     gap: Che cosa faresti se ___ alla lotteria? = What would you do if you won the lottery? (vincere)
-    answer: vincessi
+    answer: vincessi | tu vincessi
     why: The win is only imagined, and *faresti* shows that the subject is *tu*.
   anna-happier:
     gap: Se lavorasse meno, Anna ___ più felice. = If she worked less, Anna would be happier. (essere)
@@ -55,11 +55,11 @@ exercises:
     why: This half is the result, so it takes the conditional.
   if-we-left:
     gap: Se ___ adesso, arriveremmo alle sei. = If we left now, we would arrive at six. (partire)
-    answer: partissimo
+    answer: partissimo | noi partissimo
     why: The result *arriveremmo* pairs with the imperfect subjunctive for *noi*.
   if-i-were-you:
     order: If I were you, I would accept the offer.
-    answer: Se fossi in te accetterei l'offerta. | Accetterei l'offerta se fossi in te.
+    answer: Se fossi in te accetterei l'offerta. | Accetterei l'offerta se fossi in te. | Se fossi te accetterei l'offerta. | Accetterei l'offerta se fossi te.
     wrong: sarei
     why: The set phrase *se fossi in te* is followed by the conditional.
   would-tell:
@@ -69,13 +69,13 @@ exercises:
     why: The subjunctive stays with *se* whichever half comes first.
   could-come:
     translate: If I could, I would come.
-    answer: Se (io) potessi, (verrei/ci verrei). | (Io) verrei, se potessi.
+    answer: Se (/io) potessi, (verrei/ci verrei). | (/Io) verrei, se potessi. | Se (/io) potessi, io verrei. | Verrei, se io potessi.
     why: The condition is *potessi* and the result is *verrei*.
   had-time-read:
     translate: If I had time, I would read.
-    answer: Se (io) avessi (tempo/il tempo), leggerei. | (Io) leggerei, se avessi (tempo/il tempo).
+    answer: Se (/io) avessi (tempo/il tempo), leggerei. | (/Io) leggerei, se avessi (tempo/il tempo). | Se (/io) avessi tempo, io leggerei. | Leggerei, se io avessi tempo.
     why: This "had" is imagined rather than past, so it is *avessi*.
   luca-studied:
     translate: If Luca studied, he would understand.
-    answer: Se Luca studiasse, capirebbe. | Luca capirebbe, se studiasse. | Se studiasse, Luca capirebbe.
+    answer: Se Luca studiasse, capirebbe. | Luca capirebbe, se studiasse. | Se studiasse, Luca capirebbe. | Se Luca studiasse, lui capirebbe.
     why: In the third person, *-sse* marks the condition and *-ebbe* the result.

@@ -20,7 +20,7 @@ words:
   prego:
     expression: prego = you're welcome, go ahead
     note: It offers something or answers thanks. To ask for something, say *per favore*.
-    example: <Prego|go ahead|expression>, <può entrare|you can enter|verb>. = Please, you can come in.
+    example: <Prego|go ahead|expression>, <può entrare|you can enter|verb>. = Go ahead, you can come in.
     lesson: modal-verbs
   per-favore:
     expression: per favore = please
