@@ -27,6 +27,7 @@ export function ChoiceInput({
           <Touchable
             key={option}
             role="radio"
+            aria-label={option}
             aria-checked={isSelected}
             disabled={isLocked}
             onPress={() => {
