@@ -8,6 +8,7 @@ import type { Pack } from '@/types/pack';
 import { GENERATED_DIRECTORY, PACKS_DIRECTORY } from '@/scripts/paths';
 import { compilePack } from './pack';
 import { ProblemList } from './problems';
+import { compileProofreading } from './proofreading/compile';
 
 function writeGeneratedFile(name: string, contents: string): void {
   const filePath = path.join(GENERATED_DIRECTORY, name);
@@ -31,13 +32,14 @@ function countByLevel(items: { level: Level }[]): string {
   return `${items.length} (${counts.join('/')})`;
 }
 
-function describeCounts(pack: Pack): string {
+function describeCounts(pack: Pack, ruleCount: number): string {
   const exerciseCount = pack.lessons.flatMap((lesson) => lesson.exercises).length;
   return [
     `${pack.languageCode}: lessons ${countByLevel(pack.lessons)}`,
     `exercises ${exerciseCount}`,
     `words ${countByLevel(pack.words)}`,
     `scenarios ${countByLevel(pack.scenarios)}`,
+    `proofreading rules ${ruleCount}`,
   ].join(', ');
 }
 
@@ -45,7 +47,8 @@ function buildLanguage(language: Language): void {
   const directory = path.join(PACKS_DIRECTORY, language.code);
   const source = { language, directory, problems: new ProblemList() };
   const pack = compilePack(source);
-  if (!pack || source.problems.messages.length > 0) {
+  const proofreading = pack && compileProofreading(source, pack);
+  if (!pack || !proofreading || source.problems.messages.length > 0) {
     for (const message of source.problems.messages) {
       console.error(`content/packs/${language.code}/${message}`);
     }
@@ -53,7 +56,8 @@ function buildLanguage(language: Language): void {
     return;
   }
   writeGeneratedFile(`${language.code}.json`, JSON.stringify(pack));
-  console.log(describeCounts(pack));
+  writeGeneratedFile(`proofreading/${language.code}.json`, JSON.stringify(proofreading));
+  console.log(describeCounts(pack, proofreading.rules.length));
 }
 
 const requestedCodes = process.argv.slice(2);

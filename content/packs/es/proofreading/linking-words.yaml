@@ -1,0 +1,170 @@
+sets:
+  starts-with-i: { matching: '^h?[ií][^aeou]' }
+  starts-with-o: { matching: '^h?[oó].' }
+  # Given names that are not also places, brands or titles.
+  given-name: >
+    ana maría juan pedro luis carlos josé miguel marta laura pablo lucía elena jorge javier manuel
+    isabel andrés raúl alberto roberto antonio
+  relative: >
+    madre padre padres mamá papá hermano hermana hermanos hermanas abuelo abuela abuelos amigo amiga
+    amigos amigas tío tía tíos primo prima primos novio novia esposo esposa hijo hija hijos familia
+  # First-person forms only: after a third-person verb the noun could be its subject.
+  verb-of-meeting: >
+    veo vemos vi vimos visito visitamos visité conozco conocemos conocí conocimos ayudo ayudamos
+    ayudé amo extraño invito invité llamé
+  irregular-comparative: mejor peor mejores peores
+  weather-noun: calor frío sol viento
+  pronoun-preposition: para sin
+  object-pronoun: lo la los las
+
+tables:
+  contraction: a>al de>del
+  with-pronoun: mí>conmigo yo>conmigo ti>contigo tú>contigo migo>conmigo tigo>contigo
+  after-preposition: yo>mí tú>ti
+  much: hambre>mucha sed>mucha prisa>mucha suerte>mucha sueño>mucho miedo>mucho calor>mucho frío>mucho sol>mucho viento>mucho
+
+rules:
+  contraction:
+    pattern: '[{preposition: contraction} el] {next: word !name}'
+    unless:
+      - el ({function-word !modifier}/{present !infinitive}/{verb-like !masculine-noun}/les/los/las/depende/salvador/cairo/paso/vino)
+      - el {word !noun !modifier !pack.noun !weekday !digits}
+    replacement: '{contraction(preposition)}'
+    reason: '*{preposition}* and *el* always join into *{new}*.'
+    lesson: ir-and-near-future
+    wrong: Voy a el parque. → Voy al parque. | Vengo de el mercado. → Vengo del mercado.
+    right: Voy a El Salvador. | Se lo di a él.
+
+  me-before-verb:
+    pattern: '@clause-start (no) [mi] {verb = gusta/gustan/gustaría/encanta/encantan/llamo/duele}'
+    replacement: me
+    reason: Before the verb *{verb}* the word is *me*; *mi* means "my".
+    lesson: indirect-object-pronouns
+    wrong: Mi llamo Ana. → Me llamo Ana.
+    right: Mi gusto es otro.
+
+  mi-before-noun:
+    pattern: '[me] {noun = madre/padre/mamá/papá/hermano/hermana/abuelo/abuela/familia/amigo/amiga/novio/novia/tío/tía}'
+    replacement: mi
+    reason: '"My" before *{noun}* is *mi*, not *me*.'
+    lesson: possessives
+    wrong: Me madre canta. → Mi madre canta.
+    right: Me ayuda mucho.
+
+  de-after-adverb:
+    pattern: ['({noun} (está/están)/vivo/vivimos) (muy) [cerca/lejos] (la/mi/su) {noun: singular-noun !time-noun} $']
+    replacement: '{old} de'
+    reason: '*{old}* needs *de* before a place such as *{noun}*.'
+    lesson: estar
+    wrong: Vivo cerca la playa. → Vivo cerca de la playa.
+    right: ¿Está cerca la playa?
+
+  conmigo:
+    pattern: ['[con {pronoun: with-pronoun}] (@clause-end/a/al/en/hoy/mañana)']
+    replacement: '{with-pronoun(pronoun)}'
+    reason: '*Con* joins this pronoun in one word: *{new}*.'
+    lesson: prepositional-pronouns
+    wrong: ¿Vienes con mí? → ¿Vienes conmigo?
+    right: Voy con mi madre.
+
+  pronoun-after-preposition:
+    pattern: '{preposition: pronoun-preposition} [yo/tú] @clause-end'
+    replacement: '{after-preposition(old)}'
+    reason: After *{preposition}*, *{old}* becomes *{new}*.
+    lesson: prepositional-pronouns
+    wrong: Es para tú. → Es para ti.
+    right: Entre tú y yo. | Háblame de tú.
+
+  thanks-for:
+    pattern: (^/,/muchas) gracias [para] (el/la/los/las/tu/tus/su/sus/todo/{infinitive}/$)
+    replacement: por
+    reason: 'Thanks are given with *por*: *gracias por*, not *gracias para*.'
+    lesson: por-vs-para
+    wrong: Gracias para tu ayuda. → Gracias por tu ayuda.
+    right: Le di las gracias para ser amable.
+
+  personal-a:
+    pattern:
+      - '[{verb-of-meeting}] {person: word given-name}'
+      - '[{verb-of-meeting}/visitar/ayudar] (mi/mis/tu/tus/su/sus) {person: relative}'
+    unless: ['(me/es/muy/qué/un/el/al) (llamé/extraño/amo/visitar/ayudar)', '{word given-name} {name}', familia]
+    replacement: '{old} a'
+    reason: A person as the object, here *{person}*, needs *a* after *{old}*.
+    lesson: personal-a
+    wrong: Veo Ana. → Veo a Ana. | Visito mis abuelos. → Visito a mis abuelos.
+    right: Visito Madrid. | Veo Netflix. | Me llamo Ana. | Tengo mis amigos aquí.
+
+  mucho-with-noun:
+    pattern: '(@have/hace/hacía/hizo) [muy] {noun: much}'
+    unless: muy frío (el/la/los/las/mi/un)
+    replacement: '{much(noun)}'
+    reason: '*{noun}* is a noun here, so it takes *{new}*, not *muy*.'
+    lesson: muy-vs-mucho
+    wrong: Tengo muy hambre. → Tengo mucha hambre. | Hace muy calor. → Hace mucho calor.
+    right: El té está muy frío.
+
+  muy-with-adjective:
+    pattern: '(@be/estoy/estás/estamos) [mucho] ({next: adjective !noun}/{next: wellbeing}) (@clause-end/y)'
+    unless: mucho (frío/mal)
+    replacement: muy
+    reason: '"Very" before *{next}* is *muy*, not *mucho*.'
+    lesson: muy-vs-mucho
+    wrong: Es mucho bonito. → Es muy bonito.
+    right: Es mucho mejor. | Es mucho trabajo.
+
+  double-comparative:
+    pattern: '(@be/mucho) [más {comparative: irregular-comparative}]'
+    replacement: '{comparative}'
+    reason: '*{comparative}* is already a comparative, so it takes no *más*.'
+    lesson: comparatives
+    wrong: Es más mejor. → Es mejor.
+    right: Cuanto más mejor.
+
+  weather-with-hacer:
+    pattern: '(^/hoy) [es/está] (mucho) {noun: weather-noun} (hoy/afuera/aquí)'
+    unless: (es/está) frío
+    replacement: hace
+    reason: 'Weather takes *hacer*: *hace {noun}*.'
+    lesson: weather
+    wrong: Es calor hoy. → Hace calor hoy.
+    right: Está frío hoy.
+
+  y-before-i:
+    pattern: '{word} [y] {next: starts-with-i pack.text}'
+    replacement: e
+    reason: '*Y* becomes *e* before an i sound, as in *{next}*.'
+    lesson: written-accents
+    wrong: Hablo español y inglés. → Hablo español e inglés.
+    right: Agua y hielo. | ¿Y Inés?
+
+  o-before-o:
+    pattern: '{word} [o] {next: starts-with-o pack.text}'
+    replacement: u
+    reason: '*O* becomes *u* before an o sound, as in *{next}*.'
+    lesson: written-accents
+    wrong: Siete o ocho. → Siete u ocho.
+    right: Seis o siete.
+
+  article-before-date:
+    pattern: (cumpleaños/fiesta/boda/examen) [es] ({digits}/{number-word}) de {month}
+    replacement: es el
+    reason: 'The date of an event takes *el*: *es el* and then the day.'
+    lesson: telling-time
+    wrong: Mi cumpleaños es 5 de mayo. → Mi cumpleaños es el 5 de mayo.
+    right: Hoy es 5 de mayo.
+
+  plural-hours:
+    pattern: '(^/ahora/ya) [es] las @number (@clause-end/y/de la/en punto/menos)'
+    replacement: son
+    reason: 'Hours from two onwards are plural: *son las*, not *es las*.'
+    lesson: telling-time
+    wrong: Es las tres. → Son las tres.
+    right: Es la una. | La mejor hora es las tres.
+
+  le-before-lo:
+    pattern: '[le/les] {object: object-pronoun} {word}'
+    replacement: se
+    reason: '*{old}* becomes *se* before *{object}*.'
+    lesson: double-object-pronouns
+    wrong: Le lo doy. → Se lo doy.
+    right: Le doy la llave.

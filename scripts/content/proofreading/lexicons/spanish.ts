@@ -1,0 +1,100 @@
+import { removeAccents } from '@/rules/orthography';
+
+import type { Lexicon } from '../lexicon';
+import { listAccentCorrections, listAccentRestorations } from './accents';
+import { listEnglishWords } from './english';
+import { HunspellDictionary, type DictionaryEntry } from './hunspell';
+
+const CONJUGATION_FLAG = /[REIX]/;
+/** Attached pronouns, which the dictionary lists only for verbs in common use. */
+const CLITIC_FLAG = /[À-ú]/;
+/** Suffixes that derive nouns: -ción, -dura, -aje, -ancia, -idad, -ería, -eza, -ismo, -miento. */
+const NOUN_SUFFIX_FLAG = /[ABCFJKLMOPQ]/;
+const LETTER_GROUPS = ['aá', 'eé', 'ií', 'oó', 'uú'];
+const PLURAL_FLAG = 'S';
+const FEMININE_FLAG = 'G';
+const PARTICIPLE_FLAG = 'D';
+/** Vosotros forms and literary subjunctives, left out to keep the tables small. */
+const RARE_VERB_FORM = /(áis|éis|ais|eis|[áé][sr]emos)$/;
+
+function findOnlyForm(forms: string[], ending: RegExp): string | undefined {
+  const [form, ...otherForms] = new Set(forms.filter((candidate) => ending.test(candidate)));
+  return otherForms.length === 0 ? form : undefined;
+}
+
+/** The dictionary does not label forms, so the two present moods are told by length and ending. */
+function addSubjunctive(lexicon: Lexicon, infinitive: string, forms: string[]): void {
+  const shortForms = forms.filter((form) => form.length <= infinitive.length + 1);
+  const endings = infinitive.endsWith('ar') ? [/as$/, /es$/] : [/es$/, /[^í]as$/];
+  const [indicative, subjunctive] = endings.map((ending) =>
+    findOnlyForm(shortForms, ending)?.slice(0, -1),
+  );
+  if (!indicative || !subjunctive) return;
+  lexicon.addEntries(
+    'lexicon.subjunctive',
+    ['', 's', 'n'].map((ending) => [indicative + ending, subjunctive + ending]),
+  );
+}
+
+function addEntry(lexicon: Lexicon, dictionary: HunspellDictionary, entry: DictionaryEntry): void {
+  const { stem, flags } = entry;
+  const addPlural = (singular: string): void => {
+    const [plural] = dictionary.applyFlag(singular, PLURAL_FLAG);
+    if (!plural) return;
+    lexicon.addEntries('lexicon.plural', [[singular, plural]]);
+    lexicon.addWords('lexicon.common', [singular, plural]);
+  };
+  const isCommonVerb = flags.some((flag) => CLITIC_FLAG.test(flag));
+  const conjugatedForms: string[] = [];
+
+  lexicon.addWords('lexicon.common', [stem]);
+  for (const flag of flags) {
+    const forms = dictionary.applyFlag(stem, flag);
+    if (CONJUGATION_FLAG.test(flag)) {
+      conjugatedForms.push(...forms);
+      lexicon.addWords('lexicon.verb', forms);
+      if (!isCommonVerb) continue;
+    }
+    lexicon.addWords(CLITIC_FLAG.test(flag) ? 'lexicon.verb-with-clitic' : 'lexicon.common', forms);
+    const singulars = forms.filter((form) => !form.endsWith('s'));
+    if (flag === PLURAL_FLAG) addPlural(stem);
+    if (flag === PARTICIPLE_FLAG) lexicon.addWords('lexicon.participle', forms);
+    if (flag === FEMININE_FLAG || NOUN_SUFFIX_FLAG.test(flag)) singulars.forEach(addPlural);
+    if (flag === FEMININE_FLAG && singulars[0]) {
+      lexicon.addEntries('lexicon.feminine', [[stem, singulars[0]]]);
+    }
+  }
+  if (conjugatedForms.length > 0) lexicon.addWords('lexicon.infinitive', [stem]);
+  if (isCommonVerb) addSubjunctive(lexicon, stem, conjugatedForms);
+}
+
+export function addSpanishLexicon(lexicon: Lexicon, packWords: Set<string>): void {
+  const dictionary = new HunspellDictionary('dictionary-es');
+  lexicon.addWords('lexicon.foreign', listEnglishWords());
+  for (const { stem, flags } of dictionary.entries) {
+    if (/\p{Lu}/u.test(stem)) {
+      lexicon.addWords('lexicon.name', [removeAccents(stem.toLowerCase())]);
+      continue;
+    }
+    const prefixFlags = flags.filter((flag) => dictionary.isPrefixFlag(flag));
+    const suffixFlags = flags.filter((flag) => !prefixFlags.includes(flag));
+    for (const word of [stem, ...prefixFlags.flatMap((flag) => dictionary.applyFlag(stem, flag))]) {
+      addEntry(lexicon, dictionary, { stem: word, flags: suffixFlags });
+    }
+  }
+  const wordSets = ['common', 'verb', 'verb-with-clitic'].map(
+    (name) => lexicon.sets.get(`lexicon.${name}`) ?? new Set<string>(),
+  );
+  const commonForms = [...(wordSets[0] ?? [])].filter((form) => !RARE_VERB_FORM.test(form));
+  const isWord = (spelling: string): boolean => wordSets.some((set) => set.has(spelling));
+  lexicon.addEntries('lexicon.accented', listAccentRestorations(commonForms, isWord));
+  const nominalForms = new Set([...(lexicon.tables.get('lexicon.plural') ?? [])].flat());
+  lexicon.addEntries(
+    'lexicon.accented-noun',
+    listAccentRestorations(nominalForms, (spelling) => nominalForms.has(spelling)),
+  );
+  lexicon.addEntries(
+    'lexicon.misaccented',
+    listAccentCorrections(packWords, LETTER_GROUPS, isWord),
+  );
+}
