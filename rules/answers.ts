@@ -32,9 +32,12 @@ function foldCase(word: string, languageCode: LanguageCode): string {
   return toLowerCase(word, languageCode).replace(/œ/g, 'oe').replace(/æ/g, 'ae');
 }
 
-/** What remains of a lower-case word's spelling once it is written in capitals. */
-function applyCapitalSpelling(word: string, languageCode: LanguageCode): string {
-  return languageCode === 'el' ? removeAccents(word) : word.replace(/ß/g, 'ss');
+/** Compares two lower-cased words by what capitals can show: no ß, no tonos and a single sigma. */
+function isSameInCapitals(typed: string, accepted: string, languageCode: LanguageCode): boolean {
+  if (languageCode !== 'el') return typed === accepted.replace(/ß/g, 'ss');
+  // Without the tonos a vowel pair can gain a diaeresis: τσάι is ΤΣΑΪ.
+  const typedWithoutDiaeresis = typed.normalize('NFD').replace(/\u0308/g, '');
+  return typedWithoutDiaeresis.toUpperCase() === removeAccents(accepted).toUpperCase();
 }
 
 function isSameWord(typed: string, accepted: string, languageCode: LanguageCode): boolean {
@@ -43,7 +46,7 @@ function isSameWord(typed: string, accepted: string, languageCode: LanguageCode)
   if (typedWord === acceptedWord) return true;
   if (languageCode === 'ar') return isSameArabicWord(typedWord, acceptedWord);
   const isInCapitals = typed.length > 1 && !/\p{Ll}/u.test(typed);
-  return isInCapitals && typedWord === applyCapitalSpelling(acceptedWord, languageCode);
+  return isInCapitals && isSameInCapitals(typedWord, acceptedWord, languageCode);
 }
 
 export function isCorrectAnswer(

@@ -21,8 +21,8 @@ const LIGATURES: Record<string, string> = {
   ﷲ: 'الله',
 };
 
-/** Format characters, variation selectors and the Arabic tatweel. */
-const INVISIBLE_CHARACTERS = /\p{Cf}|[\ufe00-\ufe0f]|\u0640/gu;
+/** Format characters, variation selectors, the grapheme joiner, the Hangul filler and the tatweel. */
+const INVISIBLE_CHARACTERS = /\p{Cf}|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]|\u034f|\u3164|\u0640/gu;
 
 /** Removes the differences that come from a keyboard or a paste rather than from the writer. */
 export function foldKeyboardVariants(text: string): string {
@@ -42,10 +42,10 @@ export function foldKeyboardVariants(text: string): string {
     )
     .replace(/[\ufb00-\ufb04\ufdf2]/g, (character) => LIGATURES[character] ?? character)
     .normalize('NFC')
-    .replace(/[‘’‚‛ʼ′`´]/g, "'")
+    .replace(/[‘’‚‛ʼ′`´\u0384\u1fbd\u1fbf]/g, "'")
     .replace(/[“”„‟]|«\s*|\s*»/g, '"')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/…/g, '...')
+    .replace(/[…‥⋯]/g, '...')
     .replace(/\s+/g, ' ')
     .trim();
 }
