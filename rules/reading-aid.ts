@@ -7,11 +7,15 @@ const SPOKEN_FORMS: Record<string, string> = {
   は: 'わ',
   へ: 'え',
   を: 'お',
-  では: 'でわ',
   には: 'にわ',
+  じつは: 'じつわ',
+  または: 'またわ',
   こんにちは: 'こんにちわ',
   こんばんは: 'こんばんわ',
 };
+
+/** The particle は with no space before it: after katakana, and in ては and では. */
+const ATTACHED_PARTICLE = /([ァ-ヺーてで])は(?=$|あり|な[いか]|いけ)/;
 
 /** Hepburn spellings that wanakana lacks. It looks katakana up by their hiragana. */
 const LOANWORD_SYLLABLES = {
@@ -29,7 +33,10 @@ const LOANWORD_SYLLABLES = {
 const removeSpaces = (text: string): string => text.replace(/\s/g, '');
 
 function romanizeKana(reading: string): string {
-  const spokenKana = reading.replace(/[ぁ-ゖァ-ヺー]+/g, (word) => SPOKEN_FORMS[word] ?? word);
+  const spokenKana = reading.replace(
+    /[ぁ-ゖァ-ヺー]+/g,
+    (word) => SPOKEN_FORMS[word] ?? word.replace(ATTACHED_PARTICLE, '$1わ'),
+  );
   return toRomaji(spokenKana, { customRomajiMapping: LOANWORD_SYLLABLES }).replace(
     /([.,!?])(?=\p{L})/gu,
     '$1 ',

@@ -17,8 +17,9 @@ export interface MarkedDifference {
   after: TextSpan[];
 }
 
-const WORD_OR_CHARACTER = /[\p{L}\p{M}\p{N}\p{Cf}'’-]+|[^]/gu;
+const WORD_OR_CHARACTER = /[\p{L}\p{M}\p{N}\p{Cf}'’-]+|[^][\p{M}\p{Emoji_Modifier}]*/gu;
 const isWord = (token: string): boolean => /[\p{L}\p{N}]/u.test(token);
+const hasCapital = (token: string): boolean => /\p{Lu}/u.test(token);
 const isVisible = (token: string): boolean => token.trim() !== '';
 
 /** Words and the characters between them; whole graphemes in a language without spaces. */
@@ -42,11 +43,23 @@ function mergeSpans(tokens: TextSpan[]): TextSpan[] {
   return spans;
 }
 
+function isSameToken(left: string, right: string, languageCode: LanguageCode): boolean {
+  return (
+    foldKeyboardVariants(left) === foldKeyboardVariants(right) ||
+    isCorrectAnswer(left, [right], languageCode)
+  );
+}
+
+function isSameTokenAndCase(left: string, right: string, languageCode: LanguageCode): boolean {
+  return hasCapital(left) === hasCapital(right) && isSameToken(left, right, languageCode);
+}
+
 function compareTokens(
   before: string,
   after: string,
   languageCode: LanguageCode,
   isCompared: (token: string) => boolean,
+  isEqual: typeof isSameToken,
 ): MarkedDifference {
   const toTokens = (text: string): TextSpan[] =>
     splitTokens(text, languageCode).map((token) => ({ text: token, isMarked: false }));
@@ -55,11 +68,7 @@ function compareTokens(
   const changes = diffArrays(
     beforeTokens.filter(({ text }) => isCompared(text)),
     afterTokens.filter(({ text }) => isCompared(text)),
-    {
-      comparator: (left, right) =>
-        foldKeyboardVariants(left.text) === foldKeyboardVariants(right.text) ||
-        isCorrectAnswer(left.text, [right.text], languageCode),
-    },
+    { comparator: (left, right) => isEqual(left.text, right.text, languageCode) },
   );
   for (const change of changes) {
     for (const token of change.value) token.isMarked = change.added || change.removed;
@@ -67,17 +76,19 @@ function compareTokens(
   return { before: mergeSpans(beforeTokens), after: mergeSpans(afterTokens) };
 }
 
-/** Marks the words that differ. Punctuation is marked only when no word does. */
+/** Marks the words that differ. Punctuation and case are marked only when no word does. */
 export function markDifference(
   before: string,
   after: string,
   languageCode: LanguageCode,
 ): MarkedDifference {
-  const wordDifference = compareTokens(before, after, languageCode, isWord);
+  const wordDifference = compareTokens(before, after, languageCode, isWord, isSameToken);
   const hasMarks = [...wordDifference.before, ...wordDifference.after].some(
     (span) => span.isMarked,
   );
-  return hasMarks ? wordDifference : compareTokens(before, after, languageCode, isVisible);
+  return hasMarks
+    ? wordDifference
+    : compareTokens(before, after, languageCode, isVisible, isSameTokenAndCase);
 }
 
 /** The accepted form that the learner was aiming at: the first of those sharing the most words. */

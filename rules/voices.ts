@@ -31,7 +31,7 @@ export function chooseVoice(voices: readonly Voice[], language: Language): Voice
   return undefined;
 }
 
-const MARKUP = /<\/?[a-z][^<>]*>|[*_`#~|]/gi;
+const MARKUP = /<\/?[a-z][^<>]*>|\]\([^()\s]*\)|[*_`#~|[\]]/gi;
 const EMOJI =
   /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u20e3|\ufe0f|(?<![\p{L}\u094d])\u200d/gu;
 
