@@ -61,6 +61,7 @@ export function compileExercise(id: string, entry: unknown, language: Language):
   const [type, promptValue] = readKindKey(rest, EXERCISE_TYPES);
   const wrongOptions = splitList(wrong);
   const answers = type === 'choice' ? [answer] : expandAnswers(answer, code);
+  if (answers.length === 0) throw new Error('"answer" lists no accepted form');
   const accepted = type === 'choice' ? answers : listAcceptedForms(answers, commaMatters, code);
   const ungradable = accepted.find((form) => !isCorrectAnswer(form, [form], code));
   if (ungradable !== undefined) throw new Error(`the answer "${ungradable}" has no letters`);
