@@ -1,0 +1,28 @@
+import { listReadingLines } from '@/rules/reading-aid';
+
+test('a language other than Japanese shows its reading unchanged', () => {
+  expect(listReadingLines('你好', 'nǐ hǎo', 'zh')).toEqual(['nǐ hǎo']);
+});
+
+test('Japanese with kanji shows kana, then romaji', () => {
+  expect(listReadingLines('本です', 'ほん です', 'ja')).toEqual(['ほん です', 'hon desu']);
+});
+
+test('Japanese in kana alone shows only romaji', () => {
+  expect(listReadingLines('ほんです', 'ほん です', 'ja')).toEqual(['hon desu']);
+});
+
+test.each([
+  ['はは は へや へ', 'haha wa heya e'],
+  ['みず を', 'mizu o'],
+  ['はい、こんにちは。', 'hai, konnichiwa.'],
+  ['それでは', 'soredewa'],
+  ['じつは', 'jitsuwa'],
+  ['ケンは', 'kenwa'],
+  ['はたらいては', 'hataraitewa'],
+  ['わけではありません', 'wakedewaarimasen'],
+  ['きって', 'kitte'],
+  ['カフェ', 'kafe'],
+])('"%s" is romanized as it is spoken: "%s"', (reading, expected) => {
+  expect(listReadingLines(reading, reading, 'ja')).toEqual([expected]);
+});
