@@ -56,7 +56,8 @@ function serializeValue(key: string, value: unknown): string {
  */
 export class Database {
   private readonly enqueueTask = createTaskQueue();
-  private pendingRollback: Entries | null = null;
+  /** The old value of each uncommitted write, oldest first. It outlasts a rollback that fails. */
+  private undoLog: Entries = [];
   private isClosed = false;
 
   private constructor(
@@ -68,7 +69,8 @@ export class Database {
   /** Rolls back the transaction, if any, that was in flight when the app last stopped. */
   static async open(store: KeyValueStore, onQuarantine: (key: string) => void): Promise<Database> {
     const database = new Database(store, new Set(await store.getAllKeys()), onQuarantine);
-    database.pendingRollback = (await database.read(JOURNAL_KEY, entriesSchema)) ?? null;
+    const journal = await database.read(JOURNAL_KEY, entriesSchema);
+    if (journal) database.undoLog = [[JOURNAL_KEY, null], ...journal];
     await database.rollBack();
     return database;
   }
@@ -82,7 +84,8 @@ export class Database {
    * Rejects when the store fails, so that a failed read is never taken for an empty one.
    */
   async read<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
-    const text = await this.store.getItem(key);
+    const undoEntry = this.undoLog.find(([undoKey]) => undoKey === key);
+    const text = undoEntry ? undoEntry[1] : await this.store.getItem(key);
     if (text === null) return undefined;
     const value = parseStoredValue(text, schema);
     if (value === undefined) {
@@ -113,7 +116,11 @@ export class Database {
 
   /** Removes keys that nothing refers to any more. Not atomic, and needs no free space. */
   purge(keys: readonly string[]): Promise<void> {
-    return this.enqueue(() => this.writeEntries(keys.map((key) => [key, null])));
+    return this.enqueue(async () => {
+      // Until it is rolled back, an uncommitted write may still refer to `keys`.
+      await this.rollBack();
+      await this.writeEntries(keys.map((key) => [key, null]));
+    });
   }
 
   /** Resolves when the queued transactions have ended. Later ones reject. */
@@ -133,21 +140,22 @@ export class Database {
   private async commit(changes: Entries): Promise<void> {
     try {
       await this.rollBack();
-      if (changes.length === 1) return await this.writeEntries(changes);
-
       const oldEntries: Entries = await Promise.all(
         changes.map(async ([key]): Promise<Entries[number]> => [
           key,
           await this.store.getItem(key),
         ]),
       );
-      this.pendingRollback = oldEntries;
-      await this.writeEntries([
-        [JOURNAL_KEY, serializeValue(JOURNAL_KEY, oldEntries)],
-        ...changes,
-        [JOURNAL_KEY, null],
-      ]);
-      this.pendingRollback = null;
+      const writes: Entries =
+        changes.length === 1
+          ? changes
+          : [
+              [JOURNAL_KEY, serializeValue(JOURNAL_KEY, oldEntries)],
+              ...changes,
+              [JOURNAL_KEY, null],
+            ];
+      await this.writeWithUndoLog(writes, oldEntries);
+      this.undoLog = [];
     } catch (cause) {
       // A rollback that fails here is repeated before the next commit, or at the next start.
       await this.rollBack().catch((error: unknown) => logFailure('Rollback', error));
@@ -155,11 +163,29 @@ export class Database {
     }
   }
 
+  private async writeWithUndoLog(writes: Entries, oldEntries: Entries): Promise<void> {
+    const storedTexts = new Map(oldEntries);
+    for (const [key, text] of writes) {
+      const oldText = storedTexts.get(key) ?? null;
+      this.undoLog.push([key, oldText]);
+      try {
+        await this.writeEntries([[key, text]]);
+      } catch (error) {
+        // A rejected write may still have been applied. It needs no undo only if it was not.
+        if ((await this.store.getItem(key)) === oldText) this.undoLog.pop();
+        throw error;
+      }
+      storedTexts.set(key, text);
+    }
+  }
+
   private async rollBack(): Promise<void> {
-    if (!this.pendingRollback) return;
-    // In reverse order, each step restores a state that has already fitted in the store.
-    await this.writeEntries([...[...this.pendingRollback].reverse(), [JOURNAL_KEY, null]]);
-    this.pendingRollback = null;
+    // In reverse order, each step restores a state that has already fitted in the store, and a
+    // removed journal is back before any key changes.
+    for (const entry of [...this.undoLog].reverse()) {
+      await this.writeEntries([entry]);
+      this.undoLog.pop();
+    }
   }
 
   private async writeEntries(entries: Entries): Promise<void> {

@@ -5,3 +5,15 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
 }
+
+/** A view of `store` whose writes reject while `canWrite` returns false. */
+export function guardWrites(store: KeyValueStore, canWrite: () => boolean): KeyValueStore {
+  const rejectWrite = (key: string): Promise<void> =>
+    Promise.reject(new Error(`Cannot write "${key}": the store is read-only`));
+  return {
+    getItem: (key) => store.getItem(key),
+    setItem: (key, value) => (canWrite() ? store.setItem(key, value) : rejectWrite(key)),
+    removeItem: (key) => (canWrite() ? store.removeItem(key) : rejectWrite(key)),
+    getAllKeys: () => store.getAllKeys(),
+  };
+}

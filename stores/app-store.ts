@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { LANGUAGES } from '@/content/languages';
 import type { Services } from '@/services/Services';
 import { QUARANTINE_PREFIX } from '@/storage/database';
+import { guardWrites } from '@/storage/key-value-store';
 import {
   NewerFormatError,
   openStorage,
@@ -37,6 +38,8 @@ export type AppStore = StoreApi<AppState>;
 export function createAppStore(services: Services): AppStore {
   const enqueueTask = createTaskQueue();
   let holdsLock = false;
+  // Closing a session waits for queued work, which must not write once the lock is lost.
+  const keyValueStore = guardWrites(services.keyValueStore, () => holdsLock);
 
   return createStore<AppState>((set, get) => {
     function getStorage(): AppStorage {
@@ -64,9 +67,7 @@ export function createAppStore(services: Services): AppStore {
         await get().session?.close();
         if (!holdsLock) await services.storageLock.acquire(handleLostLock);
         holdsLock = true;
-        const storage = await openStorage(services.keyValueStore, () =>
-          set({ hasQuarantinedData: true }),
-        );
+        const storage = await openStorage(keyValueStore, () => set({ hasQuarantinedData: true }));
         const session = await openSession(services, storage);
         const { activeLanguageCode } = session.settingsStore.getState().settings;
         // The screen that needs the language reports a failed load, and offers to repeat it.

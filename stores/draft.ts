@@ -20,6 +20,7 @@ export interface Draft {
 export async function loadDraft(
   { storage, save }: StoreContext,
   conversationId: string,
+  isConversationDeleted: () => boolean,
 ): Promise<Draft> {
   const document = storage.chats.openDraft(conversationId);
   let text = (await document.read()) ?? '';
@@ -30,7 +31,7 @@ export async function loadDraft(
     clearTimeout(saveTimer);
     saveTimer = undefined;
     const saving = save((transaction) => {
-      if (text === '') document.remove(transaction);
+      if (text === '' || isConversationDeleted()) document.remove(transaction);
       else document.write(transaction, text.slice(0, MAX_STORED_DRAFT_LENGTH));
     });
     runInBackground('Saving a draft', saving);

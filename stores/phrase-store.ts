@@ -17,12 +17,16 @@ export interface PhraseState {
 
 export type PhraseStore = StoreApi<PhraseState>;
 
+type PhraseChange = { put: PhraseEntry[] } | { removeId: string };
+
 export async function loadPhraseStore(
   { services, storage, save }: StoreContext,
   code: LanguageCode,
 ): Promise<PhraseStore> {
   const collection = storage.profile.openPhrases(code);
   await collection.load();
+  // By phrase id. A retried save writes the latest change, so that it cannot undo a newer one.
+  const latestChanges = new Map<string, PhraseChange>();
 
   const listNewestFirst = (): PhraseEntry[] =>
     collection
@@ -31,11 +35,13 @@ export async function loadPhraseStore(
       .sort((first, second) => compareText(second.createdAt, first.createdAt));
 
   return createStore<PhraseState>((set, get) => {
-    const saveChange = (change: { put: PhraseEntry[] } | { removeId: string }): Promise<void> =>
-      save((transaction) => {
-        collection.write(transaction, change);
+    function saveChange(id: string, change: PhraseChange): Promise<void> {
+      latestChanges.set(id, change);
+      return save((transaction) => {
+        collection.write(transaction, latestChanges.get(id) ?? change);
         transaction.onCommit(() => set({ phrases: listNewestFirst() }));
       });
+    }
 
     return {
       phrases: listNewestFirst(),
@@ -45,8 +51,8 @@ export async function loadPhraseStore(
           id: services.random.createId(),
           createdAt: services.clock.now().toISOString(),
         }),
-      putPhrase: (entry) => saveChange({ put: [entry] }),
-      deletePhrase: (id) => saveChange({ removeId: id }),
+      putPhrase: (entry) => saveChange(entry.id, { put: [entry] }),
+      deletePhrase: (id) => saveChange(id, { removeId: id }),
     };
   });
 }

@@ -47,11 +47,14 @@ export async function loadPurchaseStore({
       });
     }
 
-    const markOwned = (code: LanguageCode): Promise<void> =>
-      updatePurchase(code, () => ({ state: 'owned', ownedAt: services.clock.now().toISOString() }));
-
     const setProblem = (code: LanguageCode, problem?: PurchaseState['problems'][string]): void =>
       set({ problems: { ...get().problems, [code]: problem } });
+
+    async function markOwned(code: LanguageCode): Promise<void> {
+      const ownedAt = services.clock.now().toISOString();
+      await updatePurchase(code, () => ({ state: 'owned', ownedAt }));
+      setProblem(code);
+    }
 
     async function checkPurchase(code: LanguageCode): Promise<void> {
       const purchase = get().ownership[code];
@@ -60,10 +63,10 @@ export async function loadPurchaseStore({
       if (!result.ok && result.reason !== 'unknown-payment') return setProblem(code, result.reason);
 
       const status = result.ok ? result.value.status : 'cancelled';
-      if (status === 'paid') await markOwned(code);
+      if (status === 'paid') return markOwned(code);
       // A newer checkout, or another check of this one, may have finished during the call.
       if (get().ownership[code] !== purchase) return;
-      if (status === 'paid' || status === 'pending') return setProblem(code);
+      if (status === 'pending') return setProblem(code);
       await updatePurchase(code, (current) => (current === purchase ? undefined : current));
       setProblem(code, status);
     }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/types/settings';
 
 import type { StoreContext } from './store-context';
 
@@ -12,16 +12,19 @@ interface SettingsState {
 export type SettingsStore = StoreApi<SettingsState>;
 
 export async function loadSettingsStore({ storage, save }: StoreContext): Promise<SettingsStore> {
-  const storedSettings = await storage.profile.settings.read();
+  // Includes changes that await a retry, so that a retried save writes no outdated value.
+  let requestedSettings = (await storage.profile.settings.read()) ?? DEFAULT_SETTINGS;
 
-  return createStore<SettingsState>((set, get) => ({
-    settings: storedSettings ?? DEFAULT_SETTINGS,
+  return createStore<SettingsState>((set) => ({
+    settings: requestedSettings,
 
-    updateSettings: (change) =>
-      save((transaction) => {
-        const settings = { ...get().settings, ...change };
+    async updateSettings(change) {
+      requestedSettings = settingsSchema.parse({ ...requestedSettings, ...change });
+      await save((transaction) => {
+        const settings = requestedSettings;
         storage.profile.settings.write(transaction, settings);
         transaction.onCommit(() => set({ settings }));
-      }),
+      });
+    },
   }));
 }

@@ -46,9 +46,14 @@ export async function loadThreadStore(
   const { services, storage, save, callBackend } = context;
   const { stageProgress } = courseStore.getState();
   const { stageConversation } = conversationStore.getState();
+
+  /** Undefined once the conversation is deleted. */
+  const findConversation = (): Conversation | undefined =>
+    conversationStore.getState().conversations.find(({ id }) => id === conversationId);
+
   const collection = storage.chats.openMessages(conversationId);
   const [draft] = await Promise.all([
-    loadDraft(context, conversationId),
+    loadDraft(context, conversationId, () => !findConversation()),
     collection.load(MAX_CONTEXT_MESSAGE_COUNT),
   ]);
 
@@ -56,10 +61,6 @@ export async function loadThreadStore(
     messages: collection.getRecords(),
     hasEarlierMessages: collection.hasUnloadedRecords(),
   });
-
-  /** Undefined once the conversation is deleted. */
-  const findConversation = (): Conversation | undefined =>
-    conversationStore.getState().conversations.find(({ id }) => id === conversationId);
 
   const createMessage = (fields: Omit<ChatMessage, 'id' | 'createdAt'>): ChatMessage => ({
     id: services.random.createId(),
