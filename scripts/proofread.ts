@@ -6,7 +6,7 @@ import { createProofreader } from '@/rules/proofreader';
 
 import { compilePack } from './content/pack';
 import { ProblemList } from './content/problems';
-import { compileProofreading } from './content/proofreading/compile';
+import { compileProofreadingWithCache } from './content/proofreading/cache';
 import { PACKS_DIRECTORY } from './paths';
 
 const [requestedCode = ''] = process.argv.slice(2);
@@ -17,11 +17,11 @@ if (!language) {
   process.exit(1);
 }
 
-// Compiled from the YAML on every run, so that it needs no content build and reflects edited rules.
+// Compiled from the YAML, so that it needs no content build and reflects edited rules.
 const directory = path.join(PACKS_DIRECTORY, language.code);
 const source = { language, directory, problems: new ProblemList() };
 const pack = compilePack(source);
-const data = pack && compileProofreading(source, pack);
+const data = pack && compileProofreadingWithCache(source, pack);
 for (const message of source.problems.messages) {
   console.error(`content/packs/${language.code}/${message}`);
   process.exitCode = 1;

@@ -1,3 +1,5 @@
+import { foldKeyboardVariants } from '@/rules/keyboard-folding';
+import { capitalizeFirstLetter, toLowerCase } from '@/rules/orthography';
 import {
   KEY_SEPARATOR,
   ORIGINAL_LABEL,
@@ -9,8 +11,6 @@ import {
   type Template,
 } from '@/types/proofreading';
 
-import { foldKeyboardVariants } from '../keyboard-folding';
-import { capitalizeFirstLetter, toLowerCase } from '../orthography';
 import {
   compilePattern,
   findMatches,

@@ -1,7 +1,7 @@
+import { foldKeyboardVariants } from '@/rules/keyboard-folding';
+import { toLowerCase, usesWordSpaces } from '@/rules/orthography';
 import type { ProofreadingData, Span } from '@/types/proofreading';
 
-import { foldKeyboardVariants } from '../keyboard-folding';
-import { toLowerCase, usesWordSpaces } from '../orthography';
 import { findValue } from './word-lists';
 
 /**

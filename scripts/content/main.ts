@@ -2,13 +2,13 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { findLanguage, LANGUAGES } from '@/content/languages';
+import { GENERATED_DIRECTORY, PACKS_DIRECTORY } from '@/scripts/paths';
 import { LEVELS, type Language, type Level } from '@/types/language';
 import type { Pack } from '@/types/pack';
 
-import { GENERATED_DIRECTORY, PACKS_DIRECTORY } from '@/scripts/paths';
 import { compilePack } from './pack';
 import { ProblemList } from './problems';
-import { compileProofreading } from './proofreading/compile';
+import { compileProofreadingWithCache } from './proofreading/cache';
 
 function writeGeneratedFile(name: string, contents: string): void {
   const filePath = path.join(GENERATED_DIRECTORY, name);
@@ -47,7 +47,7 @@ function buildLanguage(language: Language): void {
   const directory = path.join(PACKS_DIRECTORY, language.code);
   const source = { language, directory, problems: new ProblemList() };
   const pack = compilePack(source);
-  const proofreading = pack && compileProofreading(source, pack);
+  const proofreading = pack && compileProofreadingWithCache(source, pack);
   if (!pack || !proofreading || source.problems.messages.length > 0) {
     for (const message of source.problems.messages) {
       console.error(`content/packs/${language.code}/${message}`);

@@ -1,10 +1,10 @@
 import { createProofreader } from '@/rules/proofreader';
 import { toSortedLines } from '@/rules/proofreading/word-lists';
+import { findDuplicates } from '@/scripts/content/problems';
+import { listYamlSlugs, readYaml, type PackSource } from '@/scripts/content/source';
 import type { Pack } from '@/types/pack';
 import type { ProofreadingData } from '@/types/proofreading';
 
-import { findDuplicates } from '../problems';
-import { listYamlSlugs, readYaml, type PackSource } from '../source';
 import { DefinitionResolver } from './definitions';
 import { listExampleFailures } from './examples';
 import { Lexicon } from './lexicon';
@@ -17,6 +17,12 @@ import { fileSchema, ruleSchema, type ProofreadingFile } from './schema';
 type Section = 'sets' | 'tables' | 'paradigms' | 'patterns' | 'rules';
 type NamedFile = ProofreadingFile & { fileName: string };
 
+interface Entry {
+  name: string;
+  value: unknown;
+  location: string;
+}
+
 const WORD_LIST_SECTIONS: Section[] = ['sets', 'tables', 'paradigms'];
 
 function readFiles(source: PackSource): NamedFile[] {
@@ -27,7 +33,7 @@ function readFiles(source: PackSource): NamedFile[] {
   });
 }
 
-function listEntries(files: NamedFile[], sections: Section[]) {
+function listEntries(files: NamedFile[], sections: Section[]): Entry[] {
   return files.flatMap((file) =>
     sections
       .flatMap((section) => Object.entries<unknown>(file[section]))

@@ -1,7 +1,7 @@
 import { createProofreader } from '@/rules/proofreader';
+import { splitList } from '@/scripts/content/notation';
 import type { Proofreader, ProofreadingData, ProofreadingRule } from '@/types/proofreading';
 
-import { splitList } from '../notation';
 import type { RuleEntry } from './schema';
 
 /** Runs the examples of `rule`, alone and through the whole `proofread`, and describes each one that fails. */

@@ -1,3 +1,4 @@
+import { createId, type PackSource } from '@/scripts/content/source';
 import type { Pack } from '@/types/pack';
 import {
   BUILT_IN_SETS,
@@ -9,7 +10,6 @@ import {
   type Template,
 } from '@/types/proofreading';
 
-import { createId, type PackSource } from '../source';
 import type { DefinitionResolver } from './definitions';
 import { listElements, listExpressions, parsePattern, parseTemplate } from './notation';
 import type { RuleEntry } from './schema';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { slugSchema, textSchema } from '../source';
+import { slugSchema, textSchema } from '@/scripts/content/source';
 
 /** Accepts one item in place of a list of one. */
 function createListSchema<T>(itemSchema: z.ZodType<T>): z.ZodType<T[]> {

@@ -1,7 +1,5 @@
 import { spawnSync } from 'node:child_process';
 
-import { expect, test } from '@jest/globals';
-
 import { ROOT_DIRECTORY } from '@/scripts/paths';
 
 function runProofread(code: string, input: string) {

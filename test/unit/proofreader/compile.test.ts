@@ -2,8 +2,6 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { expect, test } from '@jest/globals';
-
 import { getLanguage } from '@/content/languages';
 import { ProblemList } from '@/scripts/content/problems';
 import { compileProofreading } from '@/scripts/content/proofreading/compile';

@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { describe, expect, test } from '@jest/globals';
-
 import { LANGUAGES } from '@/content/languages';
 import { createProofreader } from '@/rules/proofreader';
 import { listCorrectSentences } from '@/scripts/content/proofreading/pack-lexicon';
@@ -51,7 +49,9 @@ const TRICKY_SENTENCES: Record<string, string> = {
     Soy de Lima. | Es cansado viajar. | La boda es en Lima. | ¿Dónde es la fiesta? | Son dos años.
     Busco a mi madre. | Veo Toy Story. | Conozco México. | Gracias, para mí nada. | Ya no quiero más.
     Te espero que hace frío. | Voy a la una. | El poder y el deber. | Al llegar, llamé. | Es lo mismo.
-    Lo primero es comer. | Quiero uno grande. | Es mucho más caro. | Todos la quieren. | Está mejor hoy.`,
+    Lo primero es comer. | Quiero uno grande. | Es mucho más caro. | Todos la quieren. | Está mejor hoy.
+    Hola, Sr. Rios. | Rocio es mi amiga. | No puedo tengo clase. | Yo puede que vaya. | ¿Se la peso?
+    Gracias por todo mi amiga. | Tengo 30 trabajo en un banco. | Tienes razón guapo. | ¿Cuánto ganas?`,
   fr: `
     Je la porte. | Il le montre. | Elle les garde. | Tu la livres demain. | On le place ici.
     Je le cuisine bien. | Il la conseille. | Je les aime. | Il la ferme. | Nous le devons.

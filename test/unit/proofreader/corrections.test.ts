@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 
 import { LANGUAGES } from '@/content/languages';
@@ -42,6 +41,7 @@ describe('typical errors, as bare phrases', () => {
     ['fr', "j'ai allé", 'je suis allé'],
     ['fr', "je n'ai pas du pain", "je n'ai pas de pain"],
     ['fr', 'je vois te', 'je te vois'],
+    ['fr', 'à le', 'au'],
     ['fr', 'à France', 'en France'],
     ['fr', 'il faut que je vais', "il faut que j'aille"],
     ['ja', 'だれは', 'だれが'],
@@ -63,6 +63,7 @@ describe('typical errors, as bare phrases', () => {
     ['ko', '책를', '책을'],
     ['ko', '누구는 왔어요', '누가 왔어요'],
     ['ko', '삼 시', '세 시'],
+    ['pt', 'em o', 'no'],
     ['pt', 'dois casas', 'duas casas'],
     ['pt', 'quando eu ter', 'quando eu tiver'],
     ['ar', 'سيارة كبير', 'سيارة كبيرة'],

@@ -50,7 +50,7 @@ rules:
 
   perfect-with-sein:
     pattern: '[{sein}] @filler @filler @filler @filler @filler {participle: motion-participle} ($/,)'
-    unless: zu haben
+    unless: [zu haben, '(er/sie/es/man/{name}/{gender}) habe', habe (er/man)]
     replacement: '{sein(old)}'
     reason: '*{participle}* forms its perfect with *sein*: *{new}*, not *{old}*.'
     lesson: perfect-with-sein

@@ -13,7 +13,9 @@ sets:
         pelicula peliculas ojala oceanos huerfanos organos platanos limite tramite satelite
         escandalo murcielago petalo petalos
   # Accent errors so frequent that they outweigh a rare word or name with the same spelling.
-  frequent-error: dia dias adios frio
+  frequent-error: >
+    dia dias adios frio manana senor senora senorita ninos ninas pequenos cumpleanos suenos extranos
+    dificiles faciles utiles senales terminos
   name-lookalike: >
     rocio belen asuncion concepcion encarnacion purificacion salome maximo angelica candido placido
     prospero america cesar damian delfin serafin fermin calderon chacon galan guzman roldan
@@ -36,12 +38,14 @@ sets:
 tables:
   accented:
     - { pairs: '@lexicon.accented', only: '@unaccented @english-lookalike' }
-    - frio>frío compañia>compañía compañias>compañías
+    - >
+      frio>frío compañia>compañía compañias>compañías tenian>tenían teniamos>teníamos eramos>éramos
+      manana>mañana
   # Nouns and adjectives that are a verb form without their accent: número, numero.
   accented-noun:
     pairs: '@lexicon.accented-noun'
     only: '@lexicon.verb'
-    except: '@function-word @present @pack.text'
+    except: '@function-word @present @pack.text amen barbara equivoca equivocas ganan indica ordeno paramos'
   question-word: >
     que>qué como>cómo donde>dónde adonde>adónde cuando>cuándo quien>quién quienes>quiénes cual>cuál
     cuales>cuáles cuanto>cuánto cuanta>cuánta cuantos>cuántos cuantas>cuántas
@@ -53,7 +57,7 @@ tables:
   estar-accent: esta>está estas>estás
   homograph: >
     ingles>inglés frances>francés anos>años cafe>café tenia>tenía tenias>tenías sabia>sabía
-    seria>sería mama>mamá papa>papá
+    seria>sería bano>baño ano>año si>sí se>sé mama>mamá papa>papá
   misplaced-accent:
     - fué>fue fuí>fui dió>dio vió>vio ví>vi dí>di tí>ti ésto>esto éso>eso
     # A stressed last syllable may be voseo or a past form, and a final pronoun may be a command.
@@ -85,13 +89,20 @@ rules:
   accent-on-homograph:
     pattern:
       - (hablo/hablas/habla/hablamos/hablan/hablar/estudio/estudiar/aprender/aprendo/en/soy/de) [ingles/frances]
-      - (@number/cuántos/cuantos/muchos/unos) [anos]
+      - (@number/cuántos/cuantos/muchos/unos/varios/pocos/los) [anos]
+      - (este/cada/próximo/último/primer/hace un) [ano]
+      - el [ano] (pasado/próximo/que viene/nuevo)
+      - ^ [si] (, (claro/gracias/por favor/me gusta/yo/es/tengo/quiero/soy)/!)
+      - (^/yo/,) no (lo) [se] (,/!/$)
       - (quiero/tomo/tomar/bebo/beber/de/con) [cafe]
       - (^/y/pero/también/solo/yo/tú/él/el/ella/no/que/cuando/porque) [tenia/tenias]
+      - (el/al/del/un) [bano]
+      - ^ mi [mama/papa] es
       - (yo/él/lo/^ no) [sabia]
       - (^/eso/que/no/también/día/viaje/lugar) [seria] (un/una/muy/mejor/bueno/genial/{adjective.ms}/{infinitive})
       - mi [mama/papa] (es muy/tiene/trabaja/vive/se llama/y yo/y mi/siempre/me)
       - (con/a) mi [mama/papa] (@clause-end/y/a/en)
+    unless: se . .
     replacement: '{homograph(old)}'
     reason: Here the word is *{new}*, with its written mark, not *{old}*.
     lesson: written-accents
@@ -100,7 +111,7 @@ rules:
 
   accent-on-noun:
     pattern:
-      - (un/su/sus/mis/tus/del/al/muy/nuestro/nuestra/cada) [{accented-noun}]
+      - (un/su/sus/mis/tus/del/al/muy/cada) [{accented-noun}]
       - (^/en/con/por/de/es/era/fue/tengo/tiene/hay) (mi/una) [{accented-noun}]
       - (en/con/por/de/para/a/es/era/fue/gusta) (el/la/los/las/tu) [{accented-noun}]
       - (el/la/los/las) [ultimo/ultima/ultimos/ultimas/numero/pagina]
@@ -112,9 +123,8 @@ rules:
 
   accent-on-preterite:
     pattern:
-      - '{word !name} se (me/te/le/nos/) [{preterite-in-o}]'
-      - ^ se [{preterite-in-o}]
-      - ^ (ayer/anoche) (él/ella) [{preterite-in-o}]
+      - se (me/te/le/nos/) [caso/mudo/enamoro/divorcio/quedo/olvido/acabo]
+      - ^ (ayer/anoche) (él/ella/se) (se) [{preterite-in-o}]
       - ^ (ayer/anoche) (yo) (no) (me/lo/le/) [{preterite-in-e}]
     unless: (no/lo/yo/ya) se
     replacement: '{preterite(old)}'
@@ -130,7 +140,7 @@ rules:
       - ¿ (y) [cuando] (es/son/empieza/abre/cierra/sale/llega/vienes/vuelves)
       - ¿ (y) (a/de/en/) [que] (tal/hora/significa/haces/pasa/desea/día/tipo/es (esto/eso))
       - ^ [como] (estás/estas/te llamas/se llama) ?
-      - ^ (de) [donde] (está/están/vives/vive/eres/es/trabajas) ... ?
+      - ^ (de) [donde] (está/esta/están/estan/vives/vive/eres/es/trabajas) ... ?
     unless:
       ['{question-word} ... ,', '¿ (cuanto/cuantos/cuanta/cuantas) (más/menos/antes)', 'donde (siempre/{name}/mi/tu/su/yo/tú/el/la)']
     replacement: '{question-word(old)}'

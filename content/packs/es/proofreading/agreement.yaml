@@ -57,12 +57,22 @@ rules:
       - (a/son/de/desde/hasta) las (@number y) @number
       - (en/de) {digits} (año/grado/curso/semestre/lugar)
       - a @number hora
+      - '@number {present.yo} (y/de/en/para/por)'
       - '@number (punto/coma/guion) (@number/cero/uno/{digits})'
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*, not *{old}*.'
     lesson: plurals
     wrong: Yo tengo 20 año → Yo tengo 20 años | tres gato → tres gatos | Tengo dos pregunta. → Tengo dos preguntas.
     right: Tengo 1 año. | A las tres trabajo. | Vivo en el 2 piso. | Capítulo dos página tres.
+
+  singular-after-one:
+    pattern: '(^/@have/hace/por/en) {number = 1/un/una} [{noun: singular time-noun}]'
+    unless: ['una (años/días/meses)', 'un (horas/semanas/mañanas/veces/noches/tardes)']
+    replacement: '{singular(noun)}'
+    reason: 'After *{number}* the noun is singular: *{new}*.'
+    lesson: plurals
+    wrong: Tiene 1 años. → Tiene 1 año.
+    right: Tiene treinta y un años. | Tiene 21 años.
 
   stressed-a-article:
     pattern: ['[la] {noun: stressed-a-noun !verb-like}', '@noun-position [la] {noun: stressed-a-noun}']
@@ -94,6 +104,9 @@ rules:
       - (los/las) {plural} y {plural}
       - (a/para/y/,/cómo/como/dónde) (estos/estas/esos/esas/unos/unas)
       - (me/te/se/nos/yo) (los/las)
+      # Here the determiner is the likelier error.
+      - '{word} ({mass-noun}/madre/mamá/familia/esposo/esposa/novio/novia/vida)'
+      - es {plural-determiner}
       - (los/las) (color/talla/tipo/modelo/número/naranja)
     replacement: '{plural(noun)}'
     reason: '*{determiner}* is plural, so the noun is plural too: *{new}*.'
@@ -113,6 +126,7 @@ rules:
       - (esta/estas) (helado/vestido/partido/amigo/amiga/hermano/hermana/hombre/mamá/papá/padre/tarde)
       - (el/un/del/al/este/ese) (mañana/cabeza de)
       - y (un/una) {plural-noun}
+      - (un/una) {plural-noun time-noun}
       - (me/te/se/nos/yo) (la/los/las)
       - (cómo/como/dónde/donde/cada) (esta/estas/una)
       - '{determiner} (gracias/color/talla/tamaño/tipo/número/marca)'
@@ -161,6 +175,7 @@ rules:
       - '[todos/todas/toda] {article = los/las} {noun: time-noun plural-noun}'
     unless:
       - (todos/todas) (el/la/mi/su)
+      - gracias (por/a) (todo/todos)
       - (con/a/en/por/para) {whole} {word} {noun} (no) ({present}/{copula}/@experiencer)
       - (el/la/mi/su) {plural-noun}
       - (los/las/mis/sus) {singular-noun}
@@ -222,6 +237,8 @@ rules:
       - '({noun}/{name}/{adjective}/algo) (de/con/para/sin/en/por/sobre/a) ({indefinite}/{quantifier}/mi/mis/su/sus/tus) {noun}'
       - (y/e/o/ni/,/como) {word} {singular-noun} (muy/más/) {ends-in-s}
       - (y/e/o/ni) {word} {plural-noun} (muy/más/) {adjective.mp}
+      # A term of address typed without its comma.
+      - (eres {word}/tienes) {singular-noun} (guapo/guapa/hermosa/preciosa/bonita/linda/lindo) @clause-end
       - (mi/su) {plural-noun}
       - (mis/sus/tus) {singular-noun}
       - '{word !copula !preposition !present} {word} {time-noun}'

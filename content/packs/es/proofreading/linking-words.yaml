@@ -25,9 +25,9 @@ tables:
 
 rules:
   contraction:
-    pattern: '[{preposition: contraction} el] {next: word !name}'
+    pattern: ['[{preposition: contraction} el] {word !name}', '^ [{preposition: contraction} el] $']
     unless:
-      - el ({function-word !modifier}/{present !infinitive}/{verb-like !masculine-noun}/les/los/las/depende/salvador/cairo/paso/vino)
+      - el ({function-word !modifier}/{present !infinitive !masculine-noun}/{verb-like !masculine-noun}/les/los/las/depende/salvador/cairo/paso/vino)
       - el {word !noun !modifier !pack.noun !weekday !digits}
     replacement: '{contraction(preposition)}'
     reason: '*{preposition}* and *el* always join into *{new}*.'

@@ -11,7 +11,8 @@ sets:
 tables:
   accented: { pairs: '@lexicon.accented', except: '@lexicon.name @name-lookalike' }
   # The 1990 reform allows è in place of é before a silent e: évènement, préfèrerais.
-  misaccented: { pairs: '@lexicon.misaccented', matching: '^(?!.*è[^aeiou]+e..)...', except: '@lexicon.foreign @lexicon.name' }
+  # A final é is more often a wrongly formed participle than a wrong accent.
+  misaccented: { pairs: '@lexicon.misaccented', matching: '^(?!.*è[^aeiou]+e..)..+[^é]$', except: '@lexicon.foreign @lexicon.name' }
   present-accent: >
     prefere>préfère preferes>préfères achete>achète achetes>achètes espere>espère etudie>étudie
     etudies>étudies ecoute>écoute ecoutes>écoutes deteste>déteste dejeune>déjeune repete>répète

@@ -2,6 +2,9 @@ sets:
   # After a number these start a new phrase: au 3 rue Monge, deux taille M.
   uncounted: rue place route avenue quai chemin passage taille couleur numéro façon version madame midi @time-noun
   duration: jour semaine année nuit
+  rarely-plural: >
+    mère père mari femme famille lait eau viande confiture beurre sucre sel argent musique pain
+    chocolat café thé vin fromage soupe travail monde
   period: jours matins soirs semaines années ans nuits journée semaine
   plural-only: des mes tes ses ces nos vos leurs quelques plusieurs
 
@@ -84,7 +87,13 @@ rules:
       - '{determiner = les} [{noun: plural !prenominal !ordinal !time-noun !verb-like}]'
       - '@noun-position {determiner = les} [{noun: plural !prenominal !ordinal !time-noun !lexicon.present.infinitive}]'
       - '(tous/toutes) {determiner = les} [{noun: plural time-noun}]'
-    unless: '{plural} (et/ou/,) {plural}'
+    unless:
+      - '{plural} (et/ou/,) {plural}'
+      # Here the determiner is the likelier error.
+      - '{word} {rarely-plural}'
+      - '@clause-start {word} {plural} (a/est/va)'
+      - est {plural-only}
+      - (je/tu/il/elle/on/ne) leurs
     replacement: '{plural(noun)}'
     reason: '*{determiner}* is plural, so the noun is plural too: *{new}*.'
     lesson: plurals

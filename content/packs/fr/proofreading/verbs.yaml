@@ -79,10 +79,19 @@ rules:
     wrong: Je veux mangé. → Je veux manger.
     right: Je le veux grillé.
 
+  avoir-with-je:
+    pattern: "[(je/j') (a/as/avoir)]"
+    replacement: j'ai
+    reason: "\"I have\" is *j'ai*, not *{old}*."
+    lesson: avoir
+    wrong: Je a un chat. → J'ai un chat.
+    right: Il a un chat.
+
   verb-after-pronoun:
     pattern:
       - '{pronoun = je} (ne) [{verb: lexicon.present !lexicon.verb.je !vowel-initial !function-word}]'
       - '{pronoun = j''} [{verb: lexicon.present !lexicon.verb.je !suppletive}]'
+      - '{pronoun = je} [{verb = es/est/êtes/être}]'
       - '{pronoun = tu} (ne) [{verb: lexicon.present !lexicon.verb.tu}]'
       - '@clause-start {pronoun = il/elle/on} (ne) [{verb: lexicon.present !lexicon.verb.il !lexicon.verb.ils}]'
       - '@clause-start {pronoun = ils/elles} (ne) [{verb: lexicon.present !lexicon.verb.ils}]'

@@ -5,7 +5,7 @@ sets:
   masculine-country: canada japon portugal brésil mexique maroc sénégal royaume-uni vietnam pérou chili
   plural-country: états-unis pays-bas
   city: paris lyon marseille londres berlin madrid rome tokyo montréal bruxelles genève toulouse
-  elided-follower: il ils elle elles on un une en y à a avec ici aujourd' est-ce eux autres accord
+  elided-follower: il ils elle elles on un une en y à avec ici aujourd' est-ce eux autres accord
   transitive: >
     ai as a avons avez ont avais avait mange manges mangeons mangez bois boit buvez prends prend
     achète
@@ -28,13 +28,16 @@ tables:
 rules:
   elision:
     pattern:
-      - '[{first = je/me/te/se/ne/le/la/de/que} {next: vowel-initial known-word}]'
-      - '[{first = je/me/te/se/ne/de/que} {next: elided-follower}]'
+      - '[{first = je/me/te/se/ne/le/la/de} {next: vowel-initial known-word}]'
+      - '[{first = je/me/te/se/ne} {next = en/y/a}]'
+      - '[{first = de/que} {next: elided-follower}]'
       - '[{first = ce} {next = est/était}]'
       - '[{first = si} {next = il/ils}]'
     unless:
       - (de/le/la/que) (un/une) (à/et/ou/$/,/de/du/des)
       - (la/le) (une/un/aujourd'/ici/avec/en/à/au/aux/après/avant/aussi/alors/encore/ensemble/où/hier/il/elle/on/ils/elles/entre/ensuite)
+      - ^ (te/me)
+      - de (il/ils/on)
       - ^ {finite-verb} (le/la) {word !noun}
       - (sur/mot/pour) (ce/le/la/de/que/je) est
     replacement: '{elided(first)}{next}'
@@ -44,8 +47,8 @@ rules:
     right: Le onze mai. | Le héros arrive. | Prends-le avec toi. | Si elle vient. | La une du journal.
 
   contraction:
-    pattern: '[{preposition = à/de} {article = le/les}] {noun !lexicon.present.infinitive}'
-    unless: ['le ({feminine-noun}/{vowel-initial})', '(le/les) {verb-like infinitive-shaped !pack.noun}']
+    pattern: '[{preposition = à/de} {article = le/les}] ({noun !lexicon.present.infinitive}/{name}/$)'
+    unless: ['le ({feminine-noun}/{word vowel-initial})', '{word} (à/de) (le/les) $', '(le/les) {verb-like infinitive-shaped !pack.noun}']
     replacement: '{contraction(preposition, article)}'
     reason: '*{preposition}* and the article *{article}* join into *{new}*.'
     lesson: aller-and-contractions

@@ -81,7 +81,7 @@ rules:
       - '[{article}] {noun: class !verb-like}'
       - '[il/i/un] {noun: class}'
       - '(con/per/tra/è/ho/hai/ha/vorrei/piace/piacciono) [la/le/lo/gli/una] {noun: class}'
-    unless: ["(l'/ne {word}/e/a/per/numero/ogni) (uno/una)", '(sono/sei/lui è/lei è) {article} {person-noun}', '{article} {class} {class !verb-like}']
+    unless: ["(l'/ne {word}/e/a/per/numero/ogni) (uno/una)", '(i/gli/le) {singular-noun}', '(sono/sei/lui è/lei è) {article} {person-noun}', '{article} {class} {class !verb-like}']
     replacement: '{article(old, class(noun), onset(noun))}'
     reason: '*{noun}* is {class-name(class(noun))} and takes *{new}*, not *{old}*.'
     lesson: noun-gender

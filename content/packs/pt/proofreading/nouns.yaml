@@ -72,6 +72,7 @@ rules:
 
   plural-after-determiner:
     pattern: ['{determiner = os/uns/meus/seus/nossos/dos} [{noun: masculine-plural !verb-like}]', '{determiner = as/umas/minhas/suas/nossas/nas} [{noun: feminine-plural !verb-like}]']
+    unless: ['^ {word} {word} (é/está)', '{word} (família/mãe/marido/dinheiro)']
     replacement: '{plural(noun)}'
     reason: '*{determiner}* is plural, so the noun is plural too: *{new}*.'
     lesson: plurals
@@ -112,9 +113,9 @@ rules:
     right: Cerveja é bom. | Na praia é bom.
 
   contraction:
-    pattern: '[{preposition = em/de/a/por} {article = o/a/os/as}] ({class}/{name}/meu/minha/seu/sua)'
+    pattern: '[{preposition = em/de/a/por} {article = o/a/os/as}] ({class}/{name}/meu/minha/seu/sua/$)'
     # The subject of an infinitive keeps its article apart: antes de o filme começar.
-    unless: ['(de/por/em) (o/a/os/as) {word} ... {infinitive-shaped !class}', 'de a {word} a']
+    unless: ['(de/por/em) (o/a/os/as) {word} ... {infinitive-shaped !class}', 'de a {word} a', '{word} (em/de/a/por) (o/a/os/as) $']
     replacement: '{contraction(preposition, article)}'
     reason: '*{preposition}* and *{article}* join into *{new}*.'
     lesson: contractions

@@ -1,4 +1,5 @@
-import { splitWords } from '../notation';
+import { splitWords } from '@/scripts/content/proofreading/notation';
+
 import { HunspellDictionary } from './hunspell';
 
 /** Frequent words that show a sentence to be English. A pack's own words are subtracted. */
@@ -14,7 +15,7 @@ export const ENGLISH_MARKERS = splitWords(`
 
 /** English words and names, in lower case. */
 export function listEnglishWords(): string[] {
-  const dictionary = new HunspellDictionary('dictionary-en');
+  const dictionary = new HunspellDictionary(require.resolve('dictionary-en'));
   return dictionary.entries
     .flatMap((entry) => dictionary.listForms(entry))
     .map((form) => form.toLowerCase());

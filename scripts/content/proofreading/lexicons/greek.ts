@@ -1,13 +1,13 @@
 import { removeAccents } from '@/rules/orthography';
+import type { Lexicon } from '@/scripts/content/proofreading/lexicon';
 
-import type { Lexicon } from '../lexicon';
 import { listAccentRestorations } from './accents';
-import { readPackageFile } from './packages';
+import { readDictionaryFile } from './packages';
 
 /** Restores the stress of the pack's words, unless the dictionary has another stress for them. */
 export function addGreekLexicon(lexicon: Lexicon, packWords: Set<string>): void {
   // This dictionary lists every form in full, one a line.
-  const dictionaryText = readPackageFile('dictionary-el', 'index.dic');
+  const dictionaryText = readDictionaryFile(require.resolve('dictionary-el'), 'index.dic');
   const spellings = removeAccents(dictionaryText).split(/\r?\n/);
   const packSpellings = new Set([...packWords].map(removeAccents));
   const forms = new Set(

@@ -1,4 +1,4 @@
-import { readPackageFile } from './packages';
+import { readDictionaryFile } from './packages';
 
 interface Affix {
   flag: string;
@@ -45,11 +45,11 @@ export class HunspellDictionary {
   private readonly conditions = new Map<string, RegExp>();
   private entriesByStem?: Map<string, DictionaryEntry[]>;
 
-  constructor(packageName: string) {
-    const affixFile = readPackageFile(packageName, 'index.aff');
+  constructor(modulePath: string) {
+    const affixFile = readDictionaryFile(modulePath, 'index.aff');
     const affixes = parseAffixes(affixFile);
     const flagRegex = /^FLAG long/m.test(affixFile) ? /../g : /./gu;
-    const lines = readPackageFile(packageName, 'index.dic').matchAll(/\n([^\s/]+)\/?(\S*)/g);
+    const lines = readDictionaryFile(modulePath, 'index.dic').matchAll(/\n([^\s/]+)\/?(\S*)/g);
     this.entries = Array.from(lines, ([, stem = '', flags = '']) => ({
       stem,
       flags: flags.match(flagRegex) ?? [],

@@ -1,6 +1,6 @@
+import type { Lexicon } from '@/scripts/content/proofreading/lexicon';
 import type { LanguageCode } from '@/types/language';
 
-import type { Lexicon } from '../lexicon';
 import { addFrenchLexicon } from './french';
 import { addGermanLexicon } from './german';
 import { addGreekLexicon } from './greek';

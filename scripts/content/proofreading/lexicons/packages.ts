@@ -1,16 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from '@/scripts/paths';
-
-/** Reads by path: the dictionary packages export only an asynchronous ES module. */
-export function readPackageFile(packageName: string, file: string): string {
-  return readFileSync(path.join(ROOT_DIRECTORY, 'node_modules', packageName, file), 'utf8');
+/** Reads a file beside `modulePath`, the package's ES module, which only loads asynchronously. */
+export function readDictionaryFile(modulePath: string, file: 'index.aff' | 'index.dic'): string {
+  return readFileSync(path.join(path.dirname(modulePath), file), 'utf8');
 }
 
 /** The entries of a package's JSON dictionary, keyed by lemma. */
-export function readPackageEntries<Entry>(packageName: string, file: string): [string, Entry][] {
-  return Object.entries(JSON.parse(readPackageFile(packageName, file)) as Record<string, Entry>);
+export function readPackageEntries<Entry>(filePath: string): [string, Entry][] {
+  return Object.entries(JSON.parse(readFileSync(filePath, 'utf8')) as Record<string, Entry>);
 }
 
 /** Every string at any depth of a JSON value. */

@@ -1,6 +1,6 @@
 import { removeAccents } from '@/rules/orthography';
+import type { Lexicon } from '@/scripts/content/proofreading/lexicon';
 
-import type { Lexicon } from '../lexicon';
 import { listAccentCorrections, listAccentRestorations } from './accents';
 import { listEnglishWords } from './english';
 import { HunspellDictionary, type DictionaryEntry } from './hunspell';
@@ -69,7 +69,7 @@ function addEntry(lexicon: Lexicon, dictionary: HunspellDictionary, entry: Dicti
 }
 
 export function addSpanishLexicon(lexicon: Lexicon, packWords: Set<string>): void {
-  const dictionary = new HunspellDictionary('dictionary-es');
+  const dictionary = new HunspellDictionary(require.resolve('dictionary-es'));
   lexicon.addWords('lexicon.foreign', listEnglishWords());
   for (const { stem, flags } of dictionary.entries) {
     if (/\p{Lu}/u.test(stem)) {
