@@ -22,6 +22,22 @@ async function loadModule(): Promise<NotificationsModule | null> {
   return import('expo-notifications');
 }
 
+/** Leaves an existing channel's settings as the learner chose them. */
+async function ensureChannel(notifications: NotificationsModule): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: CONTENT.title,
+    importance: notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+/** Android can turn off one channel while the app's permission stays granted. */
+async function isChannelBlocked(notifications: NotificationsModule): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === notifications.AndroidImportance.NONE;
+}
+
 /**
  * A daily trigger cannot start tomorrow. Weekly triggers cover the other six weekdays and dated ones
  * cover today's weekday, until the app is next in the foreground and restores the daily trigger.
@@ -64,19 +80,19 @@ export function createExpoNotifier(): Notifier {
     async requestPermission() {
       const notifications = await loadModule();
       if (!notifications) return 'unavailable';
-      if (Platform.OS === 'android') {
-        // Android 13 shows its prompt only once a channel exists.
-        await notifications.setNotificationChannelAsync(CHANNEL_ID, {
-          name: CONTENT.title,
-          importance: notifications.AndroidImportance.DEFAULT,
-        });
-      }
-      return (await notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+      // Android 13 shows its prompt only once a channel exists.
+      await ensureChannel(notifications);
+      const { granted } = await notifications.requestPermissionsAsync({
+        ios: { allowAlert: true },
+      });
+      return granted && !(await isChannelBlocked(notifications)) ? 'granted' : 'denied';
     },
 
     async hasPermission() {
-      const permissions = await (await loadModule())?.getPermissionsAsync();
-      return permissions?.granted ?? false;
+      const notifications = await loadModule();
+      if (!notifications) return false;
+      const { granted } = await notifications.getPermissionsAsync();
+      return granted && !(await isChannelBlocked(notifications));
     },
 
     async schedule(time, options) {
@@ -90,6 +106,8 @@ export function createExpoNotifier(): Notifier {
       const triggers = options?.skipToday
         ? createTriggersFromTomorrow(notifications, time)
         : [dailyTrigger];
+      // A restored backup can enable the reminder on a device where `requestPermission` never ran.
+      await ensureChannel(notifications);
       await notifications.cancelAllScheduledNotificationsAsync();
       for (const trigger of triggers) {
         await notifications.scheduleNotificationAsync({ content: CONTENT, trigger });

@@ -23,6 +23,8 @@ export interface Speech {
 function rateQuality(voice: ExpoSpeech.Voice): number {
   // iOS lists robotic Eloquence voices for most languages, often ahead of the standard one.
   if (voice.identifier.includes('.eloquence.')) return -1;
+  // expo-speech reports iOS's premium voices as `VoiceQuality.Default`.
+  if (voice.identifier.includes('.premium.')) return 2;
   return voice.quality === ExpoSpeech.VoiceQuality.Enhanced ? 1 : 0;
 }
 
