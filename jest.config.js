@@ -19,8 +19,16 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/mock-native-modules.ts'],
+    transform: {
+      '/Root\\.tsx$': [
+        'babel-jest',
+        { plugins: [require.resolve('./test/phone/support/require-context-plugin')] },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${ES_MODULE_PACKAGES}|@?react-native|@?expo|@shopify|standard-navigation)`,
+      `/node_modules/(?!${ES_MODULE_PACKAGES}|@?react-native|@?expo|@?firebase|@shopify|standard-navigation)`,
     ],
   };
 }
