@@ -1,7 +1,6 @@
 import {
   deleteConversation,
   exchangeMessages,
-  loadConversationState,
   loadProgress,
   sendMessage,
   startConversation,

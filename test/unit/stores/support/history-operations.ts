@@ -22,6 +22,7 @@ import { createDeferred } from './app';
 // Long records make pages split within a short history.
 const LONG_PHRASE_FIELDS = { meaning: 'm'.repeat(200), note: 'n'.repeat(500) };
 const LONG_TEXT = 'x'.repeat(3000);
+const LONG_SUGGESTION = { text: 'Sí', meaning: 'Yes', reading: LONG_TEXT };
 const IMPORT_DATE = '2027-01-01';
 const IMPORT_TIMESTAMP = `${IMPORT_DATE}T12:00:00.000Z`;
 
@@ -110,8 +111,12 @@ async function planChatStep({ app, random, label, pendingResponses }) {
     return thread.getState().sendMessage(label);
   }
   function receiveReply() {
-    const response = { reply: label, reading: LONG_TEXT, correction: createCorrection(label) };
-    pendingResponses.get(scenarioId).resolve(response);
+    pendingResponses.get(scenarioId).resolve({
+      reply: label,
+      reading: LONG_TEXT,
+      correction: createCorrection(label),
+      suggestions: [LONG_SUGGESTION, LONG_SUGGESTION],
+    });
     return waitUntilIdle(thread);
   }
   return {
