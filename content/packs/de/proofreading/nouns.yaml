@@ -19,10 +19,15 @@ sets:
   # The lexicon keeps one gender a word and prefers the neuter, so only its other two are used.
   masculine-noun:
     - { words: '@pack.noun.m tag wagen regen laden', except: '@either-gender-noun' }
-    - { words: '@lexicon.noun.m', only: '@pack.text', matching: '(?<!e|er|en)$', except: '@either-gender-noun @pack.noun @month @lexicon.verb im' }
+    - words: '@lexicon.noun.m'
+      only: '@pack.text'
+      matching: (?<!e|er|en)$
+      except: '@either-gender-noun @pack.noun @month @lexicon.verb im'
   feminine-noun:
     - { words: '@pack.noun.f', except: '@either-gender-noun' }
-    - { words: '@lexicon.noun.f', only: '@pack.text', except: '@either-gender-noun @pack.noun @inflected-adjective @lexicon.verb' }
+    - words: '@lexicon.noun.f'
+      only: '@pack.text'
+      except: '@either-gender-noun @pack.noun @inflected-adjective @lexicon.verb'
   neuter-noun:
     words: >
       @pack.noun.n mädchen problem hotel restaurant kino theater museum glas bild foto spiel lied tier
@@ -32,7 +37,9 @@ sets:
   plural-noun: { valuesOf: plural }
   also-plural: { words: '@gender', only: '@lexicon.plural @plural-noun' }
   # Without a capital, these are more likely another part of speech.
-  homograph: { words: '@gender', only: '@lexicon.verb @pack.adjective @pack.adverb weg arm wert stolz schuld ernst fett recht' }
+  homograph:
+    words: '@gender'
+    only: '@lexicon.verb @pack.adjective @pack.adverb weg arm wert stolz schuld ernst fett recht'
   number-word: zwei drei vier fünf sechs sieben acht neun zehn elf zwölf zwanzig dreißig viele
   count-digits: { matching: '^([2-9]|[1-9]\d)$' }
   # Measures and portions stay singular after a number, so only these are counted.
@@ -116,7 +123,13 @@ rules:
 
   accusative-object:
     pattern: '(ich/du/wir/er/es) {verb: case !preposition-or-copula} (auch/noch/nur/) [{article nominative-looking}] @noun (@clause-end/bitte/mit/für)'
-    unless: ['@compound', '@maybe-plural', '{weak-noun}', 'es (hat/haben/möchte)', 'er gibt', '(mein/meine) (freund/schatz/kind/sohn) $']
+    unless:
+      - '@compound'
+      - '@maybe-plural'
+      - '{weak-noun}'
+      - es (hat/haben/möchte)
+      - er gibt
+      - (mein/meine) (freund/schatz/kind/sohn) $
     replacement: '{article(old, case(verb), gender(noun))}'
     reason: '*{noun}* is {gender-name(gender(noun))} and the object of *{verb}*, so it takes *{new}*.'
     lesson: haben-and-accusative
@@ -138,7 +151,10 @@ rules:
 
   indefinite-article:
     pattern: '(das/es/er/sie/hier) {verb = ist/war} [ein/eine/einen/kein/keine/mein/meine/dein/deine] @noun @clause-end'
-    unless: ['@maybe-plural', 'einen (tag/monat/abend/sommer/augenblick)', '(eine/meine/deine/keine) {pack.noun.feminine}']
+    unless:
+      - '@maybe-plural'
+      - einen (tag/monat/abend/sommer/augenblick)
+      - (eine/meine/deine/keine) {pack.noun.feminine}
     replacement: '{article(old, case(verb), gender(noun))}'
     reason: '*{noun}* is {gender-name(gender(noun))}, so after *{verb}* it takes *{new}*, not *{old}*.'
     lesson: noun-gender
@@ -156,7 +172,11 @@ rules:
 
   adjective-ending:
     pattern: '{article = ein/eine/einen/einem} [{plain-adjective}] @noun'
-    unless: ['@compound', '{gender} {word participle-shaped}', '(habe/hast/hat/haben/möchte/brauche/trinke/kaufe/suche/für/mit/in/gibt) ein {word} {masculine-noun}', '(mit/in/von/bei/zu/aus) (ein/eine)']
+    unless:
+      - '@compound'
+      - '{gender} {word participle-shaped}'
+      - (habe/hast/hat/haben/möchte/brauche/trinke/kaufe/suche/für/mit/in/gibt) ein {word} {masculine-noun}
+      - (mit/in/von/bei/zu/aus) (ein/eine)
     replacement: '{old}{adjective-ending(article, gender(noun))}'
     reason: 'An adjective before a noun needs an ending: *{article} {new} {noun}*.'
     lesson: adjectives-after-ein
@@ -165,9 +185,13 @@ rules:
 
   number-and-noun:
     pattern: '({number: number-word}/{number: count-digits}) [{noun: countable capitalized}/{noun: countable !homograph}]'
-    unless: ['@compound', '({gender !homograph}/{name}/um/am/im/der/die/das/den/dem/bis/ab/halb/nummer/seit/vor/mit/nach/in/von/bei/zu/aus/an) ({number-word}/{count-digits})']
+    unless:
+      - '@compound'
+      - ({gender !homograph}/{name}/um/am/im/der/die/das/den/dem/bis/ab/halb/nummer/seit/vor/mit/nach/in/von/bei/zu/aus/an) ({number-word}/{count-digits})
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*.'
     lesson: plurals
-    wrong: Ich habe zwei Kind. → Ich habe zwei Kinder. | Ich bin 20 Jahr alt. → Ich bin 20 Jahre alt.
+    wrong: >
+      Ich habe zwei Kind. → Ich habe zwei Kinder. |
+      Ich bin 20 Jahr alt. → Ich bin 20 Jahre alt.
     right: Zwei Bier, bitte. | Es ist drei Uhr.

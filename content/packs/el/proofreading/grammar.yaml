@@ -62,7 +62,9 @@ rules:
     right: Θέλω ο καφές να είναι ζεστός.
 
   article-and-noun:
-    pattern: ['(^/είναι) [{article}] {noun: gender !time-noun}', '@object-verb [ένα/ένας/μια/μία] {noun: gender !time-noun !accusative}']
+    pattern:
+      - '(^/είναι) [{article}] {noun: gender !time-noun}'
+      - '@object-verb [ένα/ένας/μια/μία] {noun: gender !time-noun !accusative}'
     replacement: '{article(old, gender(noun))}'
     reason: '*{noun}* is {gender-name(gender(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender

@@ -28,7 +28,10 @@ sets:
     words: '@lexicon.accented'
     only: '@lexicon.foreign'
     except: '@valid-spelling @frequent-error'
-  english-word: { words: '@lexicon.foreign', matching: '^[a-z]{3,7}$', except: '@lexicon.common @lexicon.verb @pack.text' }
+  english-word:
+    words: '@lexicon.foreign'
+    matching: ^[a-z]{3,7}$
+    except: '@lexicon.common @lexicon.verb @pack.text'
   pronoun-verb:
     words: '@present.el tenía estaba fue quería podía dijo hizo tuvo ha había'
     except: '@noun haz sale vale debe'
@@ -40,7 +43,12 @@ tables:
     - { pairs: '@lexicon.accented', only: '@unaccented @english-lookalike' }
     - >
       frio>frío compañia>compañía compañias>compañías tenian>tenían teniamos>teníamos eramos>éramos
-      manana>mañana
+      manana>mañana ademas>además ojala>ojalá ire>iré simpatico>simpático arboles>árboles
+      jamas>jamás nacio>nació naci>nací salio>salió empece>empecé serian>serían sera>será
+    # Without its accent the future is a subjunctive that survives only in legal texts.
+    - { inverseOf: unaccented-future }
+  unaccented-future: { valuesOf: future, rewrite: é$>e }
+  future: { words: '@infinitive', matching: ...ar$, rewrite: $>é }
   # Nouns and adjectives that are a verb form without their accent: número, numero.
   accented-noun:
     pairs: '@lexicon.accented-noun'
@@ -52,7 +60,10 @@ tables:
   preterite-in-o: { words: '@first-person', except: '@function-word llamo', rewrite: o$>ó }
   preterite-in-e: { valuesOf: stem-with-e, except: '@function-word', rewrite: e$>é }
   preterite: '@preterite-in-o @preterite-in-e'
-  stem-with-o: { words: '@infinitive casar mudar graduar enamorar divorciar', except: dar estar andar, rewrite: ar$>o }
+  stem-with-o:
+    words: '@infinitive casar mudar graduar enamorar divorciar'
+    except: dar estar andar
+    rewrite: ar$>o
   stem-with-e: { words: '@stem-with-o', rewrite: car$>que gar$>gue zar$>ce ar$>e }
   estar-accent: esta>está estas>estás
   homograph: >
@@ -74,12 +85,20 @@ rules:
     replacement: '{accented(old)}'
     reason: '*{new}* needs its written mark: there is no word *{old}*.'
     lesson: written-accents
-    wrong: Tambien me gusta la musica. → También me gusta la música. | Hablo espanol. → Hablo español.
-    right: Maria y Simon viven aquí. | El guion es bueno. | Decime la hora. | Hablo y practico mucho.
+    wrong: >
+      Tambien me gusta la musica. → También me gusta la música. |
+      Hablo espanol. → Hablo español.
+    right: >
+      Maria y Simon viven aquí. |
+      El guion es bueno. |
+      Decime la hora. |
+      Hablo y practico mucho.
 
   missing-accent-on-lookalike:
     pattern: '(el/la/un/una/mi/tu/su/los/las/mis/sus/del/al/otro/este) [{english-lookalike}]'
-    unless: ['{english-lookalike} {english-word}', '{word} (maria/martin/simon/victor/benjamin/angeles/paris)']
+    unless:
+      - '{english-lookalike} {english-word}'
+      - '{word} (maria/martin/simon/victor/benjamin/angeles/paris)'
     replacement: '{accented(old)}'
     reason: In Spanish this word is written *{new}*, not *{old}*.
     lesson: written-accents
@@ -97,16 +116,22 @@ rules:
       - (quiero/tomo/tomar/bebo/beber/de/con) [cafe]
       - (^/y/pero/también/solo/yo/tú/él/el/ella/no/que/cuando/porque) [tenia/tenias]
       - (el/al/del/un) [bano]
-      - ^ mi [mama/papa] es
+      - (^/y/pero/,) (mi/su) [mama/papa] (es/era/fue/tiene/trabaja)
+      - '[tenia] ({digits}/{number-word}/un/una/que/mucho/mucha/muchos/muchas/miedo/dinero)'
+      - ({masculine-noun}/{adjective.ms !plain-adjective}/ideal/y/,/^) [seria] (un/una/mi/el/la/muy)
+      - (^/yo/no/porque/pero/y/ya) [se] (que/qué/cómo/si/dónde/mucho/nada)
       - (yo/él/lo/^ no) [sabia]
       - (^/eso/que/no/también/día/viaje/lugar) [seria] (un/una/muy/mejor/bueno/genial/{adjective.ms}/{infinitive})
       - mi [mama/papa] (es muy/tiene/trabaja/vive/se llama/y yo/y mi/siempre/me)
       - (con/a) mi [mama/papa] (@clause-end/y/a/en)
-    unless: se . .
+    unless: [se . ., (la/una) tenia]
     replacement: '{homograph(old)}'
     reason: Here the word is *{new}*, with its written mark, not *{old}*.
     lesson: written-accents
-    wrong: Hablo ingles. → Hablo inglés. | Tengo 20 anos. → Tengo 20 años. | No sabia eso. → No sabía eso.
+    wrong: >
+      Hablo ingles. → Hablo inglés. |
+      Tengo 20 anos. → Tengo 20 años. |
+      No sabia eso. → No sabía eso.
     right: Es una mujer sabia y seria. | Quiero una papa.
 
   accent-on-noun:
@@ -142,11 +167,16 @@ rules:
       - ^ [como] (estás/estas/te llamas/se llama) ?
       - ^ (de) [donde] (está/esta/están/estan/vives/vive/eres/es/trabajas) ... ?
     unless:
-      ['{question-word} ... ,', '¿ (cuanto/cuantos/cuanta/cuantas) (más/menos/antes)', 'donde (siempre/{name}/mi/tu/su/yo/tú/el/la)']
+      - '{question-word} ... ,'
+      - ¿ (cuanto/cuantos/cuanta/cuantas) (más/menos/antes)
+      - donde (siempre/{name}/mi/tu/su/yo/tú/el/la)
     replacement: '{question-word(old)}'
     reason: 'A question word carries an accent: *{new}*.'
     lesson: question-words
-    wrong: ¿Donde vives? → ¿Dónde vives? | Hola, ¿como estas? → Hola, ¿cómo estás? | ¿Que hora es? → ¿Qué hora es?
+    wrong: >
+      ¿Donde vives? → ¿Dónde vives? |
+      Hola, ¿como estas? → Hola, ¿cómo estás? |
+      ¿Que hora es? → ¿Qué hora es?
     right: ¿Como pan o arroz? | ¿Cuando llegas, me llamas? | ¿Que no vienes? | ¿Donde siempre?
 
   why-in-two-words:
@@ -172,15 +202,17 @@ rules:
     replacement: '{estar-accent(old)}'
     reason: The verb is *{new}*, with an accent; *{old}* points at something, like "this".
     lesson: estar
-    wrong: ¿Dónde esta el baño? → ¿Dónde está el baño? | Mi padre esta cansado. → Mi padre está cansado.
+    wrong: >
+      ¿Dónde esta el baño? → ¿Dónde está el baño? |
+      Mi padre esta cansado. → Mi padre está cansado.
     right: Esta casa es mía. | Pon esta aquí. | Vi a ella esta mañana. | Prefiero esta en azul.
 
   el-pronoun:
     # Later in a sentence the better fix is often to drop the pronoun, so the rule stays silent.
     pattern:
       - ^ [el] (no/también/siempre/nunca/) (me/te/se/le/lo/nos/) {pronoun-verb}
-      - (con/para/de/sin/por/a) [el] (./?/!/le/no le)
-    unless: el . .
+      - (con/para/de/sin/por/a) [el] (./?/!/le/no le/porque/pero/y yo/y su/y a/es/son/cuando)
+    unless: [el . ., el porque de]
     replacement: él
     reason: '*Él* with an accent means "he" or "him"; *el* means "the".'
     lesson: written-accents
@@ -196,7 +228,9 @@ rules:
     right: ¿Y tu hermano?
 
   mi-pronoun:
-    pattern: ['a [mi] (no/también/tampoco/) me', '(para/a/de/por/sin) [mi] (también/tampoco/) (./,/?/!)']
+    pattern:
+      - a [mi] (no/también/tampoco/) me
+      - (para/a/de/por/sin) [mi] (también/tampoco/) (./,/?/!)
     unless: mi . .
     replacement: mí
     reason: '*Mí* with an accent means "me"; *mi* means "my".'

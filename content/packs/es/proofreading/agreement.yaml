@@ -9,6 +9,8 @@ sets:
   indefinite: un una unos unas
   plural-determiner: los las unos unas mis tus sus estos estas esos esas nuestros nuestras varios varias
   mass-noun: gente dinero tiempo agua hambre sed comida música ropa energía información suerte
+  ends-in-o: { matching: o$ }
+  common-gender-plural: { matching: (tas|ntes)$ }
   ends-in-s: { matching: s$ }
   copula: es son era eran fue fueron sería serían está están estaba estaban
   quality-form:
@@ -38,6 +40,7 @@ tables:
     uno>un bueno>buen malo>mal primero>primer tercero>tercer alguno>algún ninguno>ningún
     veintiuno>veintiún
   plural-class: { words: somos estamos son están eran, value: mp }
+  plural-article: el>los la>las
   one: ms>un fs>una fa>un
 
 patterns:
@@ -62,7 +65,10 @@ rules:
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*, not *{old}*.'
     lesson: plurals
-    wrong: Yo tengo 20 año → Yo tengo 20 años | tres gato → tres gatos | Tengo dos pregunta. → Tengo dos preguntas.
+    wrong: >
+      Yo tengo 20 año → Yo tengo 20 años |
+      tres gato → tres gatos |
+      Tengo dos pregunta. → Tengo dos preguntas.
     right: Tengo 1 año. | A las tres trabajo. | Vivo en el 2 piso. | Capítulo dos página tres.
 
   singular-after-one:
@@ -75,7 +81,9 @@ rules:
     right: Tiene treinta y un años. | Tiene 21 años.
 
   stressed-a-article:
-    pattern: ['[la] {noun: stressed-a-noun !verb-like}', '@noun-position [la] {noun: stressed-a-noun}']
+    pattern:
+      - '[la] {noun: stressed-a-noun !verb-like}'
+      - '@noun-position [la] {noun: stressed-a-noun}'
     unless: la (árabe/hache/alfa/alta/amplia/ancha/agria/ácida)
     replacement: el
     reason: '*{noun}* is feminine, but it takes *el* because it starts with a stressed a.'
@@ -111,13 +119,19 @@ rules:
     replacement: '{plural(noun)}'
     reason: '*{determiner}* is plural, so the noun is plural too: *{new}*.'
     lesson: plurals
-    wrong: Los gato son bonitos. → Los gatos son bonitos. | Vivo con mis hermano. → Vivo con mis hermanos.
+    wrong: >
+      Los gato son bonitos. → Los gatos son bonitos. |
+      Vivo con mis hermano. → Vivo con mis hermanos.
     right: Los cuento cada día. | Las cocina mi padre.
 
   determiner-and-noun:
     pattern:
       - '[{determiner}] {noun: class !verb-like !modifier}'
       - '[un] {noun: class !modifier}'
+      # As a pronoun these would be the subject, which a verb in -o or -s does not agree with.
+      - '({present}/{infinitive}/a) [una] {noun: masculine-noun ends-in-o !modifier}'
+      - '[el/este/ese] {noun: plural-noun class !modifier !present}'
+      - '(visitar/ver/explorar/conocer/comer/comprar/tomar/tocar/escuchar/ir a) [el/la/los/las/una] {noun: class !modifier !present}'
       - '@noun-position [{determiner: article}] {noun: class !modifier}'
     unless:
       - (soy/eres/ella es/él es) {determiner} {person-noun}
@@ -135,8 +149,35 @@ rules:
     replacement: '{determiner(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
-    wrong: La problema es grande. → El problema es grande. | Es un persona amable. → Es una persona amable. | Vivo en el casa. → Vivo en la casa.
-    right: El agua está fría. | La ayudo mucho. | Es una modelo. | El turista y la turista. | La mano y el mapa.
+    wrong: >
+      La problema es grande. → El problema es grande. |
+      Es un persona amable. → Es una persona amable. |
+      Vivo en el casa. → Vivo en la casa.
+    right: >
+      El agua está fría. |
+      La ayudo mucho. |
+      Es una modelo. |
+      El turista y la turista. |
+      La mano y el mapa.
+
+  article-before-plural:
+    pattern: '[el/la] {noun: plural-noun !class !verb-like}'
+    unless: ['{word} (naranjas/capitales)', 'la {word !common-gender-plural}']
+    replacement: '{plural-article(old)}'
+    reason: '*{noun}* is plural, so it takes *{new}*, not *{old}*.'
+    lesson: plurals
+    wrong: El estudiantes leen. → Los estudiantes leen.
+    right: El lunes leo.
+
+  article-before-day:
+    pattern:
+      - 'cumpleaños es [la] ({digits}/{number-word}) de {day: month}'
+      - '(es/fue/^) [la] {day: weekday}'
+    replacement: el
+    reason: Days and dates are masculine, so they take *el*, not *la*.
+    lesson: telling-time
+    wrong: Mi cumpleaños es la 3 de mayo. → Mi cumpleaños es el 3 de mayo.
+    right: Mi calle es la 5 de mayo.
 
   contraction-and-noun:
     pattern: '[al/del] {noun: class !modifier !infinitive}'
@@ -148,8 +189,15 @@ rules:
     right: Voy al aula. | Es la hora del día.
 
   plural-possessive:
-    pattern: ['[mi/su] {noun: plural-noun}', '[tu] {noun: plural-noun !verb-like}']
-    unless: ['(mi/tu) gracias', '(a/para/de) mi {verb-like}', '@clause-start {word} {plural-noun} (es/está)']
+    pattern:
+      - '[mi/su] {noun: plural-noun}'
+      - '[tu] {noun: plural-noun !verb-like}'
+      - '[mi/su] (mejores/dos/tres/otros/otras/propios/propias) {noun: plural-noun}'
+    unless:
+      - (mi/tu) gracias
+      - (a/para/de) mi {verb-like}
+      - (a/para) mi (dos/tres/otros/otras)
+      - '@clause-start {word} {plural-noun} (es/está)'
     replacement: '{plural-possessive(old)}'
     reason: 'A possessive matches the thing owned, and *{noun}* is plural: *{new} {noun}*.'
     lesson: possessives
@@ -161,18 +209,33 @@ rules:
       - '(@have/en/con/por/hace/incluye/incluyen/^/¿) [{quantifier}] {noun: class !modifier !verb-like}'
       - '@have [{quantifier}] {noun: class !modifier} (@clause-end/y/de/en/que/para)'
       - '({present}/{infinitive}/de/a) [otro/otra/otros/otras/mucha] {noun: class !modifier !verb-like !uncounted}'
-      - '[mucha/muchas/muchos/poca/pocas/pocos] {noun: class plural-noun !modifier !verb-like}'
-    unless: ['{quantifier} (señor/señora/señorita/amigo/amiga/mamá/papá) @clause-end', '{word} (mucho/poco/otro/otra) gracias', 'hace (mucho/poco/cuánto) {class !time-noun}', '(y/,) (a/de/en/con/por) (otro/otra/otros/otras)', '(muchos/muchas/pocos/pocas/otros/otras/cuántos/cuántas/algunos/algunas) {singular-noun !mass-noun}']
+      - '[mucho/mucha/muchas/muchos/poca/pocas/pocos/otros/otras/algunos/algunas] {noun: class plural-noun !modifier !verb-like}'
+      - '[mucho] {noun = gente}'
+    unless:
+      - '{quantifier} (señor/señora/señorita/amigo/amiga/mamá/papá) @clause-end'
+      - '{word} (mucho/poco/otro/otra) gracias'
+      - (@experiencer/los/las/lo/la/os) {word} mucho
+      - mucho {plural-noun} (antes/después/atrás/como/así)
+      - (como/ni) mucho
+      - (a/para) (otros/otras/algunos/algunas/muchos/muchas) {plural-noun} @clause-end
+      - hace (mucho/poco/cuánto) {class !time-noun}
+      - (y/,) (a/de/en/con/por) (otro/otra/otros/otras)
+      - (muchos/muchas/pocos/pocas/otros/otras/cuántos/cuántas/algunos/algunas) {singular-noun !mass-noun}
     replacement: '{quantifier(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: muy-vs-mucho
-    wrong: Hay mucho personas. → Hay muchas personas. | Muchos gracias. → Muchas gracias. | Tengo mucho hambre. → Tengo mucha hambre.
+    wrong: >
+      Hay mucho personas. → Hay muchas personas. |
+      Muchos gracias. → Muchas gracias. |
+      Tengo mucho hambre. → Tengo mucha hambre.
     right: Escucho mucho música clásica. | Aprendí mucho gracias a ti. | Hay mucha agua.
 
   todo-and-noun:
     pattern:
       - '(^/con/a/en/por/para/,) [{whole}] {article = el/la/los/las/mi/mis/su/sus} {noun: class !verb-like !modifier}'
       - '[todos/todas/toda] {article = los/las} {noun: time-noun plural-noun}'
+      - '[todo] (los/las/la/mi/su) {noun = días/noches/mañanas/noche/vida/semana} (@clause-end/y/con/en/para)'
+      - '{infinitive} [{whole}] (el/la/los/las/mi/mis/su/sus) {noun: class !time-noun !verb-like !modifier}'
     unless:
       - (todos/todas) (el/la/mi/su)
       - gracias (por/a) (todo/todos)
@@ -182,7 +245,9 @@ rules:
     replacement: '{whole(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: adjective-agreement
-    wrong: Todo los días corro. → Todos los días corro. | Leo todos las noches. → Leo todas las noches.
+    wrong: >
+      Todo los días corro. → Todos los días corro. |
+      Leo todos las noches. → Leo todas las noches.
     right: Vienen todos el lunes. | Limpio todo los sábados.
 
   greeting:
@@ -195,13 +260,13 @@ rules:
     right: Buenas tardes.
 
   determiner-before-adjective:
-    pattern: '[{determiner}] {modifier = gran/mejor/peor/mejores/peores/grandes} {noun: class !modifier}'
+    pattern: '[{determiner}] {modifier = gran/excelente/increíble/mejor/peor/mejores/peores/grandes} {noun: class !modifier}'
     unless:
       - (soy/eres/ella es/él es) {determiner} {word} {person-noun}
-      - (gran/mejor/peor) {plural-noun}
+      - (gran/excelente/increíble/mejor/peor) {plural-noun}
       - (mejores/peores/grandes) {singular-noun}
       - (mejor/peor/mejores/peores/grandes) ({verb-like}/mañana/tarde/gracias/{person-noun} @clause-end)
-      - (esta/estas) (mejor/peor)
+      - (esta/estas) (mejor/peor/excelente/increíble)
     replacement: '{determiner(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
@@ -229,7 +294,8 @@ rules:
       - '(^/@be/@have/quiero/gusta/gustan/pero/porque) ({determiner}/{quantifier}/mi/mis/su/sus/tus/@number) @described-noun'
       - ({indefinite}/{quantifier}/@have/son) @described-noun
       - (uno/una) de (mis/sus/los/las) @described-noun
-      - '(mi/mis/su/sus/tus) {noun: class !modifier} [{ending = favoritos/favoritas/favorito/favorita}]'
+      - '({present}/{infinitive}) (el/la/los/las/mi/mis/su/sus/) @described-noun'
+      - '(mi/mis/su/sus/tus/nuestro/nuestra/nuestros/nuestras) {noun: class !modifier} [{ending = favoritos/favoritas/favorito/favorita}]'
     unless:
       - '{plural-noun} {word !ends-in-s} (y/e/o/,) {word}'
       - '{color} {word !function-word !present}'
@@ -237,6 +303,8 @@ rules:
       - '({noun}/{name}/{adjective}/algo) (de/con/para/sin/en/por/sobre/a) ({indefinite}/{quantifier}/mi/mis/su/sus/tus) {noun}'
       - (y/e/o/ni/,/como) {word} {singular-noun} (muy/más/) {ends-in-s}
       - (y/e/o/ni) {word} {plural-noun} (muy/más/) {adjective.mp}
+      # Adjectives used as adverbs.
+      - '({present !copula}/{infinitive}) (el/la/los/las/mi/mis/su/sus/) {noun} (muy/más/) (bonito/lindo/feo/rico/sabroso/perfecto/fantástico/delicioso/hermoso/precioso/guapo/guapa/hermosa/preciosa/linda/bueno)'
       # A term of address typed without its comma.
       - (eres {word}/tienes) {singular-noun} (guapo/guapa/hermosa/preciosa/bonita/linda/lindo) @clause-end
       - (mi/su) {plural-noun}
@@ -247,7 +315,9 @@ rules:
     replacement: '{stem}{agreeing(ending, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
-    wrong: Tengo una casa blanco. → Tengo una casa blanca. | Mi comida favorito es el pan. → Mi comida favorita es el pan.
+    wrong: >
+      Tengo una casa blanco. → Tengo una casa blanca. |
+      Mi comida favorito es el pan. → Mi comida favorita es el pan.
     right: Tengo una camisa rojo oscuro. | Llegué a la casa cansado. | Es un vaso de leche pequeño.
 
   adjective-after-verb:
@@ -262,12 +332,16 @@ rules:
     replacement: '{stem}{agreeing(ending, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
-    wrong: La casa es bonito. → La casa es bonita. | Mis amigos son muy amable. → Mis amigos son muy amables.
+    wrong: >
+      La casa es bonito. → La casa es bonita. |
+      Mis amigos son muy amable. → Mis amigos son muy amables.
     right: El agua está fría. | Esta noche está cerrado. | Mi clase favorita es italiano.
 
   adjective-after-pronoun:
     pattern: '@clause-start {pronoun: pronoun-class} (no) {copula} (@degree) [{ending: adjective}/@derived-adjective] (@clause-end/y/e/también)'
-    unless: ['(él/ella) (no) (son/eran/fueron/serían/están/estaban)', '(ellos/ellas) (no) (es/está/era/estaba/fue/sería)']
+    unless:
+      - (él/ella) (no) (son/eran/fueron/serían/están/estaban)
+      - (ellos/ellas) (no) (es/está/era/estaba/fue/sería)
     replacement: '{stem}{agreeing(ending, pronoun-class(pronoun))}'
     reason: 'The adjective agrees with *{pronoun}*: *{new}*, not *{old}*.'
     lesson: adjective-agreement
@@ -308,7 +382,7 @@ rules:
     pattern:
       - '{quantifier = muchos/pocos/cuántos/algunos/otros} [{noun: masculine-plural !verb-like !modifier !mass-noun}]'
       - '{quantifier = muchas/pocas/cuántas/algunas/otras} [{noun: feminine-plural !verb-like !modifier !mass-noun}]'
-    unless: ['(para/a/y/,/los/las) {quantifier}', '{uncounted}']
+    unless: ['(para/a/y/,/los/las/y de) {quantifier}', '{uncounted}']
     replacement: '{plural(noun)}'
     reason: '*{quantifier}* is plural, so the noun is plural too: *{new}*.'
     lesson: plurals

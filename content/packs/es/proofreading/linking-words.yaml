@@ -52,7 +52,8 @@ rules:
     right: Me ayuda mucho.
 
   de-after-adverb:
-    pattern: ['({noun} (está/están)/vivo/vivimos) (muy) [cerca/lejos] (la/mi/su) {noun: singular-noun !time-noun} $']
+    pattern:
+      - '({noun} (está/están)/vivo/vivimos) (muy) [cerca/lejos] (la/mi/su) {noun: singular-noun !time-noun} $'
     replacement: '{old} de'
     reason: '*{old}* needs *de* before a place such as *{noun}*.'
     lesson: estar
@@ -87,7 +88,10 @@ rules:
     pattern:
       - '[{verb-of-meeting}] {person: word given-name}'
       - '[{verb-of-meeting}/visitar/ayudar] (mi/mis/tu/tus/su/sus) {person: relative}'
-    unless: ['(me/es/muy/qué/un/el/al) (llamé/extraño/amo/visitar/ayudar)', '{word given-name} {name}', familia]
+    unless:
+      - (me/es/muy/qué/un/el/al) (llamé/extraño/amo/visitar/ayudar)
+      - '{word given-name} {name}'
+      - familia
     replacement: '{old} a'
     reason: A person as the object, here *{person}*, needs *a* after *{old}*.
     lesson: personal-a

@@ -149,7 +149,8 @@ rules:
 
   liking-several-things:
     pattern: '@experiencer [{plural-liking}] (mucho/más/) (los/las/mis/tus/sus/estos/estas/esos/esas) {noun: plural-noun !time-noun}'
-    unless: ['(que/cuando/si/eso/esto/{singular-noun}/{infinitive}) (no) (más) @experiencer {plural-liking} ... (son/es)']
+    unless:
+      - (que/cuando/si/eso/esto/{singular-noun}/{infinitive}) (no) (más) @experiencer {plural-liking} ... (son/es)
     replacement: '{plural-liking(old)}'
     reason: 'The verb agrees with *{noun}*, which is plural: *{new}*.'
     lesson: gustar
@@ -158,7 +159,10 @@ rules:
 
   article-after-gustar:
     pattern: '@clause-start (a mí/también/) (no) @experiencer [{stem = gusta/encanta}(n) ({degree = mucho})] {noun: class !time-noun !modifier !infinitive !conjugated !person-noun !verb-like} ($/,/porque/de/con)'
-    unless: ['(gustan/encantan) (mucho) {singular-noun}', '(mamá/papá/gracias/hombre/mujer/amor/cariño/gente/parte/cantidad)', '(gustan/encantan) {plural-noun} (de/con/,)']
+    unless:
+      - (gustan/encantan) (mucho) {singular-noun}
+      - (mamá/papá/gracias/hombre/mujer/amor/cariño/gente/parte/cantidad)
+      - (gustan/encantan) {plural-noun} (de/con/,)
     replacement: '{stem}{verb-ending(class(noun))} {degree} {definite-article(class(noun))}'
     reason: 'The thing liked is the subject and takes its article: *{new} {noun}*.'
     lesson: gustar
@@ -190,11 +194,16 @@ rules:
     replacement: '{verb} {linking-preposition(verb)}'
     reason: '*{verb}* needs *{linking-preposition(verb)}* before an infinitive such as *{infinitive}*.'
     lesson: verbs-with-prepositions
-    wrong: Quiero aprender bailar. → Quiero aprender a bailar. | Trato estudiar. → Trato de estudiar.
+    wrong: >
+      Quiero aprender bailar. → Quiero aprender a bailar. |
+      Trato estudiar. → Trato de estudiar.
     right: Quiero aprender, bailar y cantar.
 
   preposition-after-verb:
-    pattern: ['{verb = depende/dependen} [en] (el/la/los/las/mi/tu/su)', '{verb = enamoré/enamoró/enamorarse} [con] (él/ella/{name})', '{verb = soñé/soñaba/soñar} [de/sobre] {infinitive}']
+    pattern:
+      - '{verb = depende/dependen} [en] (el/la/los/las/mi/tu/su)'
+      - '{verb = enamoré/enamoró/enamorarse} [con] (él/ella/{name})'
+      - '{verb = soñé/soñaba/soñar} [de/sobre] {infinitive}'
     unless: en (la mayoría/el fondo/su totalidad/su mayoría/la práctica/la actualidad)
     replacement: '{fixed-preposition(verb)}'
     reason: '*{verb}* goes with *{new}*, not *{old}*.'
@@ -243,7 +252,11 @@ rules:
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: present-ar
     wrong: Yo tiene un gato. → Yo tengo un gato. | Nosotros vivir aquí. → Nosotros vivimos aquí.
-    right: Ana y yo somos amigos. | Tú come y calla. | Yo hace años que no fumo. | Para ella son importantes.
+    right: >
+      Ana y yo somos amigos. |
+      Tú come y calla. |
+      Yo hace años que no fumo. |
+      Para ella son importantes.
 
   verb-after-plural-subject:
     pattern: '^ (mis/tus/sus/nuestros/nuestras/los/las) {noun: plural-noun !time-noun !verb-like} ({quality-form}) (no) [es/está/tiene/vive/trabaja/habla/incluye/va/quiere]'
@@ -273,7 +286,9 @@ rules:
 
   going-to:
     pattern: '[voy/vas/vamos/van/va/iba/íbamos/iré/iremos/fuimos] {infinitive !noun}'
-    unless: ['@experiencer (va/iba)', '(que/cuando/si/donde) (voy/vas/vamos/van/va/iba) {infinitive} ... (es/será/era)']
+    unless:
+      - '@experiencer (va/iba)'
+      - (que/cuando/si/donde) (voy/vas/vamos/van/va/iba) {infinitive} ... (es/será/era)
     replacement: '{old} a'
     reason: '"Going to" needs *a* before the infinitive: *{new} {infinitive}*.'
     lesson: ir-and-near-future

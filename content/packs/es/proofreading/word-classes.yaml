@@ -70,7 +70,7 @@ sets:
   feminine-in-o: mano foto moto libido
   masculine-noun:
     - words: '@lexicon.plural'
-      matching: ..(o|aje)$
+      matching: ..(o|aje|[^iz]ón)$
       except: '@either-gender-noun @compound-noun @feminine-in-o @function-word @lexicon.feminine @lexicon.participle @month @adjective'
     - words: >
         @pack.noun.m @masculine-in-a amigo hermano hijo niño chico abuelo tío primo novio esposo gato
@@ -117,6 +117,7 @@ sets:
   singular-noun: >
     @masculine-noun @feminine-noun estudiante cantante cliente turista artista dentista periodista
     profesor doctor actor señor jugador escritor color naranja bebé policía médico capital joven
+    líder atleta presidente héroe jefe autor entrenador director miembro fanático adulto adolescente
   plural-noun: { valuesOf: plural, except: '@singular-noun' }
   noun: '@singular-noun @plural-noun'
   # Nouns whose article tells the sex of the person meant.
@@ -127,9 +128,9 @@ sets:
   # Nouns that are also a form of a verb that people use: la cuenta, los cuenta.
   verb-like:
     words: '@noun'
-    only: '@lexicon.verb @lexicon.infinitive'
+    only: '@lexicon.common-verb @lexicon.infinitive'
     except: >
-      casa casas mesa mesas libro libros agua aguas año años gato gatos persona personas cosa cosas
+      comida comidas casa casas mesa mesas libro libros agua aguas año años gato gatos persona personas cosa cosas
       historia historias carta cartas hora horas día días semana semanas familia familias ventana
       ventanas silla sillas camisa camisas amigo amigos amiga amigas hermano hermanos hermana hermanas
       puerta puertas calle calles minuto minutos plato platos zapato zapatos vaso vasos huevo huevos

@@ -12,7 +12,10 @@ tables:
   accented: { pairs: '@lexicon.accented', except: '@lexicon.name @name-lookalike' }
   # The 1990 reform allows è in place of é before a silent e: évènement, préfèrerais.
   # A final é is more often a wrongly formed participle than a wrong accent.
-  misaccented: { pairs: '@lexicon.misaccented', matching: '^(?!.*è[^aeiou]+e..)..+[^é]$', except: '@lexicon.foreign @lexicon.name' }
+  misaccented:
+    pairs: '@lexicon.misaccented'
+    matching: ^(?!.*è[^aeiou]+e..)..+[^é]$
+    except: '@lexicon.foreign @lexicon.name'
   present-accent: >
     prefere>préfère preferes>préfères achete>achète achetes>achètes espere>espère etudie>étudie
     etudies>étudies ecoute>écoute ecoutes>écoutes deteste>déteste dejeune>déjeune repete>répète
@@ -59,7 +62,9 @@ rules:
     right: Je préfère le thé.
 
   cedilla-on-ca:
-    pattern: ['[ca] (va/fait/coûte/marche/dépend/me/te/ne/m''/c'')', '(comme/pour/est/aime/adore/avec) [ca]']
+    pattern:
+      - "[ca] (va/fait/coûte/marche/dépend/me/te/ne/m'/c')"
+      - (comme/pour/est/aime/adore/avec) [ca]
     skipsUpperCase: true
     replacement: ça
     reason: '*Ça* needs its cedilla to keep the s sound.'
@@ -80,7 +85,9 @@ rules:
     right: La ville où j'habite a la plus belle plage. | Il a la clé.
 
   question-word-ou:
-    pattern: ['^ [ou] (est/sont/se trouve) (le/la/l''/les/mon/ma/mes/ton/ta)', '^ [ou] (habites-tu/habitez-vous/vas-tu/allez-vous/es-tu) $']
+    pattern:
+      - ^ [ou] (est/sont/se trouve) (le/la/l'/les/mon/ma/mes/ton/ta)
+      - ^ [ou] (habites-tu/habitez-vous/vas-tu/allez-vous/es-tu) $
     skipsUpperCase: true
     replacement: où
     reason: '*Où* with an accent means "where"; *ou* means "or".'

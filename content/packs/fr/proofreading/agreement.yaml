@@ -47,7 +47,9 @@ rules:
     right: C'est ma honte.
 
   masculine-before-vowel:
-    pattern: ['[ce] {noun: vowel-initial masculine-noun}', '(un/le/mon/ton/son/ce) [beau/nouveau] {noun: vowel-initial masculine-noun}']
+    pattern:
+      - '[ce] {noun: vowel-initial masculine-noun}'
+      - '(un/le/mon/ton/son/ce) [beau/nouveau] {noun: vowel-initial masculine-noun}'
     replacement: '{before-vowel(old)}'
     reason: Before the vowel sound of *{noun}*, *{old}* becomes *{new}*.
     lesson: demonstrative-adjectives
@@ -70,7 +72,10 @@ rules:
     replacement: '{determiner(old, gender(noun))}'
     reason: '*{noun}* is {gender(noun)}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
-    wrong: J'ai un maison. → J'ai une maison. | Le table est là. → La table est là. | Mon mère dort. → Ma mère dort.
+    wrong: >
+      J'ai un maison. → J'ai une maison. |
+      Le table est là. → La table est là. |
+      Mon mère dort. → Ma mère dort.
     right: Il le porte. | C'est mon école. | Une livre de beurre. | Quelqu'un porte un sac.
 
   contraction-and-noun:
@@ -134,14 +139,21 @@ rules:
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: J'ai une voiture vert. → J'ai une voiture verte.
-    right: J'ai une robe bleu clair. | C'est une voiture bon marché. | C'est une photo noir et blanc.
+    right: >
+      J'ai une robe bleu clair. |
+      C'est une voiture bon marché. |
+      C'est une photo noir et blanc.
 
   adjective-after-verb:
     pattern:
       - '@clause-start (le/la/l''/mon/ma/ton/ta/son/sa/cette/cet/ce) {subject: class singular-noun !time-noun} (est/était/n''est pas) (@degree) [{adjective}] (@clause-end/et)'
       - '@clause-start (les/mes/tes/ses/ces/nos) {subject: class plural-noun} (sont/étaient) (@degree) [{adjective}] (@clause-end/et)'
       - '@clause-start {subject: subject-pronoun-class} (est/était/sont/étaient/n''est pas) (@degree) [{adjective}] (@clause-end/et)'
-    unless: ['(vert/bleu/gris/noir/blanc/rouge/jaune) et {adjective}', '(il/elle) (sont/étaient)', '(ils/elles) (est/était/n'')', '{noun} , (les/mes/tes/ses/ces/nos)']
+    unless:
+      - (vert/bleu/gris/noir/blanc/rouge/jaune) et {adjective}
+      - (il/elle) (sont/étaient)
+      - (ils/elles) (est/était/n')
+      - '{noun} , (les/mes/tes/ses/ces/nos)'
     replacement: '{adjective(old, class(subject))}'
     reason: '*{subject}* is {class-name(class(subject))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement

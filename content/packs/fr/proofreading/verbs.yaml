@@ -10,7 +10,10 @@ sets:
   # Forms of être and aller: changing one can change the elision before it.
   suppletive: être suis es est sommes êtes sont aller vais vas va allons allez vont
   modal: veux veut peux peut dois doit voulons voulez pouvons pouvez voudrais vais
-  er-infinitive: { words: '@lexicon.present.infinitive', matching: er$, except: déjeuner dîner goûter aller arriver rester tomber entrer rentrer monter retourner }
+  er-infinitive:
+    words: '@lexicon.present.infinitive'
+    matching: er$
+    except: déjeuner dîner goûter aller arriver rester tomber entrer rentrer monter retourner
 
 tables:
   person: je>je j'>je tu>tu il>il elle>il on>il nous>nous vous>vous ils>ils elles>ils
@@ -107,7 +110,10 @@ rules:
     replacement: '{lexicon.present(verb, person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: er-verbs
-    wrong: Tu parle bien. → Tu parles bien. | Ils mange ici. → Ils mangent ici. | Je parler anglais. → Je parle anglais.
+    wrong: >
+      Tu parle bien. → Tu parles bien. |
+      Ils mange ici. → Ils mangent ici. |
+      Je parler anglais. → Je parle anglais.
     right: Il nous parle. | Tu suis un cours. | Vous parler est un plaisir. | Lui et elle sont là.
 
   subjunctive-after-wish:
@@ -116,7 +122,9 @@ rules:
     replacement: '{lexicon.subjunctive(lemma(verb), person(pronoun))}'
     reason: 'After *{trigger} que* the verb is subjunctive: *{new}*, not *{old}*.'
     lesson: subjunctive-wishes
-    wrong: Il faut que tu viens. → Il faut que tu viennes. | Il faut que je suis là. → Il faut que je sois là.
+    wrong: >
+      Il faut que tu viens. → Il faut que tu viennes. |
+      Il faut que je suis là. → Il faut que je sois là.
     right: Il faut que tu parles. | Je pense que tu viens.
 
   subjunctive-of-aller:

@@ -43,12 +43,23 @@ rules:
     replacement: '{elided(first)}{next}'
     reason: '*{first}* drops its vowel before the vowel sound of *{next}*: *{new}*.'
     lesson: elision
-    wrong: Je ai un chat. → J'ai un chat. | Ce est le hôtel. → C'est l'hôtel. | Si il pleut, je reste. → S'il pleut, je reste.
-    right: Le onze mai. | Le héros arrive. | Prends-le avec toi. | Si elle vient. | La une du journal.
+    wrong: >
+      Je ai un chat. → J'ai un chat. |
+      Ce est le hôtel. → C'est l'hôtel. |
+      Si il pleut, je reste. → S'il pleut, je reste.
+    right: >
+      Le onze mai. |
+      Le héros arrive. |
+      Prends-le avec toi. |
+      Si elle vient. |
+      La une du journal.
 
   contraction:
     pattern: '[{preposition = à/de} {article = le/les}] ({noun !lexicon.present.infinitive}/{name}/$)'
-    unless: ['le ({feminine-noun}/{word vowel-initial})', '{word} (à/de) (le/les) $', '(le/les) {verb-like infinitive-shaped !pack.noun}']
+    unless:
+      - le ({feminine-noun}/{word vowel-initial})
+      - '{word} (à/de) (le/les) $'
+      - (le/les) {verb-like infinitive-shaped !pack.noun}
     replacement: '{contraction(preposition, article)}'
     reason: '*{preposition}* and the article *{article}* join into *{new}*.'
     lesson: aller-and-contractions

@@ -1,5 +1,7 @@
 sets:
-  masculine-noun: { words: '@pack.noun.m', except: दोस्त डॉक्टर मेहमान पड़ोसी रिश्तेदार दही आम लोग पिता पति }
+  masculine-noun:
+    words: '@pack.noun.m'
+    except: दोस्त डॉक्टर मेहमान पड़ोसी रिश्तेदार दही आम लोग पिता पति
   feminine-noun: { words: '@pack.noun.f कार', except: चीनी }
   noun: '@pack.noun कार कप वाला वाली वाले'
   postposition: में पर से को का की के ने तक
@@ -26,7 +28,10 @@ tables:
 rules:
   feminine-agreement:
     pattern: '[{feminine}] {noun: feminine-noun} ($/है/थी/कहाँ/यहाँ/बहुत/अच्छी/में/पर)'
-    unless: ['{feminine-noun} (में/पर) ... (है/था/नहीं/{noun})', '{feminine-noun} ... {infinitive-shaped}', 'से (बड़ा/छोटा/पुराना/नया)']
+    unless:
+      - '{feminine-noun} (में/पर) ... (है/था/नहीं/{noun})'
+      - '{feminine-noun} ... {infinitive-shaped}'
+      - से (बड़ा/छोटा/पुराना/नया)
     replacement: '{feminine(old)}'
     reason: '*{noun}* is feminine, so it takes *{new}*, not *{old}*.'
     lesson: possessives
@@ -52,7 +57,10 @@ rules:
 
   oblique-noun:
     pattern: '[{oblique}] {postposition = में/से/को/ने/का/के}'
-    unless: ['{oblique-possessive} {oblique}', '(बड़ा/छोटा/नया/पुराना/अच्छा/अगला/पिछला/आधा) {oblique}', '{oblique} का {oblique}']
+    unless:
+      - '{oblique-possessive} {oblique}'
+      - (बड़ा/छोटा/नया/पुराना/अच्छा/अगला/पिछला/आधा) {oblique}
+      - '{oblique} का {oblique}'
     replacement: '{oblique(old)}'
     reason: Before *{postposition}*, *{old}* becomes *{new}*.
     lesson: oblique-case

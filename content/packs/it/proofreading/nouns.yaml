@@ -10,14 +10,25 @@ sets:
     quello meno meglio dentro dietro quando adesso presto subito solo ciao no ho io lo la le via rosa
     viola lama boa auto foto moto metro euro eco piano portafogli buongiorno @quality
   masculine-noun:
-    - { words: '@pack.noun.m cinema programma tema sistema clima film bar sport ragazzo nonno', except: '@excluded-noun' }
-    - { words: '@lexicon.noun.m', only: '@pack.text zio specchio stadio', matching: '..(o|ore)$', except: '@excluded-noun @lexicon.adjective' }
+    - words: '@pack.noun.m cinema programma tema sistema clima film bar sport ragazzo nonno'
+      except: '@excluded-noun'
+    - words: '@lexicon.noun.m'
+      only: '@pack.text zio specchio stadio'
+      matching: ..(o|ore)$
+      except: '@excluded-noun @lexicon.adjective'
   feminine-noun:
-    - { words: '@pack.noun.f pizza pasta amica figlia zia bambina lingua musica lezione', except: '@excluded-noun' }
-    - { words: '@lexicon.noun.f', only: '@pack.text', matching: '..(?<!ist)(a|à|ione)$', except: '@excluded-noun @lexicon.adjective @masculine-noun collega' }
+    - words: '@pack.noun.f pizza pasta amica figlia zia bambina lingua musica lezione'
+      except: '@excluded-noun'
+    - words: '@lexicon.noun.f'
+      only: '@pack.text'
+      matching: ..(?<!ist)(a|à|ione)$
+      except: '@excluded-noun @lexicon.adjective @masculine-noun collega'
   singular-noun: '@masculine-noun @feminine-noun'
   # Nouns that are also a verb form: la porto, lo cucina.
-  verb-like: { words: '@class', only: '@lexicon.verb', except: libro libri anno anni acqua amico amica amici }
+  verb-like:
+    words: '@class'
+    only: '@lexicon.verb'
+    except: libro libri anno anni acqua amico amica amici
   impure-initial: { matching: '^(s[^aeiouàèéìòù]|z|gn|ps|x|y)' }
   # Nouns whose article tells the sex of the person meant.
   person-noun: amico amica ragazzo ragazza bambino bambina studente figlio figlia zio zia nonno nonna uomo donna
@@ -39,7 +50,9 @@ tables:
     - { words: '@masculine-plural', except: cinema video, value: ms }
     - { words: '@feminine-plural', value: fs }
     - { valuesOf: masculine-plural, matching: i$, except: '@excluded-noun @number-word', value: mp }
-    - { valuesOf: feminine-plural, except: '@excluded-noun @lexicon.noun.m @number-word', value: fp }
+    - valuesOf: feminine-plural
+      except: '@excluded-noun @lexicon.noun.m @number-word'
+      value: fp
   class-name: ms>masculine_singular fs>feminine_singular mp>masculine_plural fp>feminine_plural
   onset:
     words: '@class @singular-noun'
@@ -69,7 +82,9 @@ patterns:
 
 rules:
   article-before-s-cluster:
-    pattern: ['[il/un/del/al/nel/quel] {noun: impure-initial masculine-noun}', '[i/dei] {noun: impure-initial class !singular-noun !ends-in-e}']
+    pattern:
+      - '[il/un/del/al/nel/quel] {noun: impure-initial masculine-noun}'
+      - '[i/dei] {noun: impure-initial class !singular-noun !ends-in-e}'
     replacement: '{before-impure(old)}'
     reason: 'The first sound of *{noun}* calls for *{new}*, not *{old}*.'
     lesson: definite-articles
@@ -81,11 +96,18 @@ rules:
       - '[{article}] {noun: class !verb-like}'
       - '[il/i/un] {noun: class}'
       - '(con/per/tra/è/ho/hai/ha/vorrei/piace/piacciono) [la/le/lo/gli/una] {noun: class}'
-    unless: ["(l'/ne {word}/e/a/per/numero/ogni) (uno/una)", '(i/gli/le) {singular-noun}', '(sono/sei/lui è/lei è) {article} {person-noun}', '{article} {class} {class !verb-like}']
+    unless:
+      - (l'/ne {word}/e/a/per/numero/ogni) (uno/una)
+      - (i/gli/le) {singular-noun}
+      - (sono/sei/lui è/lei è) {article} {person-noun}
+      - '{article} {class} {class !verb-like}'
     replacement: '{article(old, class(noun), onset(noun))}'
     reason: '*{noun}* is {class-name(class(noun))} and takes *{new}*, not *{old}*.'
     lesson: noun-gender
-    wrong: La problema è grande. → Il problema è grande. | Ho un casa. → Ho una casa. | I amici arrivano. → Gli amici arrivano.
+    wrong: >
+      La problema è grande. → Il problema è grande. |
+      Ho un casa. → Ho una casa. |
+      I amici arrivano. → Gli amici arrivano.
     right: La porto io. | Le uova e la mano. | Lo cucina lui.
 
   elided-article:
@@ -118,7 +140,10 @@ rules:
       - "(^/ho/è/sono/vorrei) ({article}/l'/un') (mio/mia/miei/mie/) {noun: class} (molto) [{quality}] @clause-end"
       - "^ (il/lo/la/l'/mia/mio/questa) (mio/mia/) {noun: class singular-noun} è (molto) [{quality}] @clause-end"
       - '^ (i/gli/le) (miei/mie/) {noun: class !singular-noun} sono (molto) [{quality}] @clause-end'
-    unless: ['{class !singular-noun} {quality} (e/,) {word}', '(sera/mattina/notte/domenica/sabato/settimana/volta/giorno/estate) è', "sono {article} {word} (stanco/stanca/contento/contenta)"]
+    unless:
+      - '{class !singular-noun} {quality} (e/,) {word}'
+      - (sera/mattina/notte/domenica/sabato/settimana/volta/giorno/estate) è
+      - sono {article} {word} (stanco/stanca/contento/contenta)
     replacement: '{quality(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
@@ -126,8 +151,12 @@ rules:
     right: Ho una borsa rosso scuro. | La sera è stanco.
 
   article-before-possessive:
-    pattern: ['^ [mio/tuo/nostro] {noun: masculine-noun class !relative}', '^ [mia/tua/nostra] {noun: feminine-noun class !relative}']
-    unless: ['{class} (,/!)', '(dio/signore/signora/amore/tesoro/colpa/compito/dovere/intenzione/errore)']
+    pattern:
+      - '^ [mio/tuo/nostro] {noun: masculine-noun class !relative}'
+      - '^ [mia/tua/nostra] {noun: feminine-noun class !relative}'
+    unless:
+      - '{class} (,/!)'
+      - (dio/signore/signora/amore/tesoro/colpa/compito/dovere/intenzione/errore)
     replacement: '{possessive-article(class(noun))} {old}'
     reason: 'A possessive before *{noun}* needs the article: *{new} {noun}*.'
     lesson: possessives

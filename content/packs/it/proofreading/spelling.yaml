@@ -6,8 +6,12 @@ tables:
       puo>può cioe>cioè caffe>caffè caffé>caffè lunedi>lunedì martedi>martedì mercoledi>mercoledì
       giovedi>giovedì venerdi>venerdì andro>andrò andra>andrà avro>avrò avra>avrà potro>potrò
       verra>verrà ventitre>ventitré giu>giù cio>ciò citta>città
-    - { inverseOf: unaccented-noun, except: '@lexicon.verb @lexicon.participle @lexicon.feminine-form @lexicon.noun.f @lexicon.noun.m @pack.text unita trinita' }
-  unaccented-noun: { words: '@lexicon.noun.f', matching: (...ità|ltà|rtà|.ietà|^età)$, rewrite: à$>a }
+    - inverseOf: unaccented-noun
+      except: '@lexicon.verb @lexicon.participle @lexicon.feminine-form @lexicon.noun.f @lexicon.noun.m @pack.text unita trinita'
+  unaccented-noun:
+    words: '@lexicon.noun.f'
+    matching: (...ità|ltà|rtà|.ietà|^età)$
+    rewrite: à$>a
 
 rules:
   missing-accent:
@@ -20,7 +24,10 @@ rules:
     right: Il papa e la meta. | Perche' no? | Capita spesso.
 
   accent-on-e:
-    pattern: ["(c'/dov'/com'/cos') [e]", '^ (lui/lei/questo/questa) [e] (molto) {quality} $', 'non [e] (un/una/molto/vero/facile/possibile)']
+    pattern:
+      - (c'/dov'/com'/cos') [e]
+      - ^ (lui/lei/questo/questa) [e] (molto) {quality} $
+      - non [e] (un/una/molto/vero/facile/possibile)
     replacement: è
     reason: '*È* with an accent means "is"; *e* means "and".'
     lesson: essere-and-pronouns

@@ -19,7 +19,9 @@ tables:
 
 rules:
   feeling-with-avere:
-    pattern: ['(^/io/tu/noi/lui/lei/,) (non) [sono/sei/siamo/siete] {noun = fame/sete/sonno/paura/fretta}', '(lui/lei) [è] {noun = fame/sete/sonno/paura}']
+    pattern:
+      - (^/io/tu/noi/lui/lei/,) (non) [sono/sei/siamo/siete] {noun = fame/sete/sonno/paura/fretta}
+      - (lui/lei) [è] {noun = fame/sete/sonno/paura}
     replacement: '{avere(old)}'
     reason: '*{noun}* goes with *avere*: *{new} {noun}*.'
     lesson: avere
@@ -42,7 +44,9 @@ rules:
     replacement: '{essere(subject)} {participle-stem(participle)}{participle-ending(subject)}'
     reason: '*{participle}* takes *essere* and agrees with the subject: *{new}*.'
     lesson: past-with-essere
-    wrong: Lei ha andato a Roma. → Lei è andata a Roma. | Abbiamo andato al mare. → Siamo andati al mare.
+    wrong: >
+      Lei ha andato a Roma. → Lei è andata a Roma. |
+      Abbiamo andato al mare. → Siamo andati al mare.
     right: Lei ha mangiato.
 
   auxiliary-essere:
@@ -80,7 +84,11 @@ rules:
 
   verb-after-pronoun:
     pattern: '^ {pronoun: person} (non) [{verb: lexicon.present core-verb}]'
-    unless: ['(è/sono/fa) ... che', 'tu ... !', 'tu {word} (pure/e/che/,)', '(lui/lei/tu/voi/noi) (non) (so/credo/penso)']
+    unless:
+      - (è/sono/fa) ... che
+      - tu ... !
+      - tu {word} (pure/e/che/,)
+      - (lui/lei/tu/voi/noi) (non) (so/credo/penso)
     replacement: '{lexicon.present(verb, person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: present-are

@@ -2,7 +2,6 @@ sets:
   i-adjective:
     words: '@pack.adjective.past 面白い 美味しい 長い 短い 低い 暖かい 涼しい 悲しい 嬉しい かわいい 良い たかい やすい たのしい さむい あつい いそがしい むずかしい おおきい ちいさい'
     matching: い$
-  na-adjective: きれい 綺麗 静か 有名 親切 便利 簡単 大切 好き 嫌い 上手 元気 にぎやか
   animate: 猫 犬 ねこ いぬ 学生 先生 友達 男の人 女の人
   # Places where に with these verbs can only be meant as "at".
   place: 店 レストラン 学校 図書館 公園 家 うち 部屋 カフェ 食堂 教室 喫茶店

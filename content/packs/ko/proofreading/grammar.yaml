@@ -42,7 +42,10 @@ rules:
 
   particle-after-consonant:
     # Many nouns plus 가 name a profession (음악가), so only a few are checked for it.
-    pattern: ['[{noun: closed-noun long-noun}{particle = 는/와}]', '[{noun = 책/집/밥/돈/옷}{particle = 는/와}]', '[{noun = 책/밥/돈/옷/학생/선생님/사람/이름/동생/가족/시간/가방/음식/부모님}{particle = 가}]']
+    pattern:
+      - '[{noun: closed-noun long-noun}{particle = 는/와}]'
+      - '[{noun = 책/집/밥/돈/옷}{particle = 는/와}]'
+      - '[{noun = 책/밥/돈/옷/학생/선생님/사람/이름/동생/가족/시간/가방/음식/부모님}{particle = 가}]'
     unless: '{noun}와 $'
     replacement: '{noun}{after-consonant(particle)}'
     reason: '*{noun}* ends in a consonant, so it takes *{after-consonant(particle)}*, not *{particle}*.'

@@ -63,7 +63,10 @@ patterns:
 rules:
   number-and-noun:
     pattern: '(^/tenho/tem/temos/têm/quero/há/faz/com/por/comprei) @number [{noun: plural class !verb-like}]'
-    unless: ['dois {feminine-noun}', 'duas {masculine-noun}', '@number (tamanho/número/sábado/domingo)']
+    unless:
+      - dois {feminine-noun}
+      - duas {masculine-noun}
+      - '@number (tamanho/número/sábado/domingo)'
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*, not *{old}*.'
     lesson: plurals
@@ -71,7 +74,9 @@ rules:
     right: Às três trabalho. | Tem dois ônibus.
 
   plural-after-determiner:
-    pattern: ['{determiner = os/uns/meus/seus/nossos/dos} [{noun: masculine-plural !verb-like}]', '{determiner = as/umas/minhas/suas/nossas/nas} [{noun: feminine-plural !verb-like}]']
+    pattern:
+      - '{determiner = os/uns/meus/seus/nossos/dos} [{noun: masculine-plural !verb-like}]'
+      - '{determiner = as/umas/minhas/suas/nossas/nas} [{noun: feminine-plural !verb-like}]'
     unless: ['^ {word} {word} (é/está)', '{word} (família/mãe/marido/dinheiro)']
     replacement: '{plural(noun)}'
     reason: '*{determiner}* is plural, so the noun is plural too: *{new}*.'
@@ -97,7 +102,10 @@ rules:
     replacement: '{determiner(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
-    wrong: Tenho dois casas. → Tenho duas casas. | A problema é grande. → O problema é grande. | Meu mãe canta. → Minha mãe canta.
+    wrong: >
+      Tenho dois casas. → Tenho duas casas. |
+      A problema é grande. → O problema é grande. |
+      Meu mãe canta. → Minha mãe canta.
     right: Viajo a trabalho. | Cheguei a tempo. | Ele nos conta tudo.
 
   adjective-and-noun:
@@ -105,7 +113,9 @@ rules:
       - '(^/tenho/é/quero) {determiner} {noun: class !time-noun} (muito) [{adjective}] @clause-end'
       - '^ (o/a/) {determiner} {noun: singular-noun !time-noun} (é/está) (muito) [{adjective}] @clause-end'
       - '^ (os/as/) {determiner} {noun: class !singular-noun} (são/estão) (muito) [{adjective}] @clause-end'
-    unless: ['(no/na/nos/nas/do/da/dos/das) {class}', '{class !singular-noun} {adjective} (e/,) {word}']
+    unless:
+      - (no/na/nos/nas/do/da/dos/das) {class}
+      - '{class !singular-noun} {adjective} (e/,) {word}'
     replacement: '{adjective(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
@@ -115,7 +125,10 @@ rules:
   contraction:
     pattern: '[{preposition = em/de/a/por} {article = o/a/os/as}] ({class}/{name}/meu/minha/seu/sua/$)'
     # The subject of an infinitive keeps its article apart: antes de o filme começar.
-    unless: ['(de/por/em) (o/a/os/as) {word} ... {infinitive-shaped !class}', 'de a {word} a', '{word} (em/de/a/por) (o/a/os/as) $']
+    unless:
+      - (de/por/em) (o/a/os/as) {word} ... {infinitive-shaped !class}
+      - de a {word} a
+      - '{word} (em/de/a/por) (o/a/os/as) $'
     replacement: '{contraction(preposition, article)}'
     reason: '*{preposition}* and *{article}* join into *{new}*.'
     lesson: contractions

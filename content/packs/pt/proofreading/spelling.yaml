@@ -1,7 +1,8 @@
 tables:
   accented:
     - nao>não sao>são voce>você voces>vocês tambem>também entao>então amanha>amanhã portugues>português
-    - { pairs: '@lexicon.accented', except: '@lexicon.foreign @pack.name avo avos bebe vitoria gloria' }
+    - pairs: '@lexicon.accented'
+      except: '@lexicon.foreign @pack.name avo avos bebe vitoria gloria'
   lookalike: [cafe>café, { pairs: '@lexicon.accented', only: '@lexicon.foreign' }]
 
 rules:

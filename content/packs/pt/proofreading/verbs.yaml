@@ -1,5 +1,7 @@
 sets:
-  infinitive: { words: '@pack.verb ser ir ter dançar cantar nadar cozinhar viajar ler', matching: r$ }
+  infinitive:
+    words: '@pack.verb ser ir ter dançar cantar nadar cozinhar viajar ler'
+    matching: r$
   given-name: ana maria joão pedro paulo carlos josé lucas júlia marcos
 
 tables:
@@ -38,7 +40,9 @@ rules:
     right: É com medo que ele fala.
 
   age-with-ter:
-    pattern: ['[sou/estou/somos] @number anos (@clause-end/de idade)', '^ (ele/ela/você) [é] @number anos @clause-end']
+    pattern:
+      - '[sou/estou/somos] @number anos (@clause-end/de idade)'
+      - ^ (ele/ela/você) [é] @number anos @clause-end
     replacement: '{ter(old)}'
     reason: 'Age is something you have in Portuguese: *{new}*, not *{old}*.'
     lesson: ter-and-numbers
@@ -72,7 +76,9 @@ rules:
     right: Sei a resposta. | Sabe a Ana?
 
   verb-after-pronoun:
-    pattern: ['^ {pronoun: person} (não/também/) [{present}]', '^ a {pronoun = gente} (não) [{present}]']
+    pattern:
+      - '^ {pronoun: person} (não/também/) [{present}]'
+      - ^ a {pronoun = gente} (não) [{present}]
     unless: ['^ gente', 'é (que/quem)', '{word} (tem/é) ... que {word} {word}', 'pode ser']
     replacement: '{present(old, person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.

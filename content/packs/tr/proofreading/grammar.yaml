@@ -51,7 +51,9 @@ rules:
     right: Kitap da burada.
 
   locative-harmony:
-    pattern: ['[{noun: front-noun !irregular-noun}{consonant = d/t}a{ending = n/}]', '[{noun: back-noun !irregular-noun}{consonant = d/t}e{ending = n/}]']
+    pattern:
+      - '[{noun: front-noun !irregular-noun}{consonant = d/t}a{ending = n/}]'
+      - '[{noun: back-noun !irregular-noun}{consonant = d/t}e{ending = n/}]'
     replacement: '{noun}{consonant}{low-vowel(noun)}{ending}'
     reason: 'By vowel harmony the ending of *{noun}* has *{low-vowel(noun)}*: *{new}*.'
     lesson: locative
@@ -60,7 +62,12 @@ rules:
 
   singular-after-number:
     pattern: '({number}/{number: count-digits}) [{noun: singular}]'
-    unless: [kırk haramiler, '(saat/numara/sınıf/oda) ({number}/{count-digits})', '{word} (altı/yedi/kaç) (çocuklar/arkadaşlar/kızlar)', '(kardeşler/arkadaşlar) ($/,)', '{genitive} altı']
+    unless:
+      - kırk haramiler
+      - (saat/numara/sınıf/oda) ({number}/{count-digits})
+      - '{word} (altı/yedi/kaç) (çocuklar/arkadaşlar/kızlar)'
+      - (kardeşler/arkadaşlar) ($/,)
+      - '{genitive} altı'
     replacement: '{singular(noun)}'
     reason: 'After *{number}* the noun stays singular: *{number} {new}*.'
     lesson: numbers

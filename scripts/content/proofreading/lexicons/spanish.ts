@@ -6,7 +6,7 @@ import { listEnglishWords } from './english';
 import { HunspellDictionary, type DictionaryEntry } from './hunspell';
 
 const CONJUGATION_FLAG = /[REIX]/;
-/** Attached pronouns, which the dictionary lists only for verbs in common use. */
+/** Attached pronouns, which the dictionary lists only for transitive verbs in common use. */
 const CLITIC_FLAG = /[À-ú]/;
 /** Suffixes that derive nouns: -ción, -dura, -aje, -ancia, -idad, -ería, -eza, -ismo, -miento. */
 const NOUN_SUFFIX_FLAG = /[ABCFJKLMOPQ]/;
@@ -15,7 +15,7 @@ const PLURAL_FLAG = 'S';
 const FEMININE_FLAG = 'G';
 const PARTICIPLE_FLAG = 'D';
 /** Vosotros forms and literary subjunctives, left out to keep the tables small. */
-const RARE_VERB_FORM = /(áis|éis|ais|eis|[áé][sr]emos)$/;
+const RARE_VERB_FORM = /(?<!(dieci|veinti)s)(áis|éis|ais|eis|[áé][sr]emos)$/;
 
 function findOnlyForm(forms: string[], ending: RegExp): string | undefined {
   const [form, ...otherForms] = new Set(forms.filter((candidate) => ending.test(candidate)));
@@ -36,7 +36,12 @@ function addSubjunctive(lexicon: Lexicon, infinitive: string, forms: string[]): 
   );
 }
 
-function addEntry(lexicon: Lexicon, dictionary: HunspellDictionary, entry: DictionaryEntry): void {
+function addEntry(
+  lexicon: Lexicon,
+  dictionary: HunspellDictionary,
+  entry: DictionaryEntry,
+  packWords: Set<string>,
+): void {
   const { stem, flags } = entry;
   const addPlural = (singular: string): void => {
     const [plural] = dictionary.applyFlag(singular, PLURAL_FLAG);
@@ -44,7 +49,7 @@ function addEntry(lexicon: Lexicon, dictionary: HunspellDictionary, entry: Dicti
     lexicon.addEntries('lexicon.plural', [[singular, plural]]);
     lexicon.addWords('lexicon.common', [singular, plural]);
   };
-  const isCommonVerb = flags.some((flag) => CLITIC_FLAG.test(flag));
+  const isCommonVerb = packWords.has(stem) || flags.some((flag) => CLITIC_FLAG.test(flag));
   const conjugatedForms: string[] = [];
 
   lexicon.addWords('lexicon.common', [stem]);
@@ -54,6 +59,7 @@ function addEntry(lexicon: Lexicon, dictionary: HunspellDictionary, entry: Dicti
       conjugatedForms.push(...forms);
       lexicon.addWords('lexicon.verb', forms);
       if (!isCommonVerb) continue;
+      lexicon.addWords('lexicon.common-verb', forms);
     }
     lexicon.addWords(CLITIC_FLAG.test(flag) ? 'lexicon.verb-with-clitic' : 'lexicon.common', forms);
     const singulars = forms.filter((form) => !form.endsWith('s'));
@@ -79,7 +85,7 @@ export function addSpanishLexicon(lexicon: Lexicon, packWords: Set<string>): voi
     const prefixFlags = flags.filter((flag) => dictionary.isPrefixFlag(flag));
     const suffixFlags = flags.filter((flag) => !prefixFlags.includes(flag));
     for (const word of [stem, ...prefixFlags.flatMap((flag) => dictionary.applyFlag(stem, flag))]) {
-      addEntry(lexicon, dictionary, { stem: word, flags: suffixFlags });
+      addEntry(lexicon, dictionary, { stem: word, flags: suffixFlags }, packWords);
     }
   }
   const wordSets = ['common', 'verb', 'verb-with-clitic'].map(
