@@ -10,3 +10,6 @@ export default function RootLayout(): ReactNode {
     </RootProviders>
   );
 }
+
+/** A screen opened from a link has Home beneath it. */
+export const unstable_settings = { anchor: 'index' };

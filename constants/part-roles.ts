@@ -13,8 +13,8 @@ export const PART_ROLE_STYLES: Record<PartRole, { label: string; hue: Hue }> = {
   place: { label: 'Place', hue: 'teal' },
   detail: { label: 'Detail', hue: 'sky' },
   question: { label: 'Question', hue: 'fuchsia' },
-  negation: { label: 'Negation', hue: 'orange' },
-  connector: { label: 'Connector', hue: 'slate' },
-  particle: { label: 'Particle', hue: 'stone' },
-  expression: { label: 'Phrase', hue: 'pink' },
+  negation: { label: 'Negation', hue: 'slate' },
+  connector: { label: 'Connector', hue: 'stone' },
+  particle: { label: 'Particle', hue: 'pink' },
+  expression: { label: 'Phrase', hue: 'orange' },
 };

@@ -11,8 +11,8 @@ export const MIN_TARGET_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 600;
 export const MOTION_DURATION_MS = 220;
 
-/** Each hue keeps a contrast of 4.5 on its own `withTint` background. */
-const LIGHT_HUES = {
+// Each hue keeps a contrast of 4.5 on its own tint.
+const DEEP_HUES = {
   purple: '#7E22CE',
   indigo: '#4338CA',
   blue: '#1D4ED8',
@@ -28,7 +28,29 @@ const LIGHT_HUES = {
   slate: '#475569',
   stone: '#57534E',
 };
-export type Hue = keyof typeof LIGHT_HUES;
+export type Hue = keyof typeof DEEP_HUES;
+
+const PASTEL_HUES: Record<Hue, string> = {
+  purple: '#D8B4FE',
+  indigo: '#B4BEFE',
+  blue: '#93C5FD',
+  sky: '#7DD3FC',
+  teal: '#5EEAD4',
+  green: '#86EFAC',
+  olive: '#BEF264',
+  amber: '#FCD34D',
+  orange: '#FDBA74',
+  rose: '#FDA4AF',
+  pink: '#F9A8D4',
+  fuchsia: '#F0ABFC',
+  slate: '#CBD5E1',
+  stone: '#D6D3D1',
+};
+
+function createTints(hexAlpha: string): Record<Hue, string> {
+  const entries = Object.entries(PASTEL_HUES).map(([hue, color]) => [hue, color + hexAlpha]);
+  return Object.fromEntries(entries) as Record<Hue, string>;
+}
 
 export const LIGHT_PALETTE = {
   primary: '#9333EA',
@@ -50,6 +72,7 @@ export const LIGHT_PALETTE = {
   learnerBubble: '#E1BEE7',
   onLearnerBubble: '#4A148C',
   partnerBubble: '#F0F0F0',
+  bubbleDivider: '#CFCFD2',
   spokenWord: '#E0C7FD',
   chartBar: '#B374F2',
   success: '#047857',
@@ -59,7 +82,8 @@ export const LIGHT_PALETTE = {
   help: '#7A4700',
   helpSoft: '#FFF7E6',
   helpMark: '#FCDF9E',
-  hues: LIGHT_HUES,
+  hues: DEEP_HUES,
+  tints: createTints('42'),
 };
 export type Palette = typeof LIGHT_PALETTE;
 
@@ -83,6 +107,7 @@ export const DARK_PALETTE: Palette = {
   learnerBubble: '#6B21A8',
   onLearnerBubble: '#FFFFFF',
   partnerBubble: '#2A2A2A',
+  bubbleDivider: '#4A4A4D',
   spokenWord: '#5B2C8F',
   chartBar: '#8B55C9',
   success: '#6EE7B7',
@@ -92,28 +117,9 @@ export const DARK_PALETTE: Palette = {
   help: '#FCD48A',
   helpSoft: '#2E2412',
   helpMark: '#634612',
-  hues: {
-    purple: '#D8B4FE',
-    indigo: '#B4BEFE',
-    blue: '#93C5FD',
-    sky: '#7DD3FC',
-    teal: '#5EEAD4',
-    green: '#86EFAC',
-    olive: '#BEF264',
-    amber: '#FCD34D',
-    orange: '#FDBA74',
-    rose: '#FDA4AF',
-    pink: '#F9A8D4',
-    fuchsia: '#F0ABFC',
-    slate: '#CBD5E1',
-    stone: '#D6D3D1',
-  },
+  hues: PASTEL_HUES,
+  tints: createTints('1F'),
 };
 
 /** The names of the palette's single colours. */
-export type ColorName = Exclude<keyof Palette, 'hues' | 'headerGradient'>;
-
-/** A faint background in the same colour as `hexColor` (#RRGGBB). */
-export function withTint(hexColor: string): string {
-  return `${hexColor}1C`;
-}
+export type ColorName = Exclude<keyof Palette, 'hues' | 'tints' | 'headerGradient'>;

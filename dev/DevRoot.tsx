@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Root } from '@/Root';
 import { runInBackground, sleep } from '@/utils/async';
@@ -36,9 +37,9 @@ export function DevRoot(): ReactNode {
 
   if (!launch) return null;
   return (
-    <>
-      <Root services={launch.services} />
+    <View style={{ flex: 1 }}>
       <DevPanel {...launch} restartApp={restartApp} />
-    </>
+      <Root services={launch.services} />
+    </View>
   );
 }

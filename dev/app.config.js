@@ -6,6 +6,6 @@ module.exports = {
   slug: 'verbena-dev',
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
-  web: { ...expo.web, favicon: '../assets/favicon.png' },
+  web: { ...expo.web, favicon: require.resolve('../assets/favicon.png') },
   experiments: { reactCompiler: expo.experiments.reactCompiler },
 };

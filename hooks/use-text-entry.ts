@@ -1,5 +1,8 @@
-import { useRef, useState, type RefObject } from 'react';
-import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import { use, useRef, useState, type RefObject } from 'react';
+import { Platform, useWindowDimensions, type TextInput, type TextInputProps } from 'react-native';
+
+import { usePalette } from './use-palette';
+import { FontFamilyContext } from './use-typeface';
 
 export interface TextEntry {
   text: string;
@@ -35,6 +38,18 @@ export function useTextEntry(initialText = '', onChange?: (text: string) => void
     selectionFromEnd.current.start = selectionFromEnd.current.end;
     setState(state);
     onChange?.(state.text);
+  }
+
+  // When its text style changes, the native input falls back to `defaultValue`, which must be current.
+  const styleKey = [
+    usePalette().text,
+    use(FontFamilyContext),
+    useWindowDimensions().fontScale,
+  ].join();
+  const [previousStyleKey, setPreviousStyleKey] = useState(styleKey);
+  if (styleKey !== previousStyleKey) {
+    setPreviousStyleKey(styleKey);
+    setState({ text, assignedText: text });
   }
 
   const isControlled = Platform.OS === 'web' || text === assignedText;

@@ -1,4 +1,4 @@
-import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/500Medium';
+import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
 import { NotoSansJP_400Regular } from '@expo-google-fonts/noto-sans-jp/400Regular';
 import { useFonts } from 'expo-font';
 import { createContext, use } from 'react';
@@ -8,9 +8,9 @@ import type { Language } from '@/types/language';
 
 import { useLanguage } from './use-course';
 
-const TYPEFACE_ASSETS = { japanese: NotoSansJP_400Regular, arabic: NotoNaskhArabic_500Medium };
-/** Naskh letters are small for their point size, and their vowel marks need room. */
-const ARABIC_SCALE = 1.2;
+const TYPEFACE_ASSETS = { japanese: NotoSansJP_400Regular, arabic: NotoSansArabic_400Regular };
+/** Arabic letters are small for their point size, and their vowel marks need room. */
+const ARABIC_SCALE = 1.12;
 
 export const FontFamilyContext = createContext<string | undefined>(undefined);
 

@@ -17,6 +17,9 @@ const TERMINATOR = ':END';
 /** What mail and chat apps insert: line breaks, padding, quote marks and soft-break signs. */
 const TRANSPORT_NOISE = /[\s\p{Cf}>|=]/gu;
 
+/** Leaves room under the import limit for what the transport adds. */
+const MAX_EXPORT_LENGTH = MAX_TRANSFER_TEXT_LENGTH * 0.75;
+
 /** Deflate expands about 1,000 times at most, so one slice yields about 1 MB. */
 const INFLATE_SLICE_BYTES = 1024;
 
@@ -29,7 +32,7 @@ export function encodeTransferText(snapshot: ProfileSnapshot): string | null {
   const bytes = strToU8(JSON.stringify(snapshot));
   const payload = base64nopad.encode(deflateSync(bytes));
   const text = `VERBENA:${TRANSFER_VERSION}:${computeChecksum(payload)}:${payload}${TERMINATOR}`;
-  return bytes.length > MAX_TRANSFER_INFLATED_BYTES || text.length > MAX_TRANSFER_TEXT_LENGTH
+  return bytes.length > MAX_TRANSFER_INFLATED_BYTES || text.length > MAX_EXPORT_LENGTH
     ? null
     : text;
 }

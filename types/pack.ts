@@ -93,6 +93,8 @@ export interface Lesson {
   unitId: string;
   grammarNote: string;
   culturalTip?: string;
+  /** The note and the tip, rendered by the content build so that the app needs no markdown parser. */
+  noteHtml: string;
   vocabulary: GlossedText[];
   examples: Sentence[];
   exercises: Exercise[];

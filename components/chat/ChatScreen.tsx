@@ -23,7 +23,6 @@ export function ChatScreen({ conversation, scenario }: OpenConversation): ReactN
         onPress={() => setSheet({ kind: 'options' })}
       />
       <IconAction
-        icon="flag-checkered"
         label="Finish"
         color="primary"
         onPress={() => router.navigate(`/recap/${conversation.id}`)}
@@ -33,7 +32,7 @@ export function ChatScreen({ conversation, scenario }: OpenConversation): ReactN
   return (
     <Screen
       title={scenario.title}
-      subtitle={`${scenario.partner.name}, ${scenario.partner.role}`}
+      subtitle={`With ${scenario.partner.name}`}
       actions={actions}
       hasOwnScrolling
     >

@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { HStack } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
 import type { OpenConversation } from '@/hooks/use-thread';
 
@@ -55,7 +55,7 @@ export function GoalBar({
 }
 
 const useStyles = createStyleHook((palette) => ({
-  bar: { marginHorizontal: SPACING.md, borderRadius: RADIUS.base, backgroundColor: palette.panel },
+  bar: { paddingHorizontal: SPACING.xs, backgroundColor: palette.panel },
   finished: { backgroundColor: palette.successSoft },
   summary: {
     flexDirection: 'row',

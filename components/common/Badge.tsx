@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING, withTint, type Hue } from '@/constants/theme';
+import { RADIUS, SPACING, type Hue } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { IconName } from '@/types/icon';
 
@@ -16,9 +16,10 @@ export interface BadgeProps {
 }
 
 export function Badge({ label, hue, icon }: BadgeProps): ReactNode {
-  const color = usePalette().hues[hue];
+  const { hues, tints } = usePalette();
+  const color = hues[hue];
   return (
-    <HStack gap="xs" style={[styles.badge, { backgroundColor: withTint(color) }]}>
+    <HStack gap="xs" style={[styles.badge, { backgroundColor: tints[hue] }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <Label variant="caption" style={[styles.label, { color }]}>
         {label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { RADIUS, withTint, type Hue } from '@/constants/theme';
+import { RADIUS, type Hue } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { IconName } from '@/types/icon';
 
@@ -15,10 +15,11 @@ type Props = ({ icon: IconName } | { letter: string }) & {
 
 /** An icon or a letter on a tinted ground. */
 export function IconDisc({ hue = 'purple', size = 40, isRound, ...content }: Props): ReactNode {
-  const color = usePalette().hues[hue];
+  const { hues, tints } = usePalette();
+  const color = hues[hue];
   const shape = { width: size, height: size, borderRadius: isRound ? size / 2 : RADIUS.base };
   return (
-    <View aria-hidden style={[styles.disc, shape, { backgroundColor: withTint(color) }]}>
+    <View aria-hidden style={[styles.disc, shape, { backgroundColor: tints[hue] }]}>
       {'icon' in content ? (
         <Icon name={content.icon} color={color} size={size * 0.55} />
       ) : (

@@ -31,7 +31,7 @@ export function NotFoundScreen({ subject }: { subject: string }): ReactNode {
   );
 }
 
-export function LoadFailure({ retry }: { retry: () => void }): ReactNode {
+function LoadFailure({ retry }: { retry: () => void }): ReactNode {
   return (
     <EmptyState
       icon="refresh"

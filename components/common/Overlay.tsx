@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -28,6 +29,11 @@ export function Overlay({ label, placement, onClose, style, children }: Props): 
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isCentered = placement === 'center';
+  // The overlay's KeyboardAvoidingView would not notice a keyboard that is already open.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   const entrance = useSharedValue(0);
   useEffect(() => {
     entrance.set(

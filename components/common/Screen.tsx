@@ -43,6 +43,6 @@ export function Screen({ children, footer, hasOwnScrolling, ...headerProps }: Pr
 const useStyles = createStyleHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 }));

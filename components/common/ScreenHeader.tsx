@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { createStyleHook } from '@/hooks/use-palette';
 import { goBack } from '@/utils/navigation';
 
 import { IconAction } from './IconAction';
@@ -18,6 +19,7 @@ export interface ScreenHeaderProps {
 const MAX_FONT_SCALE = 1.4;
 
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactNode {
+  const styles = useStyles();
   return (
     <HStack gap="xs" style={styles.header}>
       <IconAction icon="arrow-left" label="Back" color="text" onPress={goBack} />
@@ -46,4 +48,11 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 56, padding: SPACING.xs } });
+const useStyles = createStyleHook((palette) => ({
+  header: {
+    minHeight: 60,
+    padding: SPACING.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.border,
+  },
+}));

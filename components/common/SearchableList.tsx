@@ -61,5 +61,5 @@ export function SearchableList<T>({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  search: { padding: SPACING.lg, paddingBottom: SPACING.sm },
 });

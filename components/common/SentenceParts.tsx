@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PART_ROLE_STYLES } from '@/constants/part-roles';
-import { SPACING, withTint } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-course';
 import { usePalette } from '@/hooks/use-palette';
 import type { SentencePart } from '@/types/pack';
@@ -13,7 +13,7 @@ import { TargetText } from './TargetText';
 /** A sentence taken apart: each part's role, text and literal gloss, in reading order. */
 export function SentenceParts({ parts }: { parts: SentencePart[] }): ReactNode {
   const { isRightToLeft } = useLanguage();
-  const { hues } = usePalette();
+  const { hues, tints } = usePalette();
   return (
     <View
       role="list"
@@ -28,7 +28,7 @@ export function SentenceParts({ parts }: { parts: SentencePart[] }): ReactNode {
             key={index}
             accessible
             role="listitem"
-            style={[styles.part, { backgroundColor: withTint(color), borderColor: color }]}
+            style={[styles.part, { backgroundColor: tints[hue], borderColor: color }]}
           >
             <Label variant="tiny" isCentered style={{ color }}>
               {label}

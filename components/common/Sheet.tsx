@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DialogProvider } from '@/components/providers/DialogProvider';
+import { DialogOutlet } from '@/components/providers/DialogProvider';
 import { MAX_COLUMN_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 
 import { IconAction } from './IconAction';
@@ -11,7 +11,7 @@ import { Overlay } from './Overlay';
 import { HStack } from './Stack';
 import { StorageNotices } from './StorageNotices';
 
-interface Props {
+export interface SheetProps {
   title: string;
   onClose: () => void;
   /** For content that scrolls by itself and needs a bounded box. The sheet takes the full height. */
@@ -22,7 +22,13 @@ interface Props {
 }
 
 /** A bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, hasOwnScrolling, footer, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  hasOwnScrolling,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Overlay
@@ -37,17 +43,15 @@ export function Sheet({ title, onClose, hasOwnScrolling, footer, children }: Pro
         </Label>
         <IconAction icon="close" label="Close" onPress={onClose} />
       </HStack>
-      {/* iOS presents a modal only from the topmost one, so dialogs must nest inside the sheet. */}
-      <DialogProvider>
-        {hasOwnScrolling ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={styles.content}>{footer}</View>}
-      </DialogProvider>
+      {hasOwnScrolling ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View style={styles.content}>{footer}</View>}
+      <DialogOutlet />
       <StorageNotices />
     </Overlay>
   );

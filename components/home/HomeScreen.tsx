@@ -37,9 +37,7 @@ export function HomeScreen(): ReactNode {
         />
       )}
       <TodaysLesson />
-      {hasFullAccess ? (
-        <WordTile />
-      ) : (
+      {!hasFullAccess && (
         <Notice
           tone="info"
           icon="lock-outline"
@@ -52,6 +50,7 @@ export function HomeScreen(): ReactNode {
         />
       )}
       <Shortcuts hasFullAccess={hasFullAccess} />
+      {hasFullAccess && <WordTile />}
     </HeroScreen>
   );
 }

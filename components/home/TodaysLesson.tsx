@@ -18,6 +18,9 @@ export function TodaysLesson(): ReactNode {
   const { pack, progress } = course;
   const lesson = findCurrentLesson(pack, progress);
   const isAvailable = lesson && getLessonAccess(course, lesson, ownership) === 'available';
+  const [shortestExample] = [...(lesson?.examples ?? [])].sort(
+    (first, second) => first.text.length - second.text.length,
+  );
   return (
     <Card>
       <VStack gap="xs">
@@ -30,7 +33,7 @@ export function TodaysLesson(): ReactNode {
           {lesson?.title ?? 'You’ve finished every lesson. Replay any of them.'}
         </Label>
       </VStack>
-      {isAvailable && lesson.examples[0] && <SentenceParts parts={lesson.examples[0].parts} />}
+      {isAvailable && shortestExample && <SentenceParts parts={shortestExample.parts} />}
       <HStack gap="sm" wraps>
         {isAvailable && (
           <VStack style={styles.mainAction}>

@@ -70,5 +70,5 @@ export function CourseMapScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  unit: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  unit: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

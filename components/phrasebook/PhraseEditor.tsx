@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { Notice } from '@/components/common/Notice';
 import { PillButton } from '@/components/common/PillButton';
-import { Sheet } from '@/components/common/Sheet';
+import { Sheet, type SheetProps } from '@/components/common/Sheet';
 import { SpecialLetters } from '@/components/common/SpecialLetters';
 import { VStack } from '@/components/common/Stack';
 import { TextField } from '@/components/common/TextField';
@@ -20,7 +20,8 @@ interface Props {
   onClose: () => void;
 }
 
-export function PhraseEditor({ title, initialFields, onSave, onClose }: Props): ReactNode {
+/** The editor as props for a Sheet, so that a sheet that is already open can turn into it. */
+export function usePhraseEditor({ title, initialFields, onSave, onClose }: Props): SheetProps {
   const [hasEdits, setHasEdits] = useState(false);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -57,12 +58,8 @@ export function PhraseEditor({ title, initialFields, onSave, onClose }: Props): 
       <PillButton label="Save" isBusy={isSaving} onPress={save} />
     </>
   );
-  return (
-    <Sheet
-      title={title}
-      footer={footer}
-      onClose={hasEdits ? () => setIsConfirmingDiscard(true) : onClose}
-    >
+  const children = (
+    <>
       <VStack gap="sm">
         <TextField
           label="Phrase"
@@ -82,6 +79,16 @@ export function PhraseEditor({ title, initialFields, onSave, onClose }: Props): 
         multiline
         placeholder="Optional"
       />
-    </Sheet>
+    </>
   );
+  return {
+    title,
+    footer,
+    children,
+    onClose: hasEdits ? () => setIsConfirmingDiscard(true) : onClose,
+  };
+}
+
+export function PhraseEditor(props: Props): ReactNode {
+  return <Sheet {...usePhraseEditor(props)} />;
 }

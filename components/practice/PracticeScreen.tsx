@@ -85,5 +85,5 @@ export function PracticeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  header: { padding: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -58,7 +58,7 @@ export function GrammarMap(): ReactNode {
             subtitle={describeEvidence(point)}
             trailing={
               point.isShaky ? (
-                <Badge label="Shaky" hue="amber" icon="wave" />
+                <Badge label="Shaky" hue="amber" icon="alert-outline" />
               ) : (
                 <Badge label="Solid" hue="green" icon="check" />
               )

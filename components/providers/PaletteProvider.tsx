@@ -2,52 +2,24 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 
 import { Icon } from '@/components/common/Icon';
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '@/constants/theme';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/constants/theme';
 import { PaletteContext } from '@/hooks/use-palette';
 import { useAppearance } from '@/hooks/use-preference';
 import type { IconName } from '@/types/icon';
 
-function createPaperTheme(base: MD3Theme, palette: Palette): MD3Theme {
-  return {
-    ...base,
-    fonts: configureFonts({ config: { fontFamily: 'System' } }),
-    colors: {
-      ...base.colors,
-      primary: palette.primary,
-      onPrimary: palette.onPrimary,
-      primaryContainer: palette.primarySoft,
-      onPrimaryContainer: palette.onPrimarySoft,
-      secondaryContainer: palette.primarySoft,
-      onSecondaryContainer: palette.onPrimarySoft,
-      background: palette.background,
-      surface: palette.card,
-      surfaceVariant: palette.panel,
-      onSurface: palette.text,
-      onSurfaceVariant: palette.mutedText,
-      outline: palette.outline,
-      outlineVariant: palette.border,
-      error: palette.error,
-    },
-  };
-}
+import { createPaperTheme } from './paper-theme';
 
 const LIGHT = {
   palette: LIGHT_PALETTE,
-  paper: createPaperTheme(MD3LightTheme, LIGHT_PALETTE),
+  paper: createPaperTheme(LIGHT_PALETTE),
   navigation: DefaultTheme,
 };
 const DARK = {
   palette: DARK_PALETTE,
-  paper: createPaperTheme(MD3DarkTheme, DARK_PALETTE),
+  paper: createPaperTheme(DARK_PALETTE),
   navigation: DarkTheme,
 };
 

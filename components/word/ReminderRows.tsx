@@ -22,7 +22,7 @@ export function ReminderRows(): ReactNode {
           icon="bell-outline"
           hue="amber"
           title="Daily reminder"
-          subtitle="One notification a day, at most"
+          subtitle="At most once a day"
           isOn={reminder.isEnabled}
           onChange={setEnabled}
         />

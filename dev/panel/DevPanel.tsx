@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button, Modal, Platform, Pressable, ScrollView, StyleSheet, Text } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { loadPack } from '@/content/load-pack';
 import type { DevSettings } from '@/dev/dev-settings';
@@ -95,15 +96,11 @@ export function DevPanel({ settings, services, restartApp }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tag: {
-    position: 'absolute',
-    top: Platform.OS === 'web' ? 0 : 56,
-    alignSelf: 'center',
-    paddingHorizontal: 8,
-    borderBottomLeftRadius: 6,
-    borderBottomRightRadius: 6,
+    alignItems: 'center',
+    paddingTop: initialWindowMetrics?.insets.top,
     backgroundColor: '#334155',
   },
-  tagText: { color: '#FFFFFF', fontSize: 9, lineHeight: 11 },
+  tagText: { color: '#FFFFFF', fontSize: 10, lineHeight: 14 },
   panel: { gap: 8, width: '100%', maxWidth: 420, alignSelf: 'center', padding: 16, paddingTop: 56 },
   heading: { marginTop: 12, fontWeight: '700' },
 });

@@ -1,15 +1,13 @@
-import { marked } from 'marked';
 import { z } from 'zod';
 
 import { EXERCISE_TYPES, type Lesson, type Unit } from '@/types/pack';
 
 import { compileExercise } from './exercises';
+import { compileGrammarNote } from './grammar-note';
 import { parseGlossedText, parseSentence } from './notation';
 import { createId, readYaml, slugSchema, textSchema, type PackSource } from './source';
 
 const MIN_EXERCISE_COUNT = 12;
-const MIN_NOTE_WORD_COUNT = 120;
-const MAX_NOTE_WORD_COUNT = 300;
 
 const lessonSchema = z.strictObject({
   title: textSchema.max(45),
@@ -24,21 +22,6 @@ const lessonSchema = z.strictObject({
 export interface CompiledLesson {
   lesson: Lesson;
   teachesScript: boolean;
-}
-
-function checkNote(note: string): void {
-  marked.walkTokens(marked.lexer(note), (token) => {
-    if (token.type === 'html') throw new Error(`raw HTML "${token.raw.trim()}"`);
-    if (token.type === 'link' || token.type === 'image') {
-      throw new Error(`a note cannot hold the ${token.type} "${token.raw}"`);
-    }
-  });
-  const wordCount = note.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word)).length;
-  if (wordCount < MIN_NOTE_WORD_COUNT || wordCount > MAX_NOTE_WORD_COUNT) {
-    throw new Error(
-      `${wordCount} words; expected ${MIN_NOTE_WORD_COUNT} to ${MAX_NOTE_WORD_COUNT}`,
-    );
-  }
 }
 
 function checkExerciseMix(entries: unknown[]): void {
@@ -60,7 +43,9 @@ export function compileLesson(
   const file = `lessons/${slug}.yaml`;
   const entry = readYaml(source, file, lessonSchema);
   if (!entry) return undefined;
-  problems.attempt(`${file}: note`, () => checkNote(entry.note));
+  const noteHtml = problems.attempt(`${file}: note`, () =>
+    compileGrammarNote(entry.note, entry.tip, language),
+  );
   problems.attempt(`${file}: exercises`, () => checkExerciseMix(Object.values(entry.exercises)));
 
   const id = createId(source, slug);
@@ -73,6 +58,7 @@ export function compileLesson(
     unitId: unit.id,
     grammarNote: entry.note,
     culturalTip: entry.tip,
+    noteHtml: noteHtml ?? '',
     vocabulary: entry.vocabulary.flatMap(
       (value) =>
         problems.attempt(`${file}: vocabulary`, () => parseGlossedText(value, language)) ?? [],

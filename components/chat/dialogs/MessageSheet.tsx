@@ -6,7 +6,7 @@ import { DividedCard } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
 import { VStack } from '@/components/common/Stack';
 import { TargetText } from '@/components/common/TargetText';
-import { PhraseEditor } from '@/components/phrasebook/PhraseEditor';
+import { usePhraseEditor } from '@/components/phrasebook/PhraseEditor';
 import { useCopy } from '@/hooks/use-copy';
 import { useAddPhrase } from '@/hooks/use-phrasebook';
 import { useSpeechControls } from '@/hooks/use-speech';
@@ -31,16 +31,14 @@ export function MessageSheet({
   const correction = messages[messages.findIndex(({ id }) => id === message.id) + 1]?.correction;
   const text = applyCorrection(message.text, correction);
 
-  if (isEditing) {
-    return (
-      <PhraseEditor
-        title="Save to phrasebook"
-        initialFields={{ phrase: text, meaning: message.translation }}
-        onSave={addPhrase}
-        onClose={onClose}
-      />
-    );
-  }
+  const editorProps = usePhraseEditor({
+    title: 'Save to phrasebook',
+    initialFields: { phrase: text, meaning: message.translation },
+    onSave: addPhrase,
+    onClose,
+  });
+  // The same Sheet stays mounted, since iOS can refuse a modal while another is being dismissed.
+  if (isEditing) return <Sheet {...editorProps} />;
 
   function copyMessage(): void {
     void copyText(text);

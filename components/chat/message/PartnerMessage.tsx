@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@/components/common/IconAction';
 import { Label } from '@/components/common/Label';
@@ -10,7 +10,7 @@ import { SpeakButton } from '@/components/common/SpeakButton';
 import { SpokenText } from '@/components/common/SpokenText';
 import { HStack } from '@/components/common/Stack';
 import { FAILURE_MESSAGES } from '@/constants/failure-messages';
-import { SPACING, withTint } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { createStyleHook } from '@/hooks/use-palette';
 import { usePreference } from '@/hooks/use-preference';
@@ -95,8 +95,8 @@ const useStyles = createStyleHook((palette) => ({
   translation: {
     marginTop: SPACING.xs,
     paddingTop: SPACING.sm,
-    borderTopWidth: 1,
-    borderColor: withTint(palette.text),
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.bubbleDivider,
     fontSize: 15,
   },
   parts: { marginTop: SPACING.sm },

@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { OpenSheet } from '@/components/chat/dialogs/ChatSheet';
@@ -14,8 +14,11 @@ import { LearnerMessage, type MessageProps } from './LearnerMessage';
 import { PartnerMessage } from './PartnerMessage';
 
 const PAGE_MESSAGE_COUNT = 40;
-/** Within this distance of the latest message, the thread follows new text. */
-const FOLLOW_DISTANCE = 48;
+/**
+ * Holds the view still once the learner has scrolled up, and follows new text within the threshold.
+ * Row 0 grows while a reply streams, so the anchor is an older row.
+ */
+const SCROLL_ANCHORING = { minIndexForVisible: 1, autoscrollToTopThreshold: 120 };
 
 export interface ThreadHandle {
   scrollToLatest(): void;
@@ -58,7 +61,6 @@ export function Thread({ ref, scenario, onOpenSheet }: Props): ReactNode {
   const messages = useThread((state) => state.messages);
   const hasEarlierMessages = useThread((state) => state.hasEarlierMessages);
   const [loadEarlierMessages] = useAsyncAction(useThread((state) => state.loadEarlierMessages));
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
   useImperativeHandle(ref, () => ({
     scrollToLatest: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
   }));
@@ -75,9 +77,7 @@ export function Thread({ ref, scenario, onOpenSheet }: Props): ReactNode {
       )}
       ListFooterComponent={hasEarlierMessages ? null : <ThreadIntro scenario={scenario} />}
       onEndReached={hasEarlierMessages ? () => loadEarlierMessages(PAGE_MESSAGE_COUNT) : undefined}
-      onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
-      // Row 0 grows while a reply streams, so the anchor is an older row.
-      maintainVisibleContentPosition={isScrolledUp ? { minIndexForVisible: 1 } : undefined}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       initialNumToRender={10}
       windowSize={5}
       keyboardDismissMode="interactive"

@@ -1,8 +1,4 @@
-import { Marked } from 'marked';
-
 import { RADIUS, SPACING, type Palette } from '@/constants/theme';
-import type { Language } from '@/types/language';
-import type { Lesson } from '@/types/pack';
 
 function createStyleSheet(palette: Palette, fontScale: number): string {
   return `
@@ -11,7 +7,7 @@ body { margin: 0; padding: 0 ${SPACING.lg}px ${SPACING.sm}px; color: ${palette.t
 h1, h2, h3 { font-size: 1.1rem; }
 ul, ol { padding-left: 1.25rem; }
 em { color: ${palette.onPrimarySoft}; font-style: normal; font-weight: 600; }
-em:lang(ar) { font-size: 1.25em; font-weight: 500; font-family: 'Geeza Pro', 'Noto Naskh Arabic', sans-serif; }
+em:lang(ar) { font-size: 1.25em; font-weight: 500; font-family: 'Geeza Pro', 'Noto Sans Arabic', sans-serif; }
 .table { overflow-x: auto; border: 1px solid ${palette.border}; border-radius: ${RADIUS.base}px; }
 .table + .table { margin-top: ${SPACING.md}px; }
 table { width: 100%; border-collapse: collapse; font-size: 0.92rem; line-height: 1.4; }
@@ -22,27 +18,8 @@ aside { padding: ${SPACING.md}px ${SPACING.lg}px; border-radius: ${RADIUS.base}p
 aside > b { display: block; color: ${palette.onPrimarySoft}; font-size: 0.85rem; }`;
 }
 
-/** A complete page for a lesson's note and tip. Its content policy lets it load and run nothing. */
-export function renderNoteHtml(
-  lesson: Lesson,
-  language: Language,
-  palette: Palette,
-  fontScale: number,
-): string {
-  const markdown = new Marked({
-    renderer: {
-      html: () => '',
-      em({ tokens }) {
-        return `<em lang="${language.voiceTags[0]}" dir="auto">${this.parser.parseInline(tokens)}</em>`;
-      },
-    },
-  });
-  const noteHtml = markdown
-    .parse(lesson.grammarNote, { async: false })
-    .replace(/<table>[^]*?<\/table>/g, '<div class="table" tabindex="0">$&</div>');
-  const tipHtml = lesson.culturalTip
-    ? `<aside><b>Cultural tip</b>${markdown.parseInline(lesson.culturalTip, { async: false })}</aside>`
-    : '';
+/** A themed page around `bodyHtml`. Its content policy lets it load and run nothing. */
+export function createNotePage(bodyHtml: string, palette: Palette, fontScale: number): string {
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -50,6 +27,6 @@ export function renderNoteHtml(
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>Grammar note</title>
 <style>${createStyleSheet(palette, fontScale)}</style>
-<body>${noteHtml}${tipHtml}</body>
+<body>${bodyHtml}</body>
 </html>`;
 }
