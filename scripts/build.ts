@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
 
 import { buildSync } from 'esbuild';
 import { z } from 'zod';
@@ -8,10 +7,10 @@ import { z } from 'zod';
 import { prepareFunctionsBundle } from './bundle-functions';
 import { runExpo } from './expo-cli';
 import { ROOT_DIRECTORY } from './paths';
+import { MAX_WEB_ENTRY_GZIP_BYTES, measureWebEntry } from './web-entry-size';
 
 const APP_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const FUNCTIONS_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions/lib');
-const MAX_WEB_ENTRY_GZIP_BYTES = 850_000;
 
 /** Metro's sources start at the project root ("/dev/…"); esbuild's are relative ("../../dev/…"). */
 const UNSHIPPED_SOURCE = /^(\/|(\.\.\/)+)(dev|test)\//;
@@ -37,11 +36,7 @@ function checkSources(outputDirectory: string): void {
 }
 
 function checkWebEntrySize(): void {
-  const html = readFileSync(path.join(APP_OUTPUT_DIRECTORY, 'index.html'), 'utf8');
-  const scripts = Array.from(html.matchAll(/<script src="([^"]+)"/g), ([, source = '']) =>
-    readFileSync(path.join(APP_OUTPUT_DIRECTORY, source)),
-  );
-  const byteCount = gzipSync(Buffer.concat(scripts)).length;
+  const byteCount = measureWebEntry(APP_OUTPUT_DIRECTORY);
   if (byteCount > MAX_WEB_ENTRY_GZIP_BYTES) {
     throw new Error(
       `The web entry is ${byteCount} bytes gzipped; the limit is ${MAX_WEB_ENTRY_GZIP_BYTES}`,

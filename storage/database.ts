@@ -26,7 +26,7 @@ export class WriteError extends Error {
   override name = 'WriteError';
 }
 
-export class DatabaseClosedError extends Error {
+class DatabaseClosedError extends Error {
   override name = 'DatabaseClosedError';
 }
 

@@ -11,7 +11,7 @@ const VOICE_LIST_TIMEOUT_MS = 5000;
 const VOICE_LIST_POLL_INTERVAL_MS = 250;
 const SLOW_RATE_FACTOR = 0.6;
 
-export interface SpeechRequest {
+interface SpeechRequest {
   /** Identifies the text on screen that is being spoken. */
   sourceId: string;
   text: string;

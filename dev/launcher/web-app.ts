@@ -7,11 +7,14 @@ import { ROOT_DIRECTORY } from '@/scripts/paths';
 
 import { listenOnLoopback, type LoopbackServer } from './loopback-server';
 
+export const WEB_BUILD_DIRECTORY = path.resolve(
+  ROOT_DIRECTORY,
+  process.env.APP_BUILD_DIRECTORY ?? 'dev/dist',
+);
+
 /** Exports the dev entry as an optimised web build, and serves it. APP_BUILD_DIRECTORY reuses an export. */
 export function startWebApp(): Promise<LoopbackServer> {
-  const existingDirectory = process.env.APP_BUILD_DIRECTORY;
-  if (!existingDirectory) runExpo(['export', '--platform', 'web', '--output-dir', 'dist', 'dev']);
-  return listenOnLoopback(
-    sirv(existingDirectory ?? path.join(ROOT_DIRECTORY, 'dev/dist'), { single: true, etag: true }),
-  );
+  if (!process.env.APP_BUILD_DIRECTORY)
+    runExpo(['export', '--platform', 'web', '--output-dir', 'dist', 'dev']);
+  return listenOnLoopback(sirv(WEB_BUILD_DIRECTORY, { single: true, etag: true }));
 }
