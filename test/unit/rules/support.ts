@@ -8,7 +8,7 @@ export const TODAY = '2027-03-10';
 export const TIMESTAMP = '2027-03-10T12:00:00.000Z';
 export const PROPERTY_OPTIONS = { seed: 20270310, numRuns: 100 };
 
-export function createSentence(text) {
+function createSentence(text) {
   return { text, meaning: `meaning of ${text}`, parts: [] };
 }
 
@@ -30,7 +30,7 @@ export function createWord(id, fields = {}) {
 }
 
 /** Lessons in key order. Each has the exercises `<id>-1` to `<id>-3`, which accept "sí". */
-export function createLessons(levelsById) {
+function createLessons(levelsById) {
   return Object.entries(levelsById).map(([id, level], index) => ({
     id,
     level,
