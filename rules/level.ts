@@ -1,6 +1,6 @@
 import { LEVELS, type Level } from '@/types/language';
 
-export const LEVEL_XP_THRESHOLDS: Record<Level, number> = { A1: 0, A2: 2000, B1: 5000, B2: 10_000 };
+const LEVEL_XP_THRESHOLDS: Record<Level, number> = { A1: 0, A2: 2000, B1: 5000, B2: 10_000 };
 
 export interface LessonStanding {
   level: Level;

@@ -89,7 +89,7 @@ function createCards(
     source,
     userAnswer: '?',
     intervalDays: index < dueCardCount ? 1 : 30,
-    dueDate: index < dueCardCount ? today : addDays(today, 1 + (index % 30)),
+    dueDate: index < dueCardCount ? today : addDays(today, 1 + ((index - dueCardCount) % 30)),
     lapses: index % 17 === 16 ? 1 : 0,
     isRetired: false,
   }));
