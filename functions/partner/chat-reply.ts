@@ -22,7 +22,7 @@ function checkSuggestions(
   suggestions: PartnerReply['suggestions'],
   course: ServerCourse,
 ): GlossedText[] {
-  return suggestions.slice(0, SUGGESTION_COUNT).flatMap((suggestion) => {
+  const usableSuggestions = suggestions.flatMap((suggestion) => {
     const text = keepIfFits(suggestion.text, MAX_MESSAGE_LENGTH);
     const meaning = keepIfFits(suggestion.meaning, MAX_MESSAGE_LENGTH);
     if (!text || !meaning) return [];
@@ -31,6 +31,7 @@ function checkSuggestions(
       corrected === text ? checkReading(suggestion.reading, course.language) : undefined;
     return [{ text: corrected, meaning, reading }];
   });
+  return usableSuggestions.slice(0, SUGGESTION_COUNT);
 }
 
 export async function createChatReply(

@@ -8,31 +8,24 @@ export function splitSentences(text: string, languageCode: string): Intl.Segment
   return [...new Intl.Segmenter(languageCode, { granularity: 'sentence' }).segment(text)];
 }
 
-/** Joins the leading segments that fit in `maxLength` code points. */
-function joinWithinLength(segments: Iterable<Intl.SegmentData>, maxLength: number): string {
-  let text = '';
+/** The leading graphemes that fit in `maxLength` code points. */
+function cutBetweenLetters(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   let length = 0;
-  for (const { segment } of segments) {
+  for (const { index, segment } of GRAPHEME_SEGMENTER.segment(text)) {
     length += countCodePoints(segment);
-    if (length > maxLength) break;
-    text += segment;
+    if (length > maxLength) return text.slice(0, index);
   }
   return text;
-}
-
-function cutBetweenLetters(text: string, maxLength: number): string {
-  return text.length <= maxLength
-    ? text
-    : joinWithinLength(GRAPHEME_SEGMENTER.segment(text), maxLength);
 }
 
 /** Cuts at the end of the last sentence that fits, or else between letters. */
 export function cutToLength(text: string, maxLength: number, languageCode: string): string {
   if (countCodePoints(text) <= maxLength) return text;
-  return (
-    joinWithinLength(splitSentences(text, languageCode), maxLength) ||
-    cutBetweenLetters(text, maxLength)
-  ).trimEnd();
+  const wholeSentences = splitSentences(text, languageCode)
+    .map(({ index, segment }) => text.slice(0, index + segment.length).trimEnd())
+    .findLast((prefix) => countCodePoints(prefix) <= maxLength);
+  return wholeSentences || cutBetweenLetters(text, maxLength).trimEnd();
 }
 
 /** The cleaned text, or undefined when it is empty or over `maxLength`. */

@@ -28,14 +28,16 @@ export async function verifyInstall(
   const install = snapshot.data();
   if (!install || install.restoreCodeHash === hashSecret(identity.restoreCode)) return install;
 
-  await records.firestore.runTransaction(async (transaction) => {
+  // The count is read again, since simultaneous guesses all saw the same one above.
+  const wasOverLimit = await records.firestore.runTransaction(async (transaction) => {
     const current = await readGuesses(records, address, transaction);
     countWrongGuess(records, address, transaction, {
       ...current,
       targetHashes: [...new Set([...current.targetHashes, targetHash])],
     });
+    return isOverGuessLimit(current);
   });
-  throw createCallError(isOverGuessLimit(guesses) ? 'too-many-guesses' : 'not-owned');
+  throw createCallError(wasOverLimit ? 'too-many-guesses' : 'not-owned');
 }
 
 /** The caller's record inside a transaction, or the empty record that it would start with. */
