@@ -13,7 +13,7 @@ import { logFailure } from '@/utils/logger';
 import { createCallError } from './call-error';
 
 /** Below the app's 20-second timeout, so that the app hears the cause. */
-const DEADLINE_MS = 18_000;
+export const DEADLINE_MS = 18_000;
 
 export interface CallContext {
   address: string;
