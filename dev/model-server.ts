@@ -23,8 +23,8 @@ export interface ModelAnswer {
   finishReason?: string;
   firstTokenDelayMs?: number;
   tokensPerSecond?: number;
-  /** After this many tokens, drops the connection or waits for the promise. */
-  interruption?: { afterTokenCount: number; action: 'disconnect' | Promise<unknown> };
+  /** After this many tokens, drops the connection, ends the response or waits for the promise. */
+  interruption?: { afterTokenCount: number; action: 'disconnect' | 'end' | Promise<unknown> };
 }
 
 export interface ModelServer {
@@ -58,12 +58,13 @@ async function streamAnswer(response: ServerResponse, answer: ModelAnswer): Prom
   for (const [index, token] of tokens.entries()) {
     if (interruption?.afterTokenCount === index) {
       if (interruption.action === 'disconnect') response.destroy();
+      else if (interruption.action === 'end') response.end();
       else await interruption.action;
     }
     const delayMs =
       startTime + firstTokenDelayMs + (1000 * index) / tokensPerSecond - performance.now();
     if (delayMs > 0) await sleep(delayMs);
-    if (response.destroyed) return;
+    if (response.destroyed || response.writableEnded) return;
     await sendChoice({ delta: { content: token } });
   }
   await sendChoice({ delta: {}, finish_reason: finishReason });
