@@ -37,14 +37,16 @@ export function createFunctions({
     name: Name,
     secrets: CallableOptions['secrets'] = [],
   ): Callable {
-    return onCall({ ...RUNTIME_OPTIONS, secrets }, (request, response) =>
-      runHandler(name, handlers[name], request.data, {
+    return onCall({ ...RUNTIME_OPTIONS, secrets }, (request, response) => {
+      // The SDK sets no type on a stream, and iOS holds back an untyped response to sniff it.
+      if (request.acceptsStreaming) request.rawRequest.res?.type('text/event-stream');
+      return runHandler(name, handlers[name], request.data, {
         address: getCallerAddress(request.rawRequest),
         sendChunk(chunk) {
           if (response) runInBackground('Sending a chunk', response.sendChunk(chunk));
         },
-      }),
-    );
+      });
+    });
   }
 
   return {

@@ -34,7 +34,7 @@ export const partnerTranslationSchema = z.object({
   reading: optionalText,
   parts: z.array(sentencePartSchema).catch([]),
 });
-export type PartnerTranslation = z.infer<typeof partnerTranslationSchema>;
+type PartnerTranslation = z.infer<typeof partnerTranslationSchema>;
 
 export interface Turn extends Pick<
   RequestOf<'chatReply'>,
