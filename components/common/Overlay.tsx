@@ -19,13 +19,22 @@ const SLIDE_DISTANCE = 60;
 interface Props {
   label: string;
   placement: 'center' | 'bottom';
+  /** Another overlay is above this one, so screen readers must skip it. */
+  isCovered?: boolean;
   onClose: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The scrim and entrance behind dialogs and sheets. Reanimated skips the motion under "reduce motion". */
-export function Overlay({ label, placement, onClose, style, children }: Props): ReactNode {
+export function Overlay({
+  label,
+  placement,
+  isCovered,
+  onClose,
+  style,
+  children,
+}: Props): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isCentered = placement === 'center';
@@ -54,6 +63,7 @@ export function Overlay({ label, placement, onClose, style, children }: Props): 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

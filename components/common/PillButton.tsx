@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 
 import { RADIUS } from '@/constants/theme';
@@ -25,6 +25,11 @@ const MODES = {
   quiet: 'text',
 } as const;
 
+/** Replaces Paper's `loading` spinner, which is an unlabelled progress bar inside the button. */
+function renderSpinner({ size, color }: { size: number; color: string }): ReactNode {
+  return <ActivityIndicator aria-hidden size={size} color={color} />;
+}
+
 export function PillButton({
   label,
   onPress,
@@ -38,9 +43,9 @@ export function PillButton({
     <Button
       mode={MODES[emphasis]}
       buttonColor={emphasis === 'destructive' ? palette.error : undefined}
-      icon={icon}
+      icon={isBusy ? renderSpinner : icon}
       disabled={isDisabled}
-      loading={isBusy}
+      accessibilityHint={isBusy ? 'In progress' : undefined}
       onPress={() => onPress()}
       style={styles.button}
       contentStyle={styles.content}

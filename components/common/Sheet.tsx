@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DialogOutlet } from '@/components/providers/DialogProvider';
+import { useDialogOutlet } from '@/components/providers/DialogProvider';
 import { MAX_COLUMN_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 
 import { IconAction } from './IconAction';
@@ -30,10 +30,12 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const dialog = useDialogOutlet();
   return (
     <Overlay
       label={title}
       placement="bottom"
+      isCovered={Boolean(dialog)}
       onClose={onClose}
       style={[styles.sheet, hasOwnScrolling && styles.fill, { paddingBottom: insets.bottom }]}
     >
@@ -51,7 +53,7 @@ export function Sheet({
         </ScrollView>
       )}
       {footer && <View style={styles.content}>{footer}</View>}
-      <DialogOutlet />
+      {dialog}
       <StorageNotices />
     </Overlay>
   );

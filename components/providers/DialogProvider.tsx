@@ -14,8 +14,8 @@ const OutletContext = createContext<{
   setHasOutlet: (hasOutlet: boolean) => void;
 } | null>(null);
 
-/** Takes over showing dialogs while it is mounted. iOS presents a modal only from the topmost one. */
-export function DialogOutlet(): ReactNode {
+/** Returns the open dialog for the caller to render. iOS presents a modal only from the topmost one. */
+export function useDialogOutlet(): ReactNode {
   const { dialog, setHasOutlet } = useRequiredContext(OutletContext, 'DialogProvider');
   useLayoutEffect(() => {
     setHasOutlet(true);
