@@ -15,16 +15,17 @@ import {
   compilePattern,
   findMatches,
   trimSpan,
+  type CompiledPattern,
   type Match,
   type MatchContext,
-  type Matcher,
 } from './patterns';
 import { spansOverlap, toSourceSpan, type FoldedSentence } from './sentences';
 import { findValue } from './word-lists';
 
 interface CompiledRule extends ProofreadingRule {
-  matcher: Matcher;
-  exceptionMatchers: Matcher[];
+  compiledPattern: CompiledPattern;
+  /** Compiled when the rule first matches, which keeps loading fast. */
+  compiledExceptions?: CompiledPattern[];
 }
 
 /** A captured text as a table key, and as it is written inside a sentence. */
@@ -34,11 +35,12 @@ interface CapturedText {
 }
 
 export function compileMatchers(rule: ProofreadingRule): CompiledRule {
-  return {
-    ...rule,
-    matcher: compilePattern(rule.pattern),
-    exceptionMatchers: rule.exceptions.map(compilePattern),
-  };
+  return { ...rule, compiledPattern: compilePattern(rule.pattern) };
+}
+
+function findExceptionMatches(rule: CompiledRule, context: MatchContext): Match[] {
+  rule.compiledExceptions ??= rule.exceptions.map(compilePattern);
+  return rule.compiledExceptions.flatMap((pattern) => findMatches(pattern, context));
 }
 
 function readCapture(sentence: FoldedSentence, capturedSpan: Span): CapturedText {
@@ -119,12 +121,10 @@ export function findIndependentEdits(
   for (const rule of rules) {
     if (rule.skipsUpperCase && sentence.isUpperCase) continue;
     let exceptionMatches: Match[] | undefined;
-    for (const match of findMatches(rule.matcher, context)) {
+    for (const match of findMatches(rule.compiledPattern, context)) {
       const finding = createFinding(rule, match, sentence, data);
       if (!finding) continue;
-      exceptionMatches ??= rule.exceptionMatchers.flatMap((matcher) =>
-        findMatches(matcher, context),
-      );
+      exceptionMatches ??= findExceptionMatches(rule, context);
       if (exceptionMatches.some((exception) => spansOverlap(exception, match))) continue;
       const matchSpan = toSourceSpan(sentence, match);
       const hasConflict = accepted.some(

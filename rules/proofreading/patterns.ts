@@ -1,5 +1,6 @@
 import type { BuiltInSet, Pattern, PatternElement, Slot, Span } from '@/types/proofreading';
 
+import { listRequiredWordLists } from './required-words';
 import type { FoldedSentence, Token } from './sentences';
 import type { SetMatcher } from './word-lists';
 
@@ -26,10 +27,24 @@ export interface MatchContext {
 }
 
 /** Matches the rest of a pattern from `offset`. Captures are recorded as the calls return. */
-export type Matcher = (offset: number, context: MatchContext) => Match | undefined;
+type Matcher = (offset: number, context: MatchContext) => Match | undefined;
+
+/** A top-level alternative of a pattern. Its `matcher` is compiled on first use. */
+interface Branch {
+  pattern: Pattern;
+  requiredWordSets: Set<string>[];
+  matcher?: Matcher;
+}
+
+export type CompiledPattern = Branch[];
 
 function isInSet(name: string, word: string, token: Token, { sets }: MatchContext): boolean {
-  return sets.get(name)?.hasWord(word) ?? BUILT_IN_TESTS.get(name)?.(token) ?? false;
+  const memberships = word === token.text ? token.memberships : undefined;
+  const cachedMembership = memberships?.get(name);
+  if (cachedMembership !== undefined) return cachedMembership;
+  const isMember = sets.get(name)?.hasWord(word) ?? BUILT_IN_TESTS.get(name)?.(token) ?? false;
+  memberships?.set(name, isMember);
+  return isMember;
 }
 
 function fitsSlot(slot: Slot, word: string, token: Token, context: MatchContext): boolean {
@@ -47,7 +62,8 @@ function listSlotEnds(slot: Slot, start: number, context: MatchContext): number[
   if (!token) return [];
   const firstSet = context.sets.get(slot.requiredSets[0] ?? '');
   if (!firstSet || (context.usesSpaces && !slot.isPartial)) {
-    return fitsSlot(slot, text.slice(start, token.end), token, context) ? [token.end] : [];
+    const word = start === token.start ? token.text : text.slice(start, token.end);
+    return fitsSlot(slot, word, token, context) ? [token.end] : [];
   }
   const limit = context.usesSpaces ? token.end : text.length;
   const ends: number[] = [];
@@ -89,9 +105,21 @@ function createSpanMatcher(
 function createGroupMatcher(alternatives: Pattern[], matchRest: Matcher, label?: string): Matcher {
   // The group's end is captured as an empty span, which is then extended back to its start.
   const matchEnd = label ? createSpanMatcher((end) => [end], matchRest, label) : matchRest;
-  const matchers = alternatives.map((pattern) => compileSequence(pattern, matchEnd));
+  const branches = alternatives.map((pattern) => ({
+    initial: pattern[0]?.type === 'literal' ? pattern[0].text[0] : undefined,
+    matcher: compileSequence(pattern, matchEnd),
+  }));
+  // Most alternatives start with a literal, so they are indexed by its first character.
+  const listMatchers = (character: string | undefined): Matcher[] =>
+    branches
+      .filter(({ initial }) => initial === undefined || initial === character)
+      .map(({ matcher }) => matcher);
+  const matchersByInitial = new Map(
+    branches.map(({ initial }) => [initial, listMatchers(initial)]),
+  );
+  const defaultMatchers = listMatchers(undefined);
   return (start, context) => {
-    for (const matcher of matchers) {
+    for (const matcher of matchersByInitial.get(context.sentence.text[start]) ?? defaultMatchers) {
       const match = matcher(start, context);
       const capture = label && match?.captures.get(label);
       if (capture) capture.start = start;
@@ -139,10 +167,26 @@ function compileSequence(pattern: Pattern, matchRest: Matcher): Matcher {
   return pattern.reduceRight(compileElement, matchRest);
 }
 
-export function compilePattern(pattern: Pattern): Matcher {
-  return compileSequence(pattern, (end, { sentence }) =>
-    isInsideWord(sentence, end) ? undefined : { start: end, end, captures: new Map() },
-  );
+function matchPatternEnd(end: number, { sentence }: MatchContext): Match | undefined {
+  return isInsideWord(sentence, end) ? undefined : { start: end, end, captures: new Map() };
+}
+
+export function compilePattern(pattern: Pattern): CompiledPattern {
+  const [element] = pattern;
+  const isAlternation = pattern.length === 1 && element?.type === 'group' && !element.label;
+  return (isAlternation ? element.alternatives : [pattern]).map((alternative) => ({
+    pattern: alternative,
+    requiredWordSets: listRequiredWordLists(alternative).map((words) => new Set(words)),
+  }));
+}
+
+/** The matchers of the branches whose required words the sentence has. */
+function selectMatchers(pattern: CompiledPattern, context: MatchContext): Matcher[] {
+  const hasAnyWord = (words: Set<string>): boolean =>
+    context.sentence.tokens.some(({ text }) => words.has(text));
+  return pattern
+    .filter(({ requiredWordSets }) => !context.usesSpaces || requiredWordSets.every(hasAnyWord))
+    .map((branch) => (branch.matcher ??= compileSequence(branch.pattern, matchPatternEnd)));
 }
 
 /** Removes the spaces that boundaries consumed at the edges of a span. */
@@ -154,13 +198,17 @@ export function trimSpan({ text }: FoldedSentence, { start, end }: Span): Span {
 }
 
 /** The first match at each word and punctuation mark. Matches can overlap. */
-export function findMatches(matcher: Matcher, context: MatchContext): Match[] {
+export function findMatches(pattern: CompiledPattern, context: MatchContext): Match[] {
   const { sentence } = context;
   const matches: Match[] = [];
-  for (let start = 0; start < sentence.text.length; start += 1) {
-    if (sentence.text[start] === ' ' || isInsideWord(sentence, start)) continue;
-    const match = matcher(start, context);
-    if (match) matches.push({ ...match, ...trimSpan(sentence, { start, end: match.end }) });
+  const matchers = selectMatchers(pattern, context);
+  for (const start of sentence.startOffsets) {
+    for (const matcher of matchers) {
+      const match = matcher(start, context);
+      if (!match) continue;
+      matches.push({ ...match, ...trimSpan(sentence, { start, end: match.end }) });
+      break;
+    }
   }
   return matches;
 }

@@ -19,8 +19,11 @@ const IDENTIFIER = /(?<![!-~])[!-~]*(?:[@#_/]|[a-z]\.[a-z])[!-~]*/g;
 const MIN_ENGLISH_MARKER_SHARE = 0.25;
 
 export interface Token extends Span {
+  text: string;
   isCapitalized: boolean;
   isName: boolean;
+  /** Caches, by set name, whether `text` is in the set. */
+  memberships: Map<string, boolean>;
 }
 
 /** A sentence in the form that patterns match: lower case, composed and single-spaced. */
@@ -32,6 +35,8 @@ export interface FoldedSentence {
   /** Words; single characters in a language without spaces. */
   tokens: Token[];
   tokensByOffset: (Token | undefined)[];
+  /** The offset of each word and punctuation mark. */
+  startOffsets: number[];
   isUpperCase: boolean;
 }
 
@@ -80,25 +85,27 @@ export function foldSentence(
   const identifiers = findSpans(text, IDENTIFIER);
   const wordRegex = usesWordSpaces(data.languageCode) ? WORD : /[\p{L}\p{N}]/gu;
   const tokens = findSpans(text, wordRegex).map(({ start, end }, index): Token => {
+    const word = text.slice(start, end);
     const isCapitalized = !isUpperCase && /\p{Lu}/u.test(source.charAt(sourceOffsets[start] ?? 0));
     const isName =
-      (isCapitalized && index > 0 && !isCapitalizedWord(text.slice(start, end))) ||
+      (isCapitalized && index > 0 && !isCapitalizedWord(word)) ||
       identifiers.some((identifier) => spansOverlap(identifier, { start, end }));
-    return { start, end, isCapitalized, isName };
+    return { start, end, text: word, isCapitalized, isName, memberships: new Map() };
   });
   const tokensByOffset = new Array<Token | undefined>(text.length + 1).fill(undefined);
   for (const token of tokens) tokensByOffset.fill(token, token.start, token.end);
-  return { source, text, sourceOffsets, tokens, tokensByOffset, isUpperCase };
+  const startOffsets = Array.from({ length: text.length }, (_, offset) => offset).filter(
+    (offset) => text[offset] !== ' ' && (tokensByOffset[offset]?.start ?? offset) === offset,
+  );
+  return { source, text, sourceOffsets, tokens, tokensByOffset, startOffsets, isUpperCase };
 }
 
 export function toSourceSpan({ sourceOffsets }: FoldedSentence, { start, end }: Span): Span {
   return { start: sourceOffsets[start] ?? 0, end: sourceOffsets[end] ?? 0 };
 }
 
-export function isEnglish({ text, tokens }: FoldedSentence, data: ProofreadingData): boolean {
+export function isEnglish({ tokens }: FoldedSentence, data: ProofreadingData): boolean {
   const words = tokens.filter((token) => !token.isName);
-  const markers = words.filter(
-    ({ start, end }) => findValue(data.englishMarkers, text.slice(start, end)) !== undefined,
-  );
+  const markers = words.filter(({ text }) => findValue(data.englishMarkers, text) !== undefined);
   return markers.length >= words.length * MIN_ENGLISH_MARKER_SHARE;
 }

@@ -24,6 +24,7 @@ sets:
     - words: '@lexicon.accented'
       except: '@valid-spelling @lexicon.foreign @lexicon.name @name-lookalike'
     - '@frequent-error'
+  sentence-adverb: tambien despues ademas todavia aqui alli quizas ojala segun
   english-lookalike:
     words: '@lexicon.accented'
     only: '@lexicon.foreign'
@@ -33,16 +34,21 @@ sets:
     matching: ^[a-z]{3,7}$
     except: '@lexicon.common @lexicon.verb @pack.text'
   pronoun-verb:
-    words: '@present.el tenía estaba fue quería podía dijo hizo tuvo ha había'
-    except: '@noun haz sale vale debe'
+    - { words: '@present.el ha había', except: '@noun haz sale vale debe' }
+    - { words: '@lexicon.el', only: '@unambiguous-verb', except: vale debe }
+    - era
   first-person: { valuesOf: stem-with-o }
+  # Events, which a learner tells in the past rather than in the present.
+  event-in-o: >
+    gano llego compro termino paso dejo creo lanzo entro olvido invito regalo cambio enseño grabo publico
+    regreso robo mato salvo participo logro
   gerund: { matching: '(ando|iendo|yendo)$' }
 
 tables:
   accented:
     - { pairs: '@lexicon.accented', only: '@unaccented @english-lookalike' }
     - >
-      frio>frío compañia>compañía compañias>compañías tenian>tenían teniamos>teníamos eramos>éramos
+      frio>frío montanas>montañas cai>caí compañia>compañía compañias>compañías tenian>tenían teniamos>teníamos eramos>éramos
       manana>mañana ademas>además ojala>ojalá ire>iré simpatico>simpático arboles>árboles
       jamas>jamás nacio>nació naci>nací salio>salió empece>empecé serian>serían sera>será
     # Without its accent the future is a subjunctive that survives only in legal texts.
@@ -57,7 +63,7 @@ tables:
   question-word: >
     que>qué como>cómo donde>dónde adonde>adónde cuando>cuándo quien>quién quienes>quiénes cual>cuál
     cuales>cuáles cuanto>cuánto cuanta>cuánta cuantos>cuántos cuantas>cuántas
-  preterite-in-o: { words: '@first-person', except: '@function-word llamo', rewrite: o$>ó }
+  preterite-in-o: { words: '@first-person', except: '@function-word', rewrite: o$>ó }
   preterite-in-e: { valuesOf: stem-with-e, except: '@function-word', rewrite: e$>é }
   preterite: '@preterite-in-o @preterite-in-e'
   stem-with-o:
@@ -65,12 +71,20 @@ tables:
     except: dar estar andar
     rewrite: ar$>o
   stem-with-e: { words: '@stem-with-o', rewrite: car$>que gar$>gue zar$>ce ar$>e }
+  needless-accent: { words: '@noun @lexicon.plural', rewrite: iones$>iónes al$>ál dad$>dád }
   estar-accent: esta>está estas>estás
   homograph: >
     ingles>inglés frances>francés anos>años cafe>café tenia>tenía tenias>tenías sabia>sabía
-    seria>sería bano>baño ano>año si>sí se>sé mama>mamá papa>papá
+    seria>sería bano>baño ano>año si>sí se>sé mama>mamá papa>papá te>té hacia>hacía
+    continua>continúa ultimo>último publica>pública publico>público magnifico>magnífico
+    magnifica>magnífica practica>práctica rio>río montana>montaña sueno>sueño
+  unstressed: mí>mi tú>tu él>el está>esta éste>este
   misplaced-accent:
     - fué>fue fuí>fui dió>dio vió>vio ví>vi dí>di tí>ti ésto>esto éso>eso
+    - >
+      dijó>dijo dijé>dije hizó>hizo hicé>hice tuvó>tuvo tuvé>tuve estuvó>estuvo estuvé>estuve pudó>pudo
+      pudé>pude pusó>puso pusé>puse vinó>vino quisó>quiso trajó>trajo
+    - { inverseOf: needless-accent, except: '@lexicon.common' }
     # A stressed last syllable may be voseo or a past form, and a final pronoun may be a command.
     - pairs: '@lexicon.misaccented'
       matching: (?<![áéíó]s?|me|te|se|nos|l[aeo]s?)$
@@ -81,7 +95,10 @@ tables:
 rules:
   missing-accent:
     pattern: '[{accented !english-lookalike}]'
-    unless: ['{capitalized} {name}', '(llamo/llama/llamas/apellido) {word}']
+    unless:
+      - '{capitalized !sentence-adverb} {name}'
+      - (llamo/llama/llamas/apellido) {word}
+      - yo (no) ({clitic}) {stem-change}
     replacement: '{accented(old)}'
     reason: '*{new}* needs its written mark: there is no word *{old}*.'
     lesson: written-accents
@@ -123,8 +140,22 @@ rules:
       - (yo/él/lo/^ no) [sabia]
       - (^/eso/que/no/también/día/viaje/lugar) [seria] (un/una/muy/mejor/bueno/genial/{adjective.ms}/{infinitive})
       - mi [mama/papa] (es muy/tiene/trabaja/vive/se llama/y yo/y mi/siempre/me)
-      - (con/a) mi [mama/papa] (@clause-end/y/a/en)
-    unless: [se . ., (la/una) tenia]
+      - (con/a/de/para/es/y/que) (mi/su) [mama/papa] (@clause-end/y/a/en/{plain-verb})
+      - '@subject-start (mi/su) [mama/papa] ({adverb}) ({clitic}) {plain-verb !copula}'
+      - (un/del/beber/tomar/bebo/tomo/gusta el) [te] (@clause-end/verde/negro/caliente/helado/con/y/en/por)
+      - '[hacia] (mucho/muy/) (calor/frío/sol/viento/buen tiempo/mal tiempo)'
+      - '@subject-start (yo/él/ella) ({adverb}) [hacia] (mi/su/la) tarea'
+      - '{clitic} [hacia/sabia/tenia]'
+      - (él/ella) [continua] {gerund !function-word}
+      - por [ultimo]
+      - (es/{preposition}) (una/la) (escuela/universidad/biblioteca/figura/salud) [publica] (@clause-end/en/de/y)
+      - transporte [publico]
+      - (@be/muy/(un/una) {singular-noun}) [magnifico/magnifica] @adjective-end
+      - ({preposition} el/un/al/del) [rio/sueno]
+      - (mi/su/tengo/mucho) [sueno]
+      - (la/una) [montana]
+      - (tengo/tenía/mucha/de) [practica]
+    unless: [se . ., (la/una) tenia, no se hacia, lo sabia que]
     replacement: '{homograph(old)}'
     reason: Here the word is *{new}*, with its written mark, not *{old}*.
     lesson: written-accents
@@ -148,10 +179,31 @@ rules:
 
   accent-on-preterite:
     pattern:
-      - se (me/te/le/nos/) [caso/mudo/enamoro/divorcio/quedo/olvido/acabo]
+      - se (me/te/le/nos/) [caso/mudo/enamoro/divorcio/quedo/olvido/acabo/enojo/graduo]
+      - '@subject-start @human-subject (no/también/) ({clitic}) [{event-in-o}/jugo] ({article}/{possessive}/{preposition}/{number-word}/{quantifier}/tarde)'
+      - (ayer/anoche/pasado/pasada/en {digits}) (,) @human-subject (no) ({clitic}) [{preterite-in-o}]
+      - '@subject-start @human-subject (no) ({clitic}) [{preterite-in-o}] ... (ayer/anoche/{time-noun} (pasado/pasada)/en {digits}/cuando (yo/él/ella/) {past-verb}/y (después/luego/) ({clitic}) {past-verb lexicon.el})'
+      - '@subject-start @human-subject (no) ({clitic}) [{preterite-in-o}] ... {word !function-word} hace @number {time-noun}'
+      - '{past-verb} ... (,/y/pero/porque/cuando) @human-subject (no) ({clitic}) [{preterite-in-o}] ({article}/{possessive}/{preposition}/$)'
+      - '^ {capitalized !lexicon.vocabulary !verb} {name} [{event-in-o}] ({article}/{possessive}/{preposition})'
+      - ^ (@opener) (,) [{preterite-in-e !noun !verb}] ... y (no) (me) {past-verb lexicon.yo !lexicon.el}
+      - ^ (el/la/mi/su) {singular-noun !time-noun !collective-noun} (no) ([llego/funciono/gano]/[duro] @number)
+      - '{past-verb} ... (me/le/nos) [gusto/encanto] (mucho/{article}/{possessive})'
+      - (^ (@opener)/,/pero/porque) (yo (no/también/) (me/le/lo/la/)/me) [{preterite-in-e !verb}]
+      - ^ (@opener) (yo) (no) (me) {past-verb lexicon.yo !lexicon.el} ... y (no) (me/le/lo/) [{preterite-in-e !noun !verb}]
+      - ^ cuando (yo) (me) [{preterite-in-e !verb}] ... (,/yo/(el/la/mi/mis) {noun}) (no) ({clitic}) {past-verb}
+      - ^ (el/la) {time-noun} (pasado/pasada) (,) (no) [{preterite-in-e !verb}]
       - ^ (ayer/anoche) (él/ella/se) (se) [{preterite-in-o}]
       - ^ (ayer/anoche) (yo) (no) (me/lo/le/) [{preterite-in-e}]
-    unless: (no/lo/yo/ya) se
+    unless:
+      - (no/lo/yo/ya) se {preterite-in-o}
+      - (que/quizás/quizá/vez/ojalá/aunque/cuando) ... (,/y/pero/porque) (yo) (no) ({clitic}) {preterite-in-e}
+      - (quizás/quizá/posiblemente/probablemente/seguramente) (yo) (no) (me) {preterite-in-e}
+      - (,/y) @human-subject {preterite-in-o noun} (de/$)
+      - '{preterite-in-e} (o no/lo que/quien/donde)'
+      - me (guste/encante/importe/interese/moleste/toque/falte)
+      - no porque
+      - ^ cuando ... (dijo/dije/prometió/prometí) que
     replacement: '{preterite(old)}'
     reason: 'The past form is stressed on its ending: *{new}*.'
     lesson: preterite-ar
@@ -192,11 +244,18 @@ rules:
       - '[esta/estas] (bien/mal/aquí/allí/cerca/lejos) (@clause-end/de/del)'
       - '[esta/estas] (@degree) {state} (@clause-end/y/hoy/con/de/por/en)'
       - '(^/pero/porque/siempre/no/ahora/también/que) [esta] (muy {adjective}/{gerund})'
+      - '[esta] {gerund !noun !function-word}'
+      - '({name}/{singular-noun}/él/ella/que/y) (no) [esta] (en {word}/(@degree) {state-adjective} @adjective-end/(muy) (cerca/lejos) (de/del))'
+      - '[esta] (@degree) {state-adjective.ms} @adjective-end'
       - (siempre/nunca/todavía/se/^ no) [esta] (en/con/{adjective state-adjective}/allí/aquí/ahí)
       - (dónde/cómo/él/ella/usted/tú) (no) [esta/estas] (@clause-end/en/el/la/los/las/mi/tu/su/usted/{name}/{gerund})
       - '@clause-start (el/la/mi/tu/su) {singular-noun} (no) [esta] (en/muy/{gerund}/{state-adjective} (@clause-end/de/con))'
     unless:
       - '{preposition} (esta/estas) (aquí/allí/cerca/lejos/bien/mal/alto/bajo/rápido/seguro)'
+      - (más/menos/mejor/peor/igual) ({word}) que esta
+      # The verb meant may be ser.
+      - esta muy {quality-form}
+      - esta en (realidad/cambio/particular/concreto/especial)
       - (y/pon/deja/quiero/prefiero/tengo/hice/hago) (esta/estas)
       - (esta/estas) (cuando/bajo/rápido/seguro/lento)
     replacement: '{estar-accent(old)}'
@@ -211,6 +270,7 @@ rules:
     # Later in a sentence the better fix is often to drop the pronoun, so the rule stays silent.
     pattern:
       - ^ [el] (no/también/siempre/nunca/) (me/te/se/le/lo/nos/) {pronoun-verb}
+      - (con/para/sin) [el] (en/a/al/con/por/para/todos/,)
       - (con/para/de/sin/por/a) [el] (./?/!/le/no le/porque/pero/y yo/y su/y a/es/son/cuando)
     unless: [el . ., el porque de]
     replacement: él
@@ -230,7 +290,7 @@ rules:
   mi-pronoun:
     pattern:
       - a [mi] (no/también/tampoco/) me
-      - (para/a/de/por/sin) [mi] (también/tampoco/) (./,/?/!)
+      - (para/a/de/por/sin/en/sobre) [mi] (también/tampoco/) (./,/?/!/porque/cuando/pero/es/fue/era/en/y (mi/mis/para))
     unless: mi . .
     replacement: mí
     reason: '*Mí* with an accent means "me"; *mi* means "my".'
@@ -254,3 +314,39 @@ rules:
     lesson: written-accents
     wrong: Fué para tí. → Fue para ti. | Tambíen tengo un exámen. → También tengo un examen.
     right: Es sólo para mí. | ¿Vos tenés tiempo?
+
+  accent-on-determiner:
+    pattern:
+      - '(^/y/con/es/que/pero/porque/cuando/,) [mí] {noun: noun}'
+      - '(a/de/en) [mí] {noun = casa/vida/familia/madre/padre/hermano/hermana/clase/cuarto/escuela/opinión} (@clause-end/y/en)'
+      - '(^/{preposition}) [está] {noun = semana/noche/clase/persona/ciudad/película/experiencia/vez/historia}'
+      - '^ [él] {noun: masculine-noun !verb-like !modifier} (pasado/{copula})'
+      - '(^/con/es) [tú] {noun: singular-noun !verb-like !modifier !time-noun !uncounted} (?/{copula}/favorito/favorita)'
+    replacement: '{unstressed(old)}'
+    reason: 'Before the noun *{noun}* the word is *{new}*, with no accent.'
+    lesson: written-accents
+    wrong: Mí madre trabaja. → Mi madre trabaja. | Está semana viajo. → Esta semana viajo.
+    right: Para mí café, por favor. | Él mañana trabaja.
+
+  indirect-question:
+    pattern:
+      - (sé/sabe/sabía/sabes/sabemos/saber) [donde/quien/cual] ({copula}/{infinitive})
+      - (sé/sabía/saber/aprender/aprendí/enseñó/enseña) [como] {infinitive !noun}
+      - no (sé/sabía/sabíamos) [que] (hacer/decir/haría)
+    unless: ['que (hacer/decir/haría) {word !preposition}', ^ aprender como]
+    replacement: '{question-word(old)}'
+    reason: 'A question word keeps its accent inside a sentence: *{new}*.'
+    lesson: question-words
+    wrong: No sé donde está. → No sé dónde está. | No sabía que hacer. → No sabía qué hacer.
+    right: Sé que hacer ejercicio es bueno.
+
+  because-in-one-word:
+    pattern: '({adjective}/{noun}/{name}/mucho) (,) [por que/porqué] (yo/él/ella/ellos/) ({adverb}) ({clitic}) {verb}'
+    unless:
+      - (¿/sé/se/sabe/sabes/saber/sabía/entiendo/entender/pregunta/pregunto/pregunté/preguntó/preguntar/explica/explicó/explicar/expliqué/dime/dije/dijo/decir/razón/razones/motivo/idea) ... (por que/porqué)
+      - (por que/porqué) ... ?
+    replacement: porque
+    reason: '"Because" is *porque*: one word, with no accent.'
+    lesson: cause-and-consequence
+    wrong: Estoy feliz por que tengo un perro. → Estoy feliz porque tengo un perro.
+    right: Es la razón por que vine. | Hago votos por que vuelvas.

@@ -5,14 +5,18 @@ sets:
     esquina colonia derecha izquierda norte sur oeste gente
   article: el la los las un una unos unas
   # Before these, a determiner may belong to a noun further on.
-  modifier: '@adjective gran buen mal primer tercer ex mini súper'
+  modifier: '@adjective gran buen mal primer tercer ex mini súper mejor peor mejores peores'
   indefinite: un una unos unas
   plural-determiner: los las unos unas mis tus sus estos estas esos esas nuestros nuestras varios varias
   mass-noun: gente dinero tiempo agua hambre sed comida música ropa energía información suerte
   ends-in-o: { matching: o$ }
   common-gender-plural: { matching: (tas|ntes)$ }
+  ends-in-as: { matching: as$ }
   ends-in-s: { matching: s$ }
   copula: es son era eran fue fueron sería serían está están estaba estaban
+  linking-form:
+    words: '@verb @infinitive'
+    matching: ^(s(oy|omos|on)$|ser($|[éáeí])|e(s|res)$|[eé]ra|est(oy|[aá]|uv)|parec|result)
   quality-form:
     words: '@adjective'
     except: '@state-adjective feliz felices triste tristes alegre alegres fuerte fácil difícil joven jóvenes diferente cómodo cómoda'
@@ -20,8 +24,19 @@ sets:
 paradigms:
   leading-adjective:
     columns: ms fs mp fp
-    rows: [buen buena buenos buenas, primer primera primeros primeras]
-    words: nuevo pequeño mismo otro último próximo único hermoso
+    rows:
+      - buen buena buenos buenas
+      - bueno buena buenos buenas
+      - mal mala malos malas
+      - malo mala malos malas
+      - primer primera primeros primeras
+      - primero primera primeros primeras
+      - gran gran grandes grandes
+      - grande grande grandes grandes
+      - mejor mejor mejores mejores
+      - peor peor peores peores
+      - diferente diferente diferentes diferentes
+    words: nuevo pequeño mismo otro último próximo único hermoso propio segundo famoso bonito
     endings: [-o -a -os -as]
   whole:
     columns: ms fs mp fp
@@ -39,15 +54,26 @@ tables:
   short-form: >
     uno>un bueno>buen malo>mal primero>primer tercero>tercer alguno>algún ninguno>ningún
     veintiuno>veintiún
-  plural-class: { words: somos estamos son están eran, value: mp }
+  plural-class: { words: somos estamos son están eran éramos estábamos estaban fueron, value: mp }
   plural-article: el>los la>las
+  masculine-demonstrative: esto>este eso>ese estes>estos
+  indefinite-class: un>ms una>fs
+  one-of: mp>uno fp>una
+  feminine-nationality: >
+    español>española inglés>inglesa francés>francesa japonés>japonesa alemán>alemana
+    tailandés>tailandesa portugués>portuguesa
+  hundreds: dos>doscientos tres>trescientos cuatro>cuatrocientos cinco>quinientos seis>seiscientos ocho>ochocientos
   one: ms>un fs>una fa>un
 
 patterns:
-  described-noun: '{noun: class !modifier !collective-noun} (muy/más/) [{ending: quality-form}/@derived-adjective]'
+  described-noun: '{noun: class !modifier !collective-noun} (muy/más/) [{ending: quality-form}/@derived-adjective/{stem: classifying-stem}{ending: adjective-ending}]'
   # After these words, la, los, las and una cannot be pronouns before a verb.
   noun-position: en/con/por/de/desde/sin/@have/@be/quiero/necesito/gusta/gustan
-  subject: (el/la/los/las/mi/mis/tus/su/sus/este/estos/estas/esta/ese/esa/nuestro/nuestra) {noun !time-noun !collective-noun}
+  subject: (todos/todas/toda/) (el/la/los/las/{possessive}/este/estos/estas/esta/ese/esa) ({leading-adjective}) {noun !time-noun !collective-noun} ({quality-form}) (@complement)
+  complement: (de/en/del) (el/la/los/las/{possessive}/este/esta/) ({owner:noun}/{name} ({name})/él/ella/ellos/allí/español/inglés)
+  linking-verb: '{copula}/parece/parecen/se siente/se sienten/se sentía/se sintió/se puso/puede ser/pueden ser'
+  predicate: (siempre/también/) ((@degree) [{ending:adjective}/@derived-adjective]/(muy/tan) [{stem:gradable-stem}{ending:adjective-ending}]) @adjective-end
+  earlier-adjectives: (@degree) @any-adjective (, (@degree) @any-adjective) (,/y/e/, y/pero)
 
 rules:
   number-and-noun:
@@ -128,20 +154,31 @@ rules:
     pattern:
       - '[{determiner}] {noun: class !verb-like !modifier}'
       - '[un] {noun: class !modifier}'
+      - '[los/las] {number-word} {noun: class plural-noun !modifier !verb-like !time-noun}'
+      - '({verb}/{infinitive}/{preposition}) [el/este/ese/nuestro] {noun: feminine-noun !modifier !verb}'
+      - '(para/sobre/hasta/entre/a) [la/una/los/las/unos/unas] {noun: class !modifier !verb !infinitive}'
+      - '({plain-verb}/{infinitive}) [una/unos/unas] {noun: class !modifier !verb !infinitive}'
+      - '^ [{determiner}] {noun: class !modifier} {copula}'
+      - '^ [el] {noun: class !modifier !verb} (de/del)'
       # As a pronoun these would be the subject, which a verb in -o or -s does not agree with.
       - '({present}/{infinitive}/a) [una] {noun: masculine-noun ends-in-o !modifier}'
       - '[el/este/ese] {noun: plural-noun class !modifier !present}'
       - '(visitar/ver/explorar/conocer/comer/comprar/tomar/tocar/escuchar/ir a) [el/la/los/las/una] {noun: class !modifier !present}'
       - '@noun-position [{determiner: article}] {noun: class !modifier}'
     unless:
-      - (soy/eres/ella es/él es) {determiner} {person-noun}
-      - (a/para/y/,) ({determiner !article}/una/unos/unas) {class} (@clause-end/y)
+      - (soy/eres) {determiner} {person-noun masculine-noun}
+      - ella es {determiner} {person-noun masculine-noun}
+      - él es {determiner} {person-noun feminine-noun}
+      - (a/de/son/hasta/desde) las {number-word}
+      - (a/para/y/,) (este/esta/ese/esa/aquel/aquella/estos/estas/esos/esas/una/unos/unas) {class} (@clause-end/y)
       - (el/la/los/las/un/una/{noun}) (nuestro/nuestra/nuestros/nuestras/una/unos/unas/este/ese/esa/aquel)
       - (esta/estas) (helado/vestido/partido/amigo/amiga/hermano/hermana/hombre/mamá/papá/padre/tarde)
       - (el/un/del/al/este/ese) (mañana/cabeza de)
       - y (un/una) {plural-noun}
       - (un/una) {plural-noun time-noun}
       - (me/te/se/nos/yo) (la/los/las)
+      - (si/cuando) {verb} (la/los/las) {verb}
+      - (la/los/las) {class} de nuevo
       - (cómo/como/dónde/donde/cada) (esta/estas/una)
       - '{determiner} (gracias/color/talla/tamaño/tipo/número/marca)'
       - (una/esta/este/esa/ese) (señor/señora/señorita) @clause-end
@@ -210,13 +247,23 @@ rules:
       - '@have [{quantifier}] {noun: class !modifier} (@clause-end/y/de/en/que/para)'
       - '({present}/{infinitive}/de/a) [otro/otra/otros/otras/mucha] {noun: class !modifier !verb-like !uncounted}'
       - '[mucho/mucha/muchas/muchos/poca/pocas/pocos/otros/otras/algunos/algunas] {noun: class plural-noun !modifier !verb-like}'
-      - '[mucho] {noun = gente}'
+      - '[mucho/tanto/muchos/muchas] {noun = gente}'
+      - '[mucha/muchas/muchos/varios/varias/tantos/tantas/otros/otras/algunos/algunas] {noun: class plural-noun !modifier}'
+      - '({verb}/{infinitive}) [mucho] {noun = comida/agua/atención/tarea/diversión/energía/ropa/experiencia/información/fama/suerte/paciencia/nieve}'
+      - '[mucha/ningún/ninguna] {noun: class !modifier !verb-like}'
+      - '[mucha] {noun = tiempo/trabajo/dinero}'
+      - '({verb}/{infinitive}) [otro/otra] {noun: class !modifier !verb !uncounted}'
+      - '[otro] {noun = vez}'
     unless:
       - '{quantifier} (señor/señora/señorita/amigo/amiga/mamá/papá) @clause-end'
       - '{word} (mucho/poco/otro/otra) gracias'
       - (@experiencer/los/las/lo/la/os) {word} mucho
       - mucho {plural-noun} (antes/después/atrás/como/así)
       - (como/ni) mucho
+      - (a/de) (otro/otra/ninguna) {mass-noun}
+      - tanto ... como
+      - (por/lo/mientras/en) tanto
+      - (varios/varias/tantos/tantas) {singular-noun}
       - (a/para) (otros/otras/algunos/algunas/muchos/muchas) {plural-noun} @clause-end
       - hace (mucho/poco/cuánto) {class !time-noun}
       - (y/,) (a/de/en/con/por) (otro/otra/otros/otras)
@@ -234,7 +281,7 @@ rules:
     pattern:
       - '(^/con/a/en/por/para/,) [{whole}] {article = el/la/los/las/mi/mis/su/sus} {noun: class !verb-like !modifier}'
       - '[todos/todas/toda] {article = los/las} {noun: time-noun plural-noun}'
-      - '[todo] (los/las/la/mi/su) {noun = días/noches/mañanas/noche/vida/semana} (@clause-end/y/con/en/para)'
+      - '[todo] (los/las/la/mi/su) {noun = días/noches/mañanas/noche/vida/semana} (@clause-end/y/con/en/para/por/a)'
       - '{infinitive} [{whole}] (el/la/los/las/mi/mis/su/sus) {noun: class !time-noun !verb-like !modifier}'
     unless:
       - (todos/todas) (el/la/mi/su)
@@ -274,9 +321,16 @@ rules:
     right: El mejor cocina hoy. | Es un gran día.
 
   adjective-before-noun:
-    pattern: '[{article} {leading-adjective}] {noun: class !modifier !verb-like}'
+    pattern:
+      - '[{article} {leading-adjective}] {noun: class !modifier !verb-like}'
+      - '[{article = un/una} {leading-adjective}] {noun: class !modifier !verb}'
     unless:
-      - (soy/eres/ella es/él es) {article} {word} {person-noun}
+      - (soy/eres/ella es) {article} {word} {person-noun masculine-noun}
+      - él es {article} {word} {person-noun feminine-noun}
+      - (la/una) (mejor/peor/gran) {person-noun masculine-noun}
+      - (el/la/un/una) (mejor/peor) {plural-noun}
+      - mal (llamada/llamadas)
+      - grande {uncounted}
       - (los/las/unos/unas) {word} {singular-noun}
       - '{word} (mañana/tarde/gracias)'
       - (y/,/a) {article} (otro/otra/otros/otras/primera/última/último/nuevo/nueva)
@@ -294,22 +348,34 @@ rules:
       - '(^/@be/@have/quiero/gusta/gustan/pero/porque) ({determiner}/{quantifier}/mi/mis/su/sus/tus/@number) @described-noun'
       - ({indefinite}/{quantifier}/@have/son) @described-noun
       - (uno/una) de (mis/sus/los/las) @described-noun
-      - '({present}/{infinitive}) (el/la/los/las/mi/mis/su/sus/) @described-noun'
+      - '(@be/hay/había/tengo/tiene/gusta/gustan) ({article}/{quantifier}) {noun: class !modifier !collective-noun !time-noun} ((muy) [{ending: state-adjective}]/muy [{stem: gradable-stem}{ending: adjective-ending}]) @adjective-end'
+      - '(tengo/tiene/hay/en/a) (un/una) {noun: class !modifier} [{stem = llamad}{ending: adjective-ending}] {name}'
+      - '({present}/{verb}/{infinitive}) (el/la/los/las/mi/mis/su/sus/@number/) @described-noun'
+      - '(^/{plain-verb !linking-form}/{infinitive !linking-form}) {preposition} (el/la/los/las/{possessive}) @described-noun'
+      - '({plain-verb !linking-form}/{infinitive !linking-form}) a @described-noun'
+      - y (el/la/los/las/{possessive}/) @described-noun
       - '(mi/mis/su/sus/tus/nuestro/nuestra/nuestros/nuestras) {noun: class !modifier} [{ending = favoritos/favoritas/favorito/favorita}]'
     unless:
-      - '{plural-noun} {word !ends-in-s} (y/e/o/,) {word}'
+      - '{plural-noun} {word !ends-in-s} (y/e/o/,) {word !ends-in-s !function-word !verb}'
       - '{color} {word !function-word !present}'
       # The adjective may belong to an earlier noun, or to two nouns together.
-      - '({noun}/{name}/{adjective}/algo) (de/con/para/sin/en/por/sobre/a) ({indefinite}/{quantifier}/mi/mis/su/sus/tus) {noun}'
+      - '({noun}/{name}/{adjective}/algo) (de/con/para/sin/en/por/sobre/a) ({indefinite}/{quantifier}/mi/mis/su/sus/tus) {noun} (muy/más/) @any-adjective'
       - (y/e/o/ni/,/como) {word} {singular-noun} (muy/más/) {ends-in-s}
       - (y/e/o/ni) {word} {plural-noun} (muy/más/) {adjective.mp}
       # Adjectives used as adverbs.
-      - '({present !copula}/{infinitive}) (el/la/los/las/mi/mis/su/sus/) {noun} (muy/más/) (bonito/lindo/feo/rico/sabroso/perfecto/fantástico/delicioso/hermoso/precioso/guapo/guapa/hermosa/preciosa/linda/bueno)'
+      - '({verb !copula !experiencer-verb}/{infinitive}) ({preposition}) (el/la/los/las/mi/mis/su/sus/) {noun} (muy/más/) (genial/fenomenal/suave/horrible/terrible/increíble/excelente/bonito/lindo/feo/rico/sabroso/perfecto/fantástico/delicioso/hermoso/precioso/guapo/guapa/hermosa/preciosa/linda/bueno)'
       # A term of address typed without its comma.
       - (eres {word}/tienes) {singular-noun} (guapo/guapa/hermosa/preciosa/bonita/linda/lindo) @clause-end
       - (mi/su) {plural-noun}
       - (mis/sus/tus) {singular-noun}
-      - '{word !copula !preposition !present} {word} {time-noun}'
+      - '{word !copula !preposition !verb} {word} {time-noun} (muy/más/) @any-adjective'
+      - '{noun} (seguro/bajo/listo) (que/,/{preposition})'
+      - (fue/fueron) {word} {noun} (muy) (rápido/lento) {preposition}
+      - '{noun} @any-adjective {noun !verb !time-noun}'
+      - '{preposition} ({word}) ({word}) {word} y (el/la/los/las/{possessive}/) {noun} (muy/más/) @any-adjective'
+      - (años/meses/días/minutos) (mayor/menor/más)
+      - '({verb !copula !experiencer-verb}/{infinitive}) ({preposition}) (el/la/los/las/{possessive}/) {noun} (muy/más/) ({detachable-quality}/{disposition !quality-form})'
+      - '{preposition} ({word}) {noun} (física/política/público/electrónica)'
       - (vez/veces/poco/rato/tiempo) (muy/más/) {word}
       - (de/con/en/a/por/desde/sin) {word} {noun} (muy/más/) (ansioso/ansiosa/orgulloso/orgullosa/furioso/furiosa/curioso/curiosa)
     replacement: '{stem}{agreeing(ending, class(noun))}'
@@ -321,11 +387,24 @@ rules:
     right: Tengo una camisa rojo oscuro. | Llegué a la casa cansado. | Es un vaso de leche pequeño.
 
   adjective-after-verb:
-    pattern: '@clause-start @subject ({quality-form}) (no) {verb: copula} (@degree) [{ending: adjective}/@derived-adjective] (@clause-end/y/e/también)'
-    unless:
-      - '{singular-noun} ({adjective}) (no) (son/eran/fueron/serían/están/estaban)'
-      - '{plural-noun} ({adjective}) (no) (es/era/está/estaba/fue/sería)'
-      - (favorita/favorito/preferida/palabra/lengua/respuesta/clase/materia/especialidad) (no) @be
+    pattern: '(@subject-start/y) @subject ({adverb}) @linking-verb @predicate'
+    unless: &noun-predicate-exceptions
+      - '{preposition} ({word}) ({word}) {word} y @subject ({adverb}) @linking-verb'
+      - '({noun}/{name}/él/ella/yo/tú) ({adjective}) y @subject ({adverb}) (son/eran/fueron/serían/están/estaban/parecen/se sienten/pueden ser)'
+      - (fue/fueron) (@degree) (rápido/lento/seguro)
+      - (nombre/significado/femenino/masculino/plural/singular/traducción/color/lengua/tipo/clases) @complement {copula} {word} @clause-end
+      - (seguro/bueno/necesario/raro) que
+      - blanco y negro
+      - (su alteza/su majestad/su señoría/mi amor/mi cielo/mi tesoro/este curso)
+      - (cuando/si/mientras/aunque/porque/y) (la/los/las) {verb}
+      - (,/y/pero) (bueno/listo/seguro/perfecto/genial/rápido/tranquilo/tranquila/guapo/guapa) (,/que)
+      - ', @any-adjective $'
+      - pero bueno
+      - son {color} (,/y)
+      - '(@subject-start/y) {word} ({leading-adjective}) {singular-noun} ({adjective}) (@complement) ({adverb}) (se) {lexicon.ellos}'
+      - '(@subject-start/y) (todos/todas/) {word} ({leading-adjective}) {plural-noun} ({adjective}) (@complement) ({adverb}) (se) {lexicon.el plain-verb}'
+      - (favorita/favorito/preferida/palabra/lengua/respuesta/clase/materia/especialidad) ({word}/@complement/) (no) @be (italiano/chino/coreano)
+      - (favorita/favorito/favoritos/preferida/palabra/respuesta) (no) @be @any-adjective
       - (pareja/víctima/visita/estrella/familia) (no) @be {adjective.mp}
       - (pareja/víctima/visita/estrella) (no) @be
       - '{noun} , @subject (no) (son/eran/fueron/serían/están/estaban)'
@@ -337,23 +416,47 @@ rules:
       Mis amigos son muy amable. → Mis amigos son muy amables.
     right: El agua está fría. | Esta noche está cerrado. | Mi clase favorita es italiano.
 
+  later-adjective-after-verb:
+    pattern: '(@subject-start/y) @subject ({adverb}) @linking-verb @earlier-adjectives @predicate'
+    unless: *noun-predicate-exceptions
+    replacement: '{stem}{agreeing(ending, class(noun))}'
+    reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
+    lesson: adjective-agreement
+    wrong: La casa es pequeño y bonito. → La casa es pequeña y bonita.
+    right: La casa es cara, pero bueno, me gusta.
+
   adjective-after-pronoun:
-    pattern: '@clause-start {pronoun: pronoun-class} (no) {copula} (@degree) [{ending: adjective}/@derived-adjective] (@clause-end/y/e/también)'
-    unless:
-      - (él/ella) (no) (son/eran/fueron/serían/están/estaban)
-      - (ellos/ellas) (no) (es/está/era/estaba/fue/sería)
+    pattern: '(@subject-start/y) {pronoun: pronoun-class} ({adverb}) @linking-verb @predicate'
+    unless: &pronoun-predicate-exceptions
+      - (él/ella) ({adverb}) (se) {lexicon.ellos}
+      - (ellos/ellas) ({adverb}) (se) {lexicon.el}
+      - '{preposition} ({word}) {word} y {pronoun-class}'
+      - y ellas
+      - (fue/fueron) (@degree) (rápido/lento/seguro)
+      - (,/y/pero) (bueno/listo/seguro/perfecto/genial/rápido/tranquilo/tranquila/guapo/guapa) (,/que)
+      - ', @any-adjective $'
+      - pero bueno
     replacement: '{stem}{agreeing(ending, pronoun-class(pronoun))}'
     reason: 'The adjective agrees with *{pronoun}*: *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: Ella es muy alto. → Ella es muy alta.
     right: Yo soy alta. | Para ella es bueno.
 
+  later-adjective-after-pronoun:
+    pattern: '(@subject-start/y) {pronoun: pronoun-class} ({adverb}) @linking-verb @earlier-adjectives @predicate'
+    unless: *pronoun-predicate-exceptions
+    replacement: '{stem}{agreeing(ending, pronoun-class(pronoun))}'
+    reason: 'The adjective agrees with *{pronoun}*: *{new}*, not *{old}*.'
+    lesson: adjective-agreement
+    wrong: Ella es alta y bonito. → Ella es alta y bonita.
+    right: Ella es alta y él bajo.
+
   shortened-adjective:
     pattern:
       - '(el/un/mi/tu/su/muy/al/del/este/hace) [bueno/malo/primero/tercero] {noun: masculine-noun !verb-like}'
       - '(el/un/mi/su) [primero/tercero/bueno/malo] {noun = trabajo/presidente/profesor/estudiante/actor}'
       - '@have [alguno/ninguno] {noun: masculine-noun !verb-like}'
-      - '[veintiuno] {noun = años/días/meses}'
+      - '([veintiuno]/{number-word} y [uno]) {noun = años/días/meses}'
     unless: (y/,) el (primero/tercero/bueno/malo)
     replacement: '{short-form(old)}'
     reason: '*{old}* shortens to *{new}* before a masculine noun such as *{noun}*.'
@@ -380,8 +483,8 @@ rules:
 
   plural-after-quantifier:
     pattern:
-      - '{quantifier = muchos/pocos/cuántos/algunos/otros} [{noun: masculine-plural !verb-like !modifier !mass-noun}]'
-      - '{quantifier = muchas/pocas/cuántas/algunas/otras} [{noun: feminine-plural !verb-like !modifier !mass-noun}]'
+      - '{quantifier = muchos/pocos/cuántos/algunos/otros} [{noun: plural masculine-noun !verb-like !modifier !mass-noun}]'
+      - '{quantifier = muchas/pocas/cuántas/algunas/otras} [{noun: plural feminine-noun !verb-like !modifier !mass-noun}]'
     unless: ['(para/a/y/,/los/las/y de) {quantifier}', '{uncounted}']
     replacement: '{plural(noun)}'
     reason: '*{quantifier}* is plural, so the noun is plural too: *{new}*.'
@@ -399,10 +502,149 @@ rules:
     right: Voy cada dos días.
 
   adjective-after-plural-verb:
-    pattern: '(^/nosotros/nosotras/yo/pero/porque) (no) {verb = somos/estamos/son/están/eran} (muy/tan/) [{plain-adjective}] (@clause-end/y)'
-    unless: '{color}/dulce/picante'
+    pattern: 
+      - '{verb: plural-class} (@degree) [{plain-adjective}/mayor/menor] @adjective-end'
+      - '(nosotros/los dos) ({adverb}) {verb: plural-class} (@degree) [{adjective.ms}] @adjective-end'
+    unless:
+      - '{color}/dulce/picante/genial/fenomenal/personal/rápido/lento/bajo/seguro/mayor y menor'
+      # Here the verb is the error.
+      - (^/pero/porque) (él/ella/(el/la/mi/su/mucha) {singular-noun}) (no) {plural-class}
     replacement: '{adjective(old, plural-class(verb))}'
     reason: '*{verb}* is plural, so the adjective is plural too: *{new}*.'
     lesson: adjective-agreement
     wrong: Somos muy feliz. → Somos muy felices.
     right: Son azul y verde.
+
+  adjective-after-possessive:
+    pattern:
+      - '(mi/su/del/al) [{leading-adjective}] {noun: class singular-noun !modifier !verb-like}'
+      - '(mis/tus/sus/muchos/muchas/son/somos/@have) [{leading-adjective}] {noun: class plural-noun !modifier}'
+      - '(de/en/a/con) [diferente] {noun: class plural-noun !modifier}'
+      - 'de [primera/segunda] {noun = año}'
+    unless:
+      - '{word} (mañana/tarde/gracias/llamada)'
+      - primer vez
+      - (mi/su) {word} {person-noun singular-noun}
+      - (son/somos/@have) (mal/primero/mismo/mejor/peor)
+    replacement: '{leading-adjective(old, class(noun))}'
+    reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
+    lesson: adjective-agreement
+    wrong: Tiene su propio casa. → Tiene su propia casa. | Son mis mejor amigos. → Son mis mejores amigos.
+    right: Es mi mejor amiga. | Hay primero clases y luego recreo.
+
+  feminine-article-for-woman:
+    pattern: '@subject-start (ella/(mi/su) {human feminine-noun}) ({adverb}) (es/era/fue) [un] (gran/buena/) {noun: common-gender-noun}'
+    unless: modelo
+    replacement: una
+    reason: 'For a woman, *{noun}* takes *{new}*, not *{old}*.'
+    lesson: noun-gender
+    wrong: Ella es un cantante famoso. → Ella es una cantante famosa.
+    right: Ella es un modelo a seguir. | Para ella es un artista.
+
+  adjective-after-common-gender-noun:
+    pattern: '(@be/ser) {article = una} (gran) {noun: common-gender-noun} (muy) [{ending: quality-form}/@derived-adjective]'
+    unless: él ({adverb}) @be
+    replacement: '{stem}{agreeing(ending, indefinite-class(article))}'
+    reason: '*Una {noun}* is feminine, so its adjective is *{new}*, not *{old}*.'
+    lesson: adjective-agreement
+    wrong: Es una artista muy famoso. → Es una artista muy famosa.
+    right: Es un artista muy famoso.
+
+  second-adjective-after-noun:
+    pattern:
+      - '({verb}/{infinitive}) (en/a/) (un/una/el/la/los/las/unos/unas/) {noun: class !modifier !collective-noun !time-noun !human} (muy) {quality-form} (y/e) (muy) [{ending: quality-form}] @clause-end'
+    unless:
+      - '@be {word} {noun}'
+      - '{plural-noun} {word !ends-in-s}'
+      - y (bueno/perfecto/genial)
+    replacement: '{agreeing(ending, class(noun))}'
+    reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
+    lesson: adjective-agreement
+    wrong: Vivo en una casa grande y blanco. → Vivo en una casa grande y blanca.
+    right: Estudio las culturas china y mexicana.
+
+  nationality-after-noun:
+    pattern: '{noun = comida/cultura/música/película/lengua/cocina/ciudad/actriz} [{feminine-nationality}] (@clause-end/y/es/en)'
+    unless: '({noun}/{verb !experiencer-verb}) (de/en/a) (la/una/mi/esta/) {noun} {feminine-nationality}'
+    replacement: '{feminine-nationality(old)}'
+    reason: '*{noun}* is feminine, so its adjective is *{new}*, not *{old}*.'
+    lesson: adjective-agreement
+    wrong: Me gusta la comida japonés. → Me gusta la comida japonesa.
+    right: Es un profesor de música francés.
+
+  one-of-group:
+    pattern: '@subject-start (ella/(la/mi/su/esta) {feminine-noun}/) (es/era/fue) [uno] de (las/mis/sus) (mejores) {noun: class plural-noun}'
+    replacement: '{one-of(class(noun))}'
+    reason: '*{noun}* is feminine, so one of them is *{new}*.'
+    lesson: noun-gender
+    wrong: Es uno de mis canciones favoritas. → Es una de mis canciones favoritas.
+    right: Es uno de mis libros.
+
+  neuter-demonstrative:
+    pattern:
+      - '(^/{preposition}/gusta/encanta) [esto/eso] {noun: masculine-noun !verb-like !modifier !human}'
+      - '[estes] {noun: plural-noun !modifier}'
+    unless: [por eso, (con/para/de/a/sin) (esto/eso) (dinero/tiempo), (que/cuando/no) estes]
+    replacement: '{masculine-demonstrative(old)}'
+    reason: 'Before the noun *{noun}* the form is *{new}*, not *{old}*.'
+    lesson: demonstratives
+    wrong: Me gusta esto libro. → Me gusta este libro.
+    right: Por eso trabajo aquí. | ¿Es esto amor?
+
+  gran-before-noun:
+    pattern:
+      - '(un/una) [grande] {noun: singular-noun !modifier !verb-like !uncounted !human}'
+      - '@be (un/una) [grande] {noun: human}'
+    replacement: gran
+    reason: '*Grande* shortens to *gran* before a singular noun such as *{noun}*.'
+    lesson: shortened-adjectives
+    wrong: Es una grande ciudad. → Es una gran ciudad.
+    right: Quiero una grande color azul.
+
+  adjective-for-adverb:
+    pattern: '(es/era) (muy) [bien] (que/para/{infinitive})'
+    unless: '({noun}/{name}/ella/{adjective}) ({adverb}) (es/era)'
+    replacement: bueno
+    reason: '*Ser* takes the adjective *bueno*; *bien* is an adverb.'
+    lesson: adverbs
+    wrong: Es muy bien para la salud. → Es muy bueno para la salud.
+    right: Es bien bonito. | Está bien para mí.
+
+  favorito-after-noun:
+    pattern: '{possessive} [{first = favorito/favorita/favoritos/favoritas} {noun: class !verb !modifier !time-noun}] ({copula}/de/en/@clause-end)'
+    replacement: '{noun} {adjective(first, class(noun))}'
+    reason: '*Favorito* follows its noun and agrees with it: *{new}*.'
+    lesson: adjective-agreement
+    wrong: Mi favorito clase es arte. → Mi clase favorita es arte.
+    right: Mi favorita cuesta más.
+
+  hundreds:
+    pattern: '[{hundreds} cientos] {noun: plural-noun !modifier}'
+    unless: '{noun ends-in-as}'
+    replacement: '{hundreds(hundreds)}'
+    reason: 'The hundreds are single words: *{new}*.'
+    lesson: hay-and-numbers
+    wrong: Hay dos cientos libros. → Hay doscientos libros.
+    right: Hay cientos de libros.
+
+  adjective-about-woman:
+    pattern:
+      - '^ {pronoun = ella} ... (y/pero/porque) ({adverb}) (es/era) (@degree) [{personal-quality adjective.ms}] @adjective-end'
+      - '@subject-start {pronoun = ella} ({adverb}) (es/era) una {human} (muy) @any-adjective (, @any-adjective) (,/y/e/, y) (muy) [{quality-form adjective.ms}] (@clause-end/y/que)'
+    unless:
+      - (un/el/al/del/su/mi/tu/este/ese/él/lo/le/alguien/{name}/{masculine-noun}) ... (y/pero/porque) ({adverb}) (es/era)
+      - (,/y) (bueno/perfecto) ,
+    replacement: '{adjective(old, pronoun-class(pronoun))}'
+    reason: 'The adjective agrees with *{pronoun}*: *{new}*, not *{old}*.'
+    lesson: adjective-agreement
+    wrong: Ella canta y es muy talentoso. → Ella canta y es muy talentosa.
+    right: Ella tiene un hijo y es muy guapo. | Ella tiene novio y es muy guapo.
+
+  mejor-before-friend:
+    pattern: '{possessive} [{noun = amigo/amiga/amigos/amigas} {second = mejor/mejores}] (@clause-end/y/{copula}/se/si/en/de/a)'
+    unless: '{verb !copula} (a) {possessive} (amigo/amiga/amigos/amigas) mejor'
+    replacement: '{leading-adjective(second, class(noun))} {noun}'
+    reason: '*Mejor* goes before the noun: *{new}*.'
+    lesson: superlatives
+    wrong: Es mi amiga mejor. → Es mi mejor amiga.
+    right: Veo a mi amiga mejor.

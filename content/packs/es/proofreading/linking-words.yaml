@@ -1,6 +1,7 @@
 sets:
   starts-with-i: { matching: '^h?[ií][^aeou]' }
   starts-with-o: { matching: '^h?[oó].' }
+  spanish-word: { words: '@lexicon.vocabulary @adjective @verb @noun', matching: '^h?[iíoó]' }
   # Given names that are not also places, brands or titles.
   given-name: >
     ana maría juan pedro luis carlos josé miguel marta laura pablo lucía elena jorge javier manuel
@@ -12,7 +13,14 @@ sets:
   verb-of-meeting: >
     veo vemos vi vimos visito visitamos visité conozco conocemos conocí conocimos ayudo ayudamos
     ayudé amo extraño invito invité llamé
-  irregular-comparative: mejor peor mejores peores
+  # These take a before any definite person, and before people in general.
+  verb-of-care:
+    words: '@verb @infinitive'
+    matching: ^(ayud|admir|invit|apoy|respet|abra[zc]|inspir|visit|am[aoé])
+  asking-verb:
+    words: '@verb @infinitive sé'
+    matching: ^(pregunt|sab|sé|sup[eio]|di[cgjr]|dec[ií]|explic|averigu)
+  irregular-comparative: mejor peor mejores peores menor
   weather-noun: calor frío sol viento
   pronoun-preposition: para sin
   object-pronoun: lo la los las
@@ -44,7 +52,7 @@ rules:
     right: Mi gusto es otro.
 
   mi-before-noun:
-    pattern: '[me] {noun = madre/padre/mamá/papá/hermano/hermana/abuelo/abuela/familia/amigo/amiga/novio/novia/tío/tía}'
+    pattern: '[me] {noun = vida/clase/escuela/perro/cumpleaños/madre/padre/mamá/papá/hermano/hermana/abuelo/abuela/familia/amigo/amiga/novio/novia/tío/tía}'
     replacement: mi
     reason: '"My" before *{noun}* is *mi*, not *me*.'
     lesson: possessives
@@ -88,10 +96,16 @@ rules:
     pattern:
       - '[{verb-of-meeting}] {person: word given-name}'
       - '[{verb-of-meeting}/visitar/ayudar] (mi/mis/tu/tus/su/sus) {person: relative}'
+      - '(({auxiliary}/para/a/de/es/que/y) [{verb-of-care infinitive}]/@subject-start (yo/nosotros/él/ella/ellos) ({adverb}) [{verb-of-care}]) (mucho) ({possessive}/los/las/la/otros/otras/todos los) (mejor) ({person: human}/{person: humans}/{person = gente})'
+      - '({auxiliary}/para/a) [ver/conocer/llamar/cuidar] {possessive} {person: relative}'
+      - '(quiero/amo/admiro/extraño) [mucho] (mi/mis) {person: relative}'
+      - '[admiro/respeto/llamo] (mi/mis) {person: relative}'
     unless:
+      - (me/te/nos/lo/la/le) {verb !experiencer-verb} (a/que/) {infinitive}
+      - (^/¿/,/{word !person !human !humans !name}) (va/van/viene/vienen/vino/vinieron/puede/pueden/quiere/quieren/iba/iban/tiene/tienen/debe/deben) (a/que/) {infinitive}
       - (me/es/muy/qué/un/el/al) (llamé/extraño/amo/visitar/ayudar)
       - '{word given-name} {name}'
-      - familia
+      - (conocer/conozco/conocí/ver/veo/vi) {word} familia
     replacement: '{old} a'
     reason: A person as the object, here *{person}*, needs *a* after *{old}*.
     lesson: personal-a
@@ -108,10 +122,10 @@ rules:
     right: El té está muy frío.
 
   muy-with-adjective:
-    pattern: '(@be/estoy/estás/estamos) [mucho] ({next: adjective !noun}/{next: wellbeing}) (@clause-end/y)'
+    pattern: '(@be/estoy/estás/estamos) [mucho/mucha] ({next: adjective !noun}/{next: wellbeing}) (@clause-end/y)'
     unless: mucho (frío/mal)
     replacement: muy
-    reason: '"Very" before *{next}* is *muy*, not *mucho*.'
+    reason: '"Very" before *{next}* is *muy*, not *{old}*.'
     lesson: muy-vs-mucho
     wrong: Es mucho bonito. → Es muy bonito.
     right: Es mucho mejor. | Es mucho trabajo.
@@ -125,16 +139,18 @@ rules:
     right: Cuanto más mejor.
 
   weather-with-hacer:
-    pattern: '(^/hoy) [es/está] (mucho) {noun: weather-noun} (hoy/afuera/aquí)'
+    pattern:
+      - '(^/hoy) [es/está] (mucho) {noun: weather-noun} (hoy/afuera/aquí)'
+      - '(@subject-start/y) [está/estaba] mucho {noun: weather-noun}'
     unless: (es/está) frío
-    replacement: hace
-    reason: 'Weather takes *hacer*: *hace {noun}*.'
+    replacement: '{weather-verb(old)}'
+    reason: 'Weather takes *hacer*: *{new} {noun}*.'
     lesson: weather
     wrong: Es calor hoy. → Hace calor hoy.
     right: Está frío hoy.
 
   y-before-i:
-    pattern: '{word} [y] {next: starts-with-i pack.text}'
+    pattern: '{word} [y] {next: starts-with-i spanish-word}'
     replacement: e
     reason: '*Y* becomes *e* before an i sound, as in *{next}*.'
     lesson: written-accents
@@ -142,7 +158,7 @@ rules:
     right: Agua y hielo. | ¿Y Inés?
 
   o-before-o:
-    pattern: '{word} [o] {next: starts-with-o pack.text}'
+    pattern: '{word} [o] {next: starts-with-o spanish-word}'
     replacement: u
     reason: '*O* becomes *u* before an o sound, as in *{next}*.'
     lesson: written-accents
@@ -158,9 +174,9 @@ rules:
     right: Hoy es 5 de mayo.
 
   plural-hours:
-    pattern: '(^/ahora/ya) [es] las @number (@clause-end/y/de la/en punto/menos)'
-    replacement: son
-    reason: 'Hours from two onwards are plural: *son las*, not *es las*.'
+    pattern: '(^/ahora/ya) [es/era] las @number (@clause-end/y/de la/en punto/menos/cuando)'
+    replacement: '{plural-copula(old)}'
+    reason: 'Hours from two onwards are plural: *{new} las*, not *{old} las*.'
     lesson: telling-time
     wrong: Es las tres. → Son las tres.
     right: Es la una. | La mejor hora es las tres.
@@ -172,3 +188,17 @@ rules:
     lesson: double-object-pronouns
     wrong: Le lo doy. → Se lo doy.
     right: Le doy la llave.
+
+  relative-que:
+    pattern:
+      - '{article} {noun} [cual/cuales] (no) ({clitic}) {plain-verb}'
+      - '((es/soy) una {noun = persona}/(muchas/otras) {noun = personas}) [quien/quienes] ({adverb}) ({clitic}) {plain-verb}'
+    unless:
+      - (¿/{asking-verb}/dime/dile) ... (cual/cuales/quien/quienes)
+      - (cual/cuales/quien/quienes) ... ?
+      - (cual/cuales) {copula}
+    replacement: que
+    reason: 'A clause that identifies *{noun}* starts with *que*.'
+    lesson: relative-clauses
+    wrong: Es una persona quien escribe. → Es una persona que escribe.
+    right: Es mi madre quien decide.

@@ -2,6 +2,9 @@ sets:
   temporary-state: >
     cansada cansado cansados cansadas enojado enojada enojados enojadas preocupado preocupada
     emocionado emocionada contento contenta contentos contentas ocupado ocupada enfermo enferma
+    emocionados emocionadas ocupados ocupadas estresado estresada estresados
+  permanent-quality: >
+    inteligente inteligentes importante importantes famoso famosa talentoso talentosa responsable honesto honesta
   feeling: hambre sed sueño miedo prisa
   conjugated:
     words: '@present.yo @present.el'
@@ -10,6 +13,7 @@ sets:
     relajar duchar bañar levantar despertar acostar sentar divertir vestir quedar casar mudar graduar
     lavar cepillar dormir sentir ir poner preparar
   wellbeing: bien mal
+  linking-adverb: así ya
   liking-verb: gusta encanta gustaría encantaría
   modal: quiero puedo necesito debo queremos podemos
   wish-verb: quiero quieres quiere queremos espero esperamos necesito prefiero ojalá
@@ -17,7 +21,38 @@ sets:
   never-command: tiene va puede quiere hace dice viene sale pone sabe necesita
 
 tables:
-  estar: soy>estoy eres>estás es>está somos>estamos son>están
+  estar: >
+    soy>estoy eres>estás es>está somos>estamos son>están era>estaba éramos>estábamos eran>estaban
+  ser: { inverseOf: estar }
+  weather-verb: es>hace está>hace estaba>hacía
+  existential: habían>había hubieron>hubo
+  subject-person:
+    - { words: '@human gente familia mundo', value: el }
+    - { words: '@humans', value: ellos }
+  misconjugated-liking: gustamos>gusta encantamos>encanta
+  birth: fui>nací fue>nació fueron>nacieron
+  joint-person: [yo>nosotros, { words: '@human @humans familia', value: ellos }]
+  # The subjunctive of yo is that of él.
+  subjunctive-person: { words: '@lexicon.yo', only: '@lexicon.present', value: el }
+  reflexive-pronoun:
+    - { words: '@lexicon.nosotros', value: nos }
+    - { words: '@lexicon.yo', only: '@lexicon.preterite', value: me }
+    - { words: siento despierto levanto acuesto ducho divierto, value: me }
+  indirect-pronoun:
+    - { words: '@human él ella usted', value: le }
+    - { words: '@humans ellos ellas ustedes', value: les }
+    - nosotros>nos
+  singular-copula: son>es eran>era fueron>fue están>está estaban>estaba serían>sería fui>fue
+  plural-copula: { inverseOf: singular-copula }
+  participle-of: { words: '@infinitive', rewrite: 'ar$>ado [ei]r$>ido' }
+  participle:
+    - { inverseOf: feminine-participle }
+    - { inverseOf: participle-gerund }
+  feminine-participle: { valuesOf: participle-of, only: '@lexicon.participle estado sido ido', rewrite: o$>a }
+  participle-gerund: { words: '@feminine-participle', rewrite: ado$>ando ido$>iendo }
+  irregular-future:
+    pairs: '@lexicon.regularized-future @lexicon.regularized-conditional'
+    matching: ^.{6}
   tener: >
     soy>tengo eres>tienes es>tiene somos>tenemos son>tienen estoy>tengo estás>tienes está>tiene
     estamos>tenemos están>tienen era>tenía
@@ -25,49 +60,56 @@ tables:
     yo>yo tú>tu él>el ella>el usted>el nosotros>nosotros nosotras>nosotros ellos>ellos ellas>ellos
     ustedes>ellos
   pronoun-class: él>ms ella>fs ellos>mp ellas>fp
-  plural-liking: gusta>gustan encanta>encantan interesa>interesan duele>duelen gustaba>gustaban
+  plural-liking: gusta>gustan encanta>encantan interesa>interesan duele>duelen gustaba>gustaban gustó>gustaron encantó>encantaron encantaba>encantaban dolía>dolían fascina>fascinan
   singular-liking: { inverseOf: plural-liking }
   required-form: { words: '@liking-verb @modal', value: infinitive }
   verb-ending: ms> fs> fa> mp>n fp>n
   linking-preposition:
     - words: >
         aprender aprendo aprendí aprendió aprendiendo empezar empiezo empecé empezó empezamos empezaron
-        comenzar comencé comenzó comenzaron aspiro aspira
+        comenzar comencé comenzó comenzaron aspiro aspira aprende aprendemos aprendimos empieza
+        empiezan empezaba comienza comenzamos
       value: a
     - { words: trato traté trató tratar tratando acabo acabamos, value: de }
-  fixed-preposition: depende>de dependen>de enamoré>de enamoró>de enamorarse>de soñé>con soñaba>con soñar>con
+  fixed-preposition: depende>de dependen>de enamoré>de enamoró>de enamorarse>de casó>con casé>con casarse>con casado>con casada>con soñé>con soñaba>con soñar>con
   liking: ms>gusta fs>gusta fa>gusta mp>gustan fp>gustan
   third-plural: [es>son, { words: '@present.el', rewrite: $>n }]
-  third-singular: { inverseOf: third-plural }
   definite-article: ms>el fs>la mp>los fp>las fa>el
   subjunctive:
     - >
       eres>seas es>sea son>sean estás>estés está>esté están>estén vas>vayas va>vaya van>vayan hay>haya
       sabes>sepas sabe>sepa saben>sepan
-    - { pairs: '@lexicon.subjunctive', only: '@present' }
+    - { pairs: '@lexicon.subjunctive', only: '@lexicon.present', except: crea creas crean cree crees creen sienta sientas sientan siente sientes sienten viste }
+    - somos>seamos estamos>estemos tenemos>tengamos podemos>podamos hacemos>hagamos
+    - hace>haga haces>hagas hacen>hagan puede>pueda puedes>puedas pueden>puedan
   irregular-participle: >
     hacido>hecho escribido>escrito abrido>abierto ponido>puesto volvido>vuelto rompido>roto
     morido>muerto veído>visto cubrido>cubierto descubrido>descubierto resolvido>resuelto
-  irregular-yo: sabo>sé teno>tengo tieno>tengo haco>hago hazo>hago pono>pongo conoco>conozco conozo>conozco
-  stem-change: >
-    quero>quiero quere>quiere queren>quieren tenen>tienen dormo>duermo dorme>duerme
-    prefero>prefiero prefere>prefiere entendo>entiendo jugan>juegan
-  irregular-preterite: >
-    tení>tuve tenió>tuvo tenieron>tuvieron hací>hice hació>hizo hacieron>hicieron podí>pude podió>pudo
-    ponió>puso sabió>supo querió>quiso venió>vino deció>dijo dijieron>dijeron trajieron>trajeron
-    andé>anduve hico>hizo
-  preterite-spelling: >
-    llegé>llegué jugé>jugué pagé>pagué buscé>busqué tocé>toqué sacé>saqué practicé>practiqué
-    empezé>empecé comenzé>comencé almorzé>almorcé
+  irregular-yo:
+    - sabo>sé hazo>hago conozo>conozco
+    - { pairs: '@lexicon.regularized-present', matching: '(co|[tv]i?eno|pono|trao)$', except: '@lexicon.foreign naco' }
+  stem-change:
+    pairs: '@lexicon.regularized-present'
+    matching: ^.{5}
+    except: '@irregular-yo @lexicon.foreign @lexicon.name eemos'
+  irregular-preterite:
+    - tení>tuve hací>hice podí>pude poní>puse leió>leyó caió>cayó dijieron>dijeron trajieron>trajeron andé>anduve hico>hizo
+    - pairs: '@lexicon.regularized-preterite'
+      matching: ^(?!e?i[esm]|si[sm]|sier).{5}
+      except: '@preterite-spelling @lexicon.foreign @lexicon.name'
+  preterite-spelling: { pairs: '@lexicon.regularized-preterite', matching: '[cgz]é$' }
 
 patterns:
-  age: '@number (años/año)'
+  age: '@number (y {number-word}) (años/año)'
+  subjunctive-trigger: '({trigger: wish-verb}/{trigger = para/sin/antes de/no creo/no pienso/dudo/recomiendo/sugiero/es importante/es necesario/es posible}) que'
 
 rules:
   age-with-tener:
     pattern:
       - '[soy/eres/somos] @age'
       - '[estoy] @age (@clause-end/de edad)'
+      - cuando [era] @age
+      - ^ {capitalized !lexicon.vocabulary !noun} ({name}) [es] @age
       - (él/ella/usted/yo/(mi/su) {person-noun}/(mi/su) (madre/padre)) [es/era] @age
       - cuántos años [eres]
     unless: '@age (mayor/menor/mayores/menores/más/menos)'
@@ -88,6 +130,10 @@ rules:
   state-with-estar:
     pattern:
       - '[soy/somos] (@degree) {state: temporary-state} (@clause-end/y/hoy/ahora)'
+      - '@subject-start (@human-subject/@plural-human-subject/yo/nosotros) ({adverb}) [{estar}] (@degree) {state: temporary-state} (@clause-end/y/con/por/hoy/ahora/conmigo/cuando)'
+      - '[{estar}] {state = lleno/llena/llenos/llenas/enamorado/enamorada} de'
+      - '[es/son/era] {state = ubicado/ubicada/situado/situada} en'
+      - '[soy/somos] {state = de acuerdo}'
       - '[soy/eres/somos] (muy) {state: wellbeing} (@clause-end/y/gracias)'
     replacement: '{estar(old)}'
     reason: '*{state}* says how someone is right now, so it takes *{new}*, not *{old}*.'
@@ -98,7 +144,9 @@ rules:
   location-with-estar:
     pattern:
       - '@clause-start (yo/nosotros/ahora/hoy/) [soy/somos] en (casa/la escuela/el trabajo/la oficina/el parque/el hotel/la playa/{name}) (@clause-end/ahora/hoy)'
+      - '@subject-start (el/la/mi/su/nuestro/nuestra) ({place-noun}/casa) [es/era] ((muy) (cerca/lejos) (de/del)/al lado/en {name})'
       - dónde [es] (el baño/el banco/el hotel/la estación/el museo/la farmacia) (más cercano/más cercana)
+    unless: cerca de @number
     replacement: '{estar(old)}'
     reason: 'Where someone or something is takes *estar*: *{new}*, not *{old}*.'
     lesson: ser-vs-estar
@@ -106,8 +154,10 @@ rules:
     right: La fiesta es en casa. | Así soy en casa.
 
   progressive-with-estar:
-    pattern: '@clause-start (yo/tú/nosotros/) (no) [soy/eres/somos] {gerund !noun !function-word}'
-    unless: (soy/eres) (fernando/orlando/armando/rolando/blando/nando)
+    pattern:
+      - '@clause-start (yo/tú/nosotros/) (no) [soy/eres/somos] {gerund !noun !function-word}'
+      - '@subject-start (@human-subject/@plural-human-subject/yo) ({adverb}) [{estar}] {gerund: gerund-infinitive}'
+    unless: (soy/eres/es) (fernando/orlando/armando/rolando/blando/nando)
     replacement: '{estar(old)}'
     reason: 'An action in progress takes *estar*: *{new} {gerund}*.'
     lesson: present-progressive
@@ -130,6 +180,14 @@ rules:
     lesson: gustar
     wrong: Yo gusto bailar. → Me gusta bailar.
     right: Yo gusto a todos.
+
+  encantar-with-phrase:
+    pattern: '@subject-start [yo (encanto/encanta)] (el/la/los/las/{infinitive})'
+    replacement: me encanta
+    reason: '"I love it" is *me encanta*: the thing loved is the subject, not *yo*.'
+    lesson: verbs-like-gustar
+    wrong: Yo encanta la música. → Me encanta la música.
+    right: Me encanta la música.
 
   gustar-with-plural-phrase:
     pattern: '@clause-start [yo ({negation = no}) (gusto/gusta/gustan)] (mucho) (los/las)'
@@ -158,7 +216,7 @@ rules:
     right: Me gusta los domingos ir al parque.
 
   article-after-gustar:
-    pattern: '@clause-start (a mí/también/) (no) @experiencer [{stem = gusta/encanta}(n) ({degree = mucho})] {noun: class !time-noun !modifier !infinitive !conjugated !person-noun !verb-like} ($/,/porque/de/con)'
+    pattern: '(@subject-start/y) (a (mí/él/ella)/también/) (no) @experiencer [{stem = gusta/encanta}(n) ({degree = mucho})] {noun: class !time-noun !modifier !infinitive !conjugated !person-noun !verb-like} ($/,/porque/de/con/y/pero/{quality-form !ends-in-s})'
     unless:
       - (gustan/encantan) (mucho) {singular-noun}
       - (mamá/papá/gracias/hombre/mujer/amor/cariño/gente/parte/cantidad)
@@ -170,8 +228,11 @@ rules:
     right: Me gustan películas como esa. | Me gusta Madrid.
 
   a-before-person-who-likes:
-    pattern: '@clause-start [él/ella/ellos/ellas/nosotros/usted/mi/mis/su] ({relative}) (no/también/) (le/les/nos) {verb: liking-verb} (mucho) {infinitive}'
-    unless: (mi/mis/su) (no/también/le/les/nos)
+    pattern:
+      - '@subject-start [él/ella/ellos/ellas/nosotros/usted/mi/mis/su] ({relative}) ({adverb}) (le/les/nos) {verb: liking-verb} (mucho) ({infinitive}/(el/la) {noun !time-noun !collective-noun})'
+      - '@subject-start [él/ella/mi/su] ({relative}) ({adverb}) le {verb = gustan/encantan}'
+      - '@subject-start ([todo] el mundo/[mucha] gente/[muchas] personas) ({adverb}) (le/les) {verb: experiencer-verb}'
+    unless: [(mi/mis/su) (no/también/le/les/nos), (le/les) (parece/parecen/parecía/molesta/molestan)]
     replacement: a {old}
     reason: With *{verb}*, the person who likes something is introduced by *a*.
     lesson: gustar
@@ -203,8 +264,12 @@ rules:
     pattern:
       - '{verb = depende/dependen} [en] (el/la/los/las/mi/tu/su)'
       - '{verb = enamoré/enamoró/enamorarse} [con] (él/ella/{name})'
+      - '{verb = casó/casé/casarse/casado/casada} [a] (él/ella/(un/una/su/mi) {human})'
       - '{verb = soñé/soñaba/soñar} [de/sobre] {infinitive}'
-    unless: en (la mayoría/el fondo/su totalidad/su mayoría/la práctica/la actualidad)
+    unless:
+      - en (la mayoría/el fondo/su totalidad/su mayoría/la práctica/la actualidad)
+      - (^/{word !function-word}/él/ella/yo/que/ya) (casó/casé)
+      - (ha/he/han/había) casado
     replacement: '{fixed-preposition(verb)}'
     reason: '*{verb}* goes with *{new}*, not *{old}*.'
     lesson: verbs-with-prepositions
@@ -220,7 +285,8 @@ rules:
     right: Mi nombre es Ana.
 
   liking-one-thing:
-    pattern: '@clause-start (a mí) (no) @experiencer [{singular-liking}] (mucho) ((el/la) {thing: singular-noun !time-noun !collective-noun}/{thing: infinitive}) $'
+    pattern: '@clause-start (a mí) (no) @experiencer [{singular-liking}] (mucho) ((el/la/mi/tu/su) {thing: singular-noun !time-noun !collective-noun}/{thing: infinitive})'
+    unless: '{singular-liking} ... (y/e/o/ni/,/como/los/las)'
     replacement: '{singular-liking(old)}'
     reason: 'The verb agrees with *{thing}*, which is singular: *{new}*.'
     lesson: gustar
@@ -229,8 +295,8 @@ rules:
 
   infinitive-after-verb:
     pattern:
-      - '@clause-start (a mí/yo/también/) (no) @experiencer {first: liking-verb} [{conjugated}]'
-      - '@clause-start (yo) (no) {first: modal} [{conjugated}]'
+      - '@subject-start (a mí/yo/también/) (no) @experiencer {first: liking-verb} [{conjugated}]'
+      - '(@clause-start/^ @opener) (yo) (no) {first: modal} [{conjugated}]'
     # Two clauses typed without a comma: no puedo tengo clase.
     unless: (gusta/encanta/gustaría/encantaría/puedo/podemos/no quiero) (tengo/tiene/estoy/soy/voy/quiero/prefiero/creo/pienso/necesito/debo/puedo/sabe/salgo/vivo)
     replacement: '{present(old, required-form(first))}'
@@ -267,19 +333,172 @@ rules:
     wrong: Mis padres vive en Lima. → Mis padres viven en Lima.
     right: Los lunes trabaja mucho. | Las matemáticas es mi clase favorita.
 
-  gente-is-singular:
-    pattern: '(^/pero/porque) la gente (no) [tienen/están/viven/hablan/quieren/van/comen/piensan]'
-    replacement: '{third-singular(old)}'
-    reason: '*La gente* is singular in Spanish, so the verb is *{new}*.'
+  verb-after-pronoun-in-any-tense:
+    pattern: '@subject-start {pronoun: person} ({adverb}) ({clitic}) [{verb: plain-verb !experiencer-verb}]'
+    unless:
+      - '{person} ({adverb}) (hace/hacía/es que/puede que/puede ser que/creo/pienso/digo/espero/me pregunto/me imagino/supongo/sabes que/será que/resulta)'
+      # Hablo may be habló without its accent.
+      - (él/ella/usted) (no/también/ya/) ({clitic}) {preterite-in-o}
+      - tú ({adverb}) {lexicon.el lexicon.present}
+      - ', {person} ({adverb}) ({clitic}) {lexicon.nosotros}'
+      - (yo/tú/nosotros/nosotras) ({adverb}) se {lexicon.present}
+      - '{person} (no/también) {verb} ... ?'
+    replacement: '{lexicon.conjugate(lexicon.tense-id(verb), person(pronoun))}'
+    reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
+    lesson: ser-and-pronouns
+    wrong: Ayer yo fue al cine. → Ayer yo fui al cine. | Ella me dije eso. → Ella me dijo eso.
+    right: Yo tenía sueño. | Ella viste bien. | Tú ven conmigo. | Lo que hice yo fue salir.
+
+  verb-after-person:
+    pattern:
+      - '@subject-start (mi/su/el/la/nuestro/nuestra) (mejor) {noun: human !verb-like} (mayor/menor/de cuarto/) ({adverb}) (me/se/le/nos/) [{verb: plain-verb !experiencer-verb !lexicon.tu !lexicon.nosotros !preterite-in-o}]'
+      - '@subject-start (mi/su/la/mucha/todo el) {noun = gente/familia/mundo} (de allí) ({adverb}) (me/se/nos/) [{verb: plain-verb lexicon.ellos !experiencer-verb}]'
+      - '@subject-start (mis/sus/los/las/nuestros/muchos/muchas/algunas/todos los/todos mis) {noun: humans !verb-like} ({adverb}) (me/se/nos/) [{verb: plain-verb lexicon.el !experiencer-verb}]'
+    unless:
+      - '{word} (hace/hacía/creo/pienso/digo/espero/(dicen/dijeron) que/pensé/creí/puede que/puede ser/quiero que/siento que/veo que/supe que)'
+      - '{humans} ({adverb}) (es/era/fue/será/sería) (lo/que/un/una/el/la/mi/algo)'
+      - (gente/familia/mundo) ({adverb}) (son/eran) ({article}/{possessive}/{person}/@number/{plural-noun}/{name}/todos)
+      - '({noun}/{name}/{adjective}) , {word} ({word}) {noun} ({adverb}) ({clitic}) {lexicon.ellos}'
+      - ', {word} {humans}'
+    replacement: '{lexicon.conjugate(lexicon.tense-id(verb), subject-person(noun))}'
+    reason: The verb agrees with *{noun}*, so it is *{new}*, not *{old}*.
     lesson: present-er-ir
-    wrong: La gente hablan rápido. → La gente habla rápido.
-    right: Los problemas de la gente tienen solución.
+    wrong: >
+      La gente hablan rápido. → La gente habla rápido. |
+      Mis abuelos vivía aquí. → Mis abuelos vivían aquí.
+    right: Los problemas de la gente tienen solución. | Mi familia son mis amigos.
+
+  verb-after-joint-subject:
+    pattern:
+      - '^ {capitalized !lexicon.vocabulary !verb} y {pronoun = yo} ({adverb}) [{verb: plain-verb lexicon.ellos !experiencer-verb}]'
+      - '(^ (@opener) (,)/pero/porque/cuando) ((mi/mis) (mejor) {noun}/él/ella/ellos) y {pronoun = yo} ({adverb}) (nos) [{verb: plain-verb !experiencer-verb}]'
+    unless: yo (hace/hacía/creo/pienso)
+    replacement: '{lexicon.conjugate(lexicon.tense-id(verb), joint-person(pronoun))}'
+    reason: 'Someone *y yo* means "we", so the verb is *{new}*.'
+    lesson: ser-and-pronouns
+    wrong: Mi familia y yo fueron al mar. → Mi familia y yo fuimos al mar.
+    right: Vino mi hermano y yo salí.
+
+  verb-after-two-people:
+    pattern: '^ (él/ella/(mi/su) {human}) y (mi/mis/su/sus) {noun: joint-person} ({adverb}) (se) [{verb !experiencer-verb !noun !lexicon.nosotros !lexicon.tu}]'
+    unless: '{noun} (hace/hacía/creo/pienso/es/era/fue)'
+    replacement: '{lexicon.conjugate(lexicon.tense-id(verb), joint-person(noun))}'
+    reason: 'Two subjects joined by *y* take a plural verb: *{new}*.'
+    lesson: present-er-ir
+    wrong: Ella y su esposo vive aquí. → Ella y su esposo viven aquí.
+    right: Mi amiga y mi profesora es Ana.
+
+  singular-copula:
+    pattern:
+      - '^ (el/la/mi/su) {noun: singular-noun !time-noun !collective-noun} (no) [{singular-copula}] (@degree) {adjective !ends-in-s} @adjective-end'
+    replacement: '{singular-copula(old)}'
+    reason: The verb agrees with *{noun}*, so it is *{new}*, not *{old}*.
+    lesson: ser-and-pronouns
+    wrong: El viaje fui muy largo. → El viaje fue muy largo.
+    right: El problema son los precios.
+
+  plural-copula:
+    pattern:
+      - '^ (mis/nuestras) {noun = vacaciones} ({quality-form}) [{plural-copula}] (muy/en)'
+      - '(@subject-start/y) (los/las/mis/sus) {noun: plural-noun !time-noun} ({quality-form}) ({adverb}) [{plural-copula}] (@degree) {adjective ends-in-s} @adjective-end'
+    replacement: '{plural-copula(old)}'
+    reason: '*{noun}* is plural, so the verb is *{new}*, not *{old}*.'
+    lesson: ser-and-pronouns
+    wrong: Las playas era muy bonitas. → Las playas eran muy bonitas.
+    right: Los lunes era muy difícil.
+
+  reflexive-pronoun:
+    pattern: '(yo/nosotros/nosotras/^/y) [se] {verb: reflexive-pronoun}'
+    unless: (^/y) se (levanto/ducho/siento/despierto)
+    replacement: '{reflexive-pronoun(verb)}'
+    reason: 'The pronoun matches the verb: *{new} {verb}*.'
+    lesson: reflexive-verbs
+    wrong: Yo se levanté tarde. → Yo me levanté tarde.
+    right: Yo se lo dije.
+
+  se-llama:
+    pattern: '({noun}/{adjective}/él/ella/que/^) se [llamo] {name}'
+    replacement: llama
+    reason: 'Someone else''s name is given with *se llama*.'
+    lesson: reflexive-verbs
+    wrong: Mi perro se llamo Max. → Mi perro se llama Max.
+    right: Me llamo Ana.
+
+  pronoun-of-person-who-likes:
+    pattern: '@subject-start a ({possessive}/los/las/la/) {person: indirect-pronoun} ({adverb}) [le/les/se] (gusta/gustan/encanta/encantan/gustaba/gustó)'
+    unless: '{noun} , a'
+    replacement: '{indirect-pronoun(person)}'
+    reason: 'The pronoun matches *{person}*: *{new}*, not *{old}*.'
+    lesson: gustar
+    wrong: A mis padres le gusta viajar. → A mis padres les gusta viajar.
+    right: A mi padre y a mi madre les gusta viajar.
+
+  gustar-with-third-person:
+    pattern: '@subject-start [({owner = mi/mis/su/sus}) {person: indirect-pronoun} ({negation = no}) (se) {verb = gusta/gustan/encanta/encantan}] (mucho) ({infinitive}/el/la/los/las)'
+    replacement: 'a {owner} {person} {negation} {indirect-pronoun(person)} {verb}'
+    reason: 'The person who likes something is not the subject: *{new}*.'
+    lesson: gustar
+    wrong: Ella gusta bailar. → A ella le gusta bailar.
+    right: Ella gusta a todos.
+
+  identity-with-ser:
+    pattern:
+      - '@subject-start (@human-subject/yo) ({adverb}) [{ser}] (un/una) (buen/buena/gran/) {next: human}'
+      - '[estoy] (un/una/) {next = estudiante/persona}'
+      - '@subject-start (@human-subject/@plural-human-subject/yo) ({adverb}) [{ser}] (muy) {next: permanent-quality} (@clause-end/y/e/para/en)'
+      - '[{ser}] de {next: word place-name}'
+    unless: (lejos/cerca/distancia/cuánto/kilómetros/horas/harto/harta) ... {ser} de
+    replacement: '{ser(old)}'
+    reason: 'Identity, origin and character take *ser*: *{new}*, not *{old}*.'
+    lesson: ser-vs-estar
+    wrong: Yo estoy una estudiante. → Yo soy una estudiante. | Estoy de México. → Soy de México.
+    right: Allí está una amiga. | ¿A qué distancia está de Madrid?
+
+  existential-haber:
+    pattern: '[{existential}] (muchos/muchas/varios/varias/unos/unas/pocos/pocas/tantos/tantas/@number/) {noun: plural-noun !time-noun}'
+    replacement: '{existential(old)}'
+    reason: 'For "there were", *haber* stays singular: *{new}*.'
+    lesson: hay-and-numbers
+    wrong: Habían muchas personas. → Había muchas personas.
+    right: Habían llegado tarde.
+
+  participle-after-haber:
+    pattern: '{first = he/has/ha/hemos/han} [{participle}]'
+    replacement: '{participle(old)}'
+    reason: 'After *{first}* comes the participle in *-o*: *{new}*.'
+    lesson: present-perfect
+    wrong: Ella ha ganada. → Ella ha ganado. | He visitando Lima. → He visitado Lima.
+    right: He estado visitando Lima.
+
+  ha-before-participle:
+    pattern: '@subject-start (él/ella) ({adverb}) ({clitic}) [a] (sido/tenido/hecho/estado/ganado/ayudado/vivido/trabajado/escrito/dado)'
+    replacement: ha
+    reason: The verb before a participle is *ha*, with a silent h.
+    lesson: present-perfect
+    wrong: Ella a ganado. → Ella ha ganado.
+    right: Huele a ganado.
+
+  subjunctive-after-yo:
+    pattern:
+      - '@subjunctive-trigger yo (no) ({clitic}) [{verb subjunctive-person}]'
+      - '{trigger = espero/ojalá/para} que (no) ({clitic}) [{plain-verb subjunctive-person}]'
+    unless: &subjunctive-exceptions
+      - ({word !conjunction !linking-adverb} que/más) {wish-verb} que
+      - que hace
+      - (¿/^/sé/sabe/sabes/saber/entiendo/dime/pregunto) (y) para que
+      - para que ... ?
+      - '({past-verb}/{lexicon.conditional}) ... (para/sin/antes de) que'
+    replacement: '{subjunctive(lexicon.conjugate(lexicon.tense-id(old), subjunctive-person(old)))}'
+    reason: 'After *{trigger} que* the verb is subjunctive: *{new}*, not *{old}*.'
+    lesson: subjunctive-wishes
+    wrong: Quiere que yo estudio más. → Quiere que yo estudie más.
+    right: Sabe que yo estudio mucho.
 
   subjunctive-after-wish:
-    pattern: '{wish: wish-verb} que (tú/él/ella/usted/ustedes/ellos/) (no) (me/te/se/lo/le/nos/) [{subjunctive}]'
-    unless: ['(que/más) {wish-verb} que', 'que hace']
+    pattern: '@subjunctive-trigger (tú/nosotros/@human-subject/@plural-human-subject/) (no) ({clitic}) [{subjunctive !noun !function-word}]'
+    unless: *subjunctive-exceptions
     replacement: '{subjunctive(old)}'
-    reason: 'After *{wish} que* the verb is subjunctive: *{new}*, not *{old}*.'
+    reason: 'After *{trigger} que* the verb is subjunctive: *{new}*, not *{old}*.'
     lesson: subjunctive-wishes
     wrong: Quiero que vienes. → Quiero que vengas. | Espero que estás bien. → Espero que estés bien.
     right: Creo que vienes. | Quiero que vengas.
@@ -296,7 +515,7 @@ rules:
     right: Voy a comer.
 
   have-to:
-    pattern: '@clause-start (yo/tú/nosotros/) (no) [tengo/tienes/tenemos] {infinitive !noun}'
+    pattern: '(@subject-start/y) (yo/tú/nosotros/@human-subject/) (no) [tengo/tienes/tenemos/tiene/tienen/tuve/tuvo/tuvimos/tenía] {infinitive !noun}'
     unless: '{word} (poder/deber/ser/saber/parecer)'
     replacement: '{old} que'
     reason: '"Have to" is *tener que*: *{new} {infinitive}*.'
@@ -343,3 +562,48 @@ rules:
     lesson: preterite-ar
     wrong: Llegé tarde. → Llegué tarde.
     right: Llegó tarde.
+
+  irregular-future:
+    pattern: '[{irregular-future}]'
+    replacement: '{irregular-future(old)}'
+    reason: 'Check the stem of this tense: *{new}*, not *{old}*.'
+    lesson: future-irregular-stems
+    wrong: Teneré una casa. → Tendré una casa.
+    right: Comeré en casa.
+
+  missing-reflexive-pronoun:
+    pattern:
+      - '@subject-start (yo/nosotros/) (no/siempre/) [levanto/levanté/acuesto/acosté/ducho/duché/levantamos/acostamos] (a las @number/tarde/temprano) (@clause-end/y/de la/para)'
+      - '@subject-start (yo/nosotros/) (no/siempre/) [siento/sentí/sentimos] (muy/tan/) ({temporary-state}/feliz/triste/nervioso/nerviosa) (@clause-end/y/cuando)'
+      - '@subject-start (yo/nosotros/) [gradué/graduamos] (de/en)'
+      - '@subject-start (yo/nosotros/) [mudé/mudamos] a {word place-name}'
+      - '@subject-start (yo/nosotros/) [divertí/divertimos] mucho (@clause-end/y/en/con)'
+    replacement: '{reflexive-pronoun(old)} {old}'
+    reason: 'In this sense the verb needs its pronoun: *{new}*.'
+    lesson: reflexive-verbs
+    wrong: Yo levanto a las siete. → Yo me levanto a las siete. | Siento muy feliz. → Me siento muy feliz.
+    right: Levanto a las niñas. | Siento mucho frío.
+
+  liking-an-activity:
+    pattern: '(me/nos/le/les) [gustamos/encantamos] (mucho) @any-infinitive'
+    replacement: '{misconjugated-liking(old)}'
+    reason: 'The activity is the subject, so the verb is *{new}*.'
+    lesson: gustar
+    wrong: Nos gustamos bailar. → Nos gusta bailar.
+    right: Nos gustamos mucho.
+
+  being-born:
+    pattern: '[{birth} (nacido/nacida/nacidos/nacidas)] (en/el)'
+    replacement: '{birth(birth)}'
+    reason: '"Was born" is one active verb: *{new}*.'
+    lesson: preterite-er-ir
+    wrong: Fue nacida en Lima. → Nació en Lima.
+    right: Es nacida en Lima.
+
+  missing-no:
+    pattern: '^ (yo/él/ella/nosotros/) [tengo/tiene/tenemos/tenía/hice/hay/había/comí] nada (@clause-end/en/que/para)'
+    replacement: no {old}
+    reason: '*Nada* after the verb needs *no* before it.'
+    lesson: negative-words
+    wrong: Yo tengo nada. → Yo no tengo nada.
+    right: Tengo nada más dos.

@@ -1,9 +1,9 @@
 # Word classes shared by the Spanish rules. A noun class is m or f, then s or p;
 # "fa" is a feminine singular that starts with a stressed a.
-capitalizedWords: polite-pronoun
+capitalizedWords: capitalized-word
 
 sets:
-  polite-pronoun: usted ustedes
+  capitalized-word: usted ustedes como donde que cual cuando quien espanol ingles sabado miercoles
   function-word: >
     a al algo alguno alguna ante antes ahora apenas aquella arriba abajo bajo bastante bien cada casi
     cerca como con contra cuando cuanto de del demasiado dentro desde donde durante el él ella ello en
@@ -12,9 +12,16 @@ sets:
     ninguna ninguno no nos nuestra nuestro nunca o otra otro para peor pero poca poco por porque primero
     pronto que qué quien salvo se según si sí siempre sin sino sobre solo su tal también tan tanta tanto
     te temprano toda todavía todo tras tu un una uno vuestra vuestro y ya yo cero ciento mil extra acaso adentro
-    vaya haya sera doña poquito
+    ambo vaya haya sera doña poquito
     @number-word
   preposition: a al con contra de del desde en entre hacia hasta para por sin sobre como según tras
+  adverb: no también siempre nunca todavía ya realmente solo
+  clitic: me te se le lo nos les
+  possessive: mi mis tu tus su sus nuestro nuestra nuestros nuestras
+  conjunction: pero porque aunque cuando mientras si
+  reporting-verb: creo pienso sé dice dijo dicen pensé creen piensan
+  opening-adverb: ayer anoche hoy ahora después entonces luego también además
+  time-determiner: el la los las un una este esta ese cada a
   number-word: >
     dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis
     diecisiete dieciocho diecinueve veinte veintiún veintidós veintitrés veinticuatro veinticinco
@@ -28,7 +35,7 @@ sets:
   time-noun: >
     @weekday sábados domingos día días semana semanas mes meses año años mañana mañanas tarde tardes
     noche noches vez veces hora horas verano veranos invierno inviernos primavera otoño fin fines
-    momento momentos rato tiempo temporada época navidad navidades madrugada
+    momento momentos rato tiempo temporada época navidad navidades madrugada trimestre semestre
   collective-noun: mayoría mitad parte resto grupo par montón cantidad verdad cosa problema
 
   # Both genders occur, for different people, meanings or varieties.
@@ -90,6 +97,14 @@ sets:
         trabajo juego baño cuento equipo partido grupo campo lago río mundo pelo ojo éxito
         concierto video verano invierno museo edificio teatro estilo premio sueño desayuno almuerzo
         regalo vuelo pueblo cuerpo momento tipo modo caso paso peso piso gusto precio negocio secreto
+        @agent-noun meme blog chat show podcast futuro pasatiempo personaje paisaje golpe cohete aguacate cacahuate diamante continente horizonte volante
+        puente parque estante paquete ataque combate debate enlace empate límite trámite mural local
+        portal ritual metal cereal túnel cartel mantel móvil perfil alcohol rol gol control voleibol
+        baloncesto maratón campeón dragón colchón cajón talón pulmón montón millón tenedor rumor temor
+        estrés análisis andén almacén resumen volumen huracán refrán plátano océano cielo suelo fuego
+        hielo viento cabello brazo dedo cuello hueso labio gobierno estadio gimnasio colegio centro
+        barrio camino crucero castillo palacio mono oso toro pato cachorro dinero talento miedo
+        apoyo recuerdo abrazo beso ejercicio ensayo estudio ruido cambio empleo jugo refresco taco
         periódico objetivo desierto plano marido diario curso consejo ejemplo proyecto producto
       except: '@either-gender-noun @function-word'
   feminine-noun:
@@ -108,14 +123,26 @@ sets:
         medianoche hora cosa casa playa comedia novela temporada
         década mirada llegada jornada empanada limonada parrillada ciencia física química técnica práctica
         fábrica clínica máquina línea lista marca pareja planta receta ropa rueda ruta sala tienda
+        @feminine-agent-noun reina princesa enfermera bailarina heroína mascota tarea carrera
+        cultura guitarra película montaña arena ola piscina maleta mochila cartera bicicleta cocina
+        materia meta lengua manera época etapa estrella sonrisa lluvia tormenta cascada granja selva
+        ayuda pregunta causa lucha pelea pelota medalla nieve corriente serpiente pirámide superficie
+        costumbre gripe tos salud labor luna tierra cerveza hamburguesa galleta verdura
         tortilla zona isla cena copa fruta gorra banda barba
       except: '@either-gender-noun @function-word'
+  agent-noun: >
+    actor autor director escritor pintor profesor doctor jugador entrenador compositor productor
+    diseñador nadador corredor boxeador presentador seguidor
+  feminine-agent-noun: { valuesOf: feminine-agent, except: actora }
+  common-gender-noun: >
+    estudiante cantante artista atleta activista futbolista tenista comediante modelo líder periodista
+    dentista turista pianista guitarrista feminista adolescente inmigrante
   feminine-form: { valuesOf: lexicon.feminine }
   stressed-a-noun:
     words: '@feminine-noun'
     matching: ^h?(á|au?[^aeiouáéíóú]+[iu]?[ae]$)
   singular-noun: >
-    @masculine-noun @feminine-noun estudiante cantante cliente turista artista dentista periodista
+    @masculine-noun @feminine-noun @common-gender-noun estudiante cantante cliente turista artista dentista periodista
     profesor doctor actor señor jugador escritor color naranja bebé policía médico capital joven
     líder atleta presidente héroe jefe autor entrenador director miembro fanático adulto adolescente
   plural-noun: { valuesOf: plural, except: '@singular-noun' }
@@ -125,6 +152,17 @@ sets:
     amigo amiga hermano hermana hijo hija niño niña chico chica abuelo abuela tío tía primo prima novio
     novia esposo esposa nieto nieta sobrino sobrina muchacho muchacha vecino vecina compañero compañera
     alumno alumna señor señora profesor profesora maestro maestra doctor doctora @pack.noun.feminine hombre mujer
+    @agent-noun @feminine-agent-noun
+  human: '@person-noun @common-gender-noun madre padre mamá papá actriz persona bebé jefe'
+  humans: { valuesOf: human-plural }
+  place-noun: >
+    parque cine gimnasio mercado supermercado museo hospital aeropuerto restaurante hotel banco baño
+    lago océano centro teatro estadio zoológico apartamento playa escuela universidad biblioteca tienda
+    iglesia piscina oficina ciudad cafetería farmacia estación
+  place-name: >
+    méxico mexico españa europa asia áfrica américa california texas hawái hawaii japón china corea italia
+    francia alemania inglaterra grecia canadá perú chile colombia cuba brasil guatemala ecuador madrid
+    barcelona parís londres roma cancún chicago
   # Nouns that are also a form of a verb that people use: la cuenta, los cuenta.
   verb-like:
     words: '@noun'
@@ -141,7 +179,28 @@ sets:
       sopa sopas queso quesos taco tacos mercado mercados oficina oficinas página páginas botella
       botellas montaña montañas estrella estrellas idea ideas programa programas tema temas deporte
       deportes tomate tomates postre postres peso pesos río sala salas sal piso pisos diente dientes
-  infinitive: { words: '@lexicon.infinitive ir', only: '@pack.text' }
+  infinitive:
+    - { words: '@lexicon.infinitive', only: '@lexicon.vocabulary' }
+    - { valuesOf: lexicon.lemma }
+    - surfear bucear acampar
+  # Indicative forms of frequent verbs, without those that are also a command or another verb's form.
+  verb:
+    - { words: '@lexicon.tense-id', except: '@function-word viste ve ven di sé' }
+    - era
+  plain-verb:
+    - { words: '@verb', except: '@noun @adjective' }
+    - era son
+  nominal-plural: { valuesOf: lexicon.plural }
+  # The dictionary lists no noun or adjective with these spellings, however rare.
+  unambiguous-verb: { words: '@plain-verb', except: '@lexicon.plural @nominal-plural @feminine-form' }
+  past-verb:
+    - { words: '@lexicon.preterite @lexicon.imperfect', only: '@plain-verb', except: '@lexicon.present' }
+    - había
+  # Verbs whose subject is the thing and whose object is the person.
+  experiencer-verb:
+    words: '@verb'
+    matching: ^(gust|encant|interes|import|molest|fascin|falt|d(o|ue)l|parec|c(o|ue)st)
+  adverb-in-mente: { matching: ...mente$ }
   # Adjectives that describe a thing, so that after a noun they cannot refer to the subject.
   quality: >
     bonito hermoso lindo feo pequeño nuevo viejo antiguo moderno famoso favorito rojo blanco negro
@@ -150,16 +209,39 @@ sets:
     cómodo talentoso gracioso cariñoso creativo atractivo exitoso turístico auténtico económico
     mexicano americano italiano chino cubano colombiano argentino peruano europeo ruidoso moreno
     gordo delgado guapo tímido honesto perezoso bueno malo pesado estrecho ancho único
+    activo ambicioso artístico atlético cómico chistoso estudioso estricto exótico extrovertido
+    introvertido positivo negativo sincero lujoso espacioso asombroso fabuloso misterioso valioso
+    mágico académico asiático africano latino hispano coreano brasileño puertorriqueño castaño rizado
+    lacio rosado dorado necesario extraordinario sencillo pacífico dramático carismático
   state: >
     cansado enfermo contento ocupado enojado preocupado nervioso emocionado aburrido abierto cerrado
     limpio sucio frío lleno vacío roto listo casado caro barato alto bajo rápido lento tranquilo seguro
+    orgulloso agradecido estresado frustrado relajado sorprendido asustado avergonzado confundido
+    enamorado muerto mojado agotado decepcionado dedicado apasionado conocido respetado organizado
+    educado preparado interesado complicado entretenido ubicado situado perdido callado loco serio sano
+    oscuro fresco raro tonto flaco
   # Stems of the lexicon's adjectives in -oso, -ivo and -ico, without those that are also nouns.
-  adjective-stem: { valuesOf: adjective-to-stem }
+  adjective-stem: [{ valuesOf: adjective-to-stem }, privad profund unid cercan cálid afroamerican]
+  gradable-stem: { valuesOf: gradable-to-stem }
+  # Also nouns, so they count as adjectives only straight after a noun.
+  classifying-stem: clásic polític públic físic secundari primari electrónic científic
+  disposition: { matching: '(os|iv)[oa]s?$' }
+  personal-quality:
+    words: '@adjective'
+    matching: ^(talentos|trabajador|generos|simpátic|antipátic|cariños|guap|tímid|honest|estudios|extrovertid|introvertid|perezos|delgad)
+  # After an object these can describe the subject, or name a language: volvió del mar moreno.
+  detachable-quality:
+    words: '@adjective'
+    matching: ^((moren|rubi|ric|gord|delgad|guap|tímid|cariños|famos|viej|generos|perezos|sincer|activ|exitos|misterios|ruidos)[oa]s?|pobres?|débil(es)?|amables?|humildes?|valientes?|elegantes?|mayor|chino|italiano|coreano|positivo|negativo)$
   plain-adjective: >
     grande interesante importante inteligente amable fácil difícil feliz triste fuerte joven verde azul
     gris dulce caliente elegante excelente diferente popular especial increíble horrible terrible
     agradable alegre pobre útil enorme impresionante emocionante relajante natural tropical ideal
     tradicional internacional profesional responsable saludable amigable humilde valiente picante
+    leal sociable independiente influyente inolvidable imposible estresante brillante cultural social
+    nacional personal genial fenomenal espectacular original sensible flexible confiable adorable
+    suave débil militar rural mundial principal similar global oficial emocional comercial
+    ambiental espiritual
   color: rojo roja blanco blanca negro negra amarillo amarilla morado rubio verde azul gris
 
 tables:
@@ -172,6 +254,14 @@ tables:
       óptico acrílico ejecutivo directivo alternativo iniciativo cooperativo subjuntivo indicativo
       imperativo infinitivo adjetivo sustantivo gaseoso genético robótico botánico lingüístico
     rewrite: o$>
+  # After muy, any word with a feminine in -a is an adjective.
+  gradable-to-stem:
+    words: '@lexicon.feminine'
+    valuesOf: participle-of
+    except: '@function-word @noun justo seguido derecho directo macho'
+    rewrite: o$>
+  feminine-agent: { words: '@agent-noun', rewrite: $>a }
+  human-plural: { pairs: '@plural', only: '@human' }
   agreeing: '@adjective @adjective-ending'
   plural:
     - país>países mes>meses autobús>autobuses interés>intereses té>tés mamá>mamás papá>papás
@@ -183,7 +273,7 @@ tables:
   feminine-plural: { pairs: '@plural', only: '@feminine-noun' }
   class:
     - { words: '@stressed-a-noun', value: fa }
-    - país>ms mes>ms autobús>ms interés>ms colores>mp
+    - país>ms mes>ms autobús>ms interés>ms color>ms colores>mp
     - { words: '@masculine-noun', matching: '[^s]$', value: ms }
     - { words: '@feminine-noun', matching: '[^s]$', value: fs }
     - { valuesOf: masculine-plural, value: mp }
@@ -213,10 +303,17 @@ paradigms:
       - otro otra otros otras otra
       - cuánto cuánta cuántos cuántas cuánta
       - demasiado demasiada demasiados demasiadas demasiada
+      - ningún ninguna - - -
+      - tanto tanta tantos tantas tanta
+      - '- - varios varias -'
       - algún alguna algunos algunas -
   adjective:
     columns: ms fs mp fp fa
-    rows: [joven joven jóvenes jóvenes joven]
+    rows:
+      - joven joven jóvenes jóvenes joven
+      - mayor mayor mayores mayores mayor
+      - menor menor menores menores menor
+      - común común comunes comunes común
     words: '@quality @state @plain-adjective trabajador hablador encantador aterrador acogedor'
     endings:
       - -o -a -os -as -a
@@ -259,7 +356,17 @@ patterns:
   number: '{number: number-word}/{number: count-digits}'
   clause-start: ^/,/;/:/¿/¡/pero/porque/aunque
   clause-end: $/,/;/pero/porque
-  degree: muy/tan/más/bastante/demasiado/un poco
+  opener: '{opening-adverb}/{adverb-in-mente}/en {digits}/en el futuro/en mi tiempo libre/(todos/todas/en/por/) {time-determiner} {time-noun} (pasado/pasada/)'
+  # What follows is the subject of a clause, or its verb.
+  subject-start: ^ (@opener)/,/;/:/¿/¡/{conjunction}/{reporting-verb} que
+  # An adjective before one of these does not describe a noun after it.
+  adjective-end: '@clause-end/y/e/también/{preposition}/cuando/ahora/hoy/aquí/allí/conmigo/durante/que/(este/esta/ese/esa/todo el/todos los) {time-noun}'
+  human-subject: él/ella/usted/(mi/tu/su/el/la/nuestro/nuestra) (mejor) {human} (mayor/menor/favorito/favorita/de cuarto/)
+  plural-human-subject: ellos/ellas/ustedes/(mis/tus/sus/los/las/nuestros) {humans}
+  any-infinitive: '{infinitive !noun}/{infinitive}(me/te/se/nos/lo/la/los/las/le/les)'
+  any-adjective: '{adjective}/{adjective-stem}{adjective-ending}'
+  go: voy/vas/va/vamos/van/fui/fue/fuimos/fueron/iba/íbamos/iré/iría/iríamos/ir
+  degree: muy/tan/más/bastante/demasiado/un poco/realmente/extremadamente/súper
   have: tengo/tienes/tiene/tenemos/tienen/tenía/tenían/tuve/tener/hay/había
   be: soy/eres/es/somos/son/era/eran/fue/fueron/sería/será/está/están/estaba/estaban
   experiencer: me/te/le/nos/les

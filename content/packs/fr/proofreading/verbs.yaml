@@ -10,6 +10,10 @@ sets:
   # Forms of être and aller: changing one can change the elision before it.
   suppletive: être suis es est sommes êtes sont aller vais vas va allons allez vont
   modal: veux veut peux peut dois doit voulons voulez pouvons pouvez voudrais vais
+  # Present forms that are not also nouns or participles.
+  activity: >
+    mange manges joue joues parle parles regarde regardes écoute écoutes travaille travailles étudie
+    étudies achète achètes chante chantes habite habites fais prends viens sors dors apprends
   er-infinitive:
     words: '@lexicon.present.infinitive'
     matching: er$
@@ -167,3 +171,83 @@ rules:
     lesson: faire
     wrong: Vous faisez du sport. → Vous faites du sport.
     right: Nous faisons du sport.
+
+  infinitive-after-verb:
+    pattern:
+      - "(je/tu/il/elle/on/nous/vous/ne) {first: modal} (pas) [{verb: lemma activity}]"
+      - "(j'/tu/il/elle/n') {first = aime/aimes/adore} (pas/bien/beaucoup/) [{verb: lemma activity}]"
+    unless: "(si/s'/quand/que/qu'/comme/où) (je/j'/tu/il/elle/on/nous/vous) (ne/n'/) {word}"
+    replacement: '{lemma(old)}'
+    reason: 'A verb after *{first}* stays in the infinitive: *{new}*.'
+    lesson: vouloir-pouvoir-devoir
+    wrong: J'aime joue au tennis. → J'aime jouer au tennis. | Je veux mange. → Je veux manger.
+    right: Si tu veux mange. | Ce que j'aime coûte cher.
+
+  weather-with-faire:
+    pattern: "^ (aujourd'hui (,)) [il est] {weather = chaud/froid} dehors"
+    replacement: il fait
+    reason: 'Weather takes *faire*: *il fait {weather}*.'
+    lesson: faire
+    wrong: Il est froid dehors. → Il fait froid dehors.
+    right: Le café est froid aujourd'hui.
+
+  je-m-appelle:
+    pattern: "^ (bonjour/salut/) (,) [je m'appelle (est/suis)/je suis m'appelle/je m'(appele/apelle/appel/apele)] {word}"
+    replacement: je m'appelle
+    reason: "\"My name is\" is *je m'appelle*, followed by the name."
+    lesson: reflexive-verbs
+    wrong: Je m'appelle est Marie. → Je m'appelle Marie. | Je m'apelle Tom. → Je m'appelle Tom.
+    right: Je m'appelle Estelle.
+
+  object-without-preposition:
+    pattern:
+      - "(je/j'/tu/nous/vous) [{verb = cherche/cherches/cherchons/cherchez} pour] (un/une/mes/la/le) (hôtel/restaurant/appartement/travail/clés/gare/pharmacie)"
+      - "(j'/tu/nous/vous) [{verb = attends/attendons/attendez} pour] (le/un/mon) (bus/train/taxi/métro)"
+      - "[{verb = écoute/écoutes/écoutons/écoutez/écouter} à] (la/de la) musique"
+    replacement: '{verb}'
+    reason: '*{verb}* takes its object directly, with no preposition.'
+    lesson: verbs-with-a-and-de
+    wrong: J'attends pour le bus. → J'attends le bus.
+    right: J'attends pour payer. | Je cherche pour mon frère.
+
+  playing-a-sport:
+    pattern: '(je/tu/il/elle/on/nous/vous/ils/elles/aime/adore) [{verb = joue/joues/jouons/jouez/jouent/jouer} (le/du/)] {sport = tennis/football/foot/basket/golf/rugby/volley/hockey} (@clause-end/et/avec/le/tous)'
+    replacement: '{verb} au'
+    reason: 'A sport is played with *jouer à*: *{new} {sport}*.'
+    lesson: aller-and-contractions
+    wrong: Je joue tennis. → Je joue au tennis.
+    right: Je joue du piano. | Il joue le tennis de sa vie.
+
+  de-before-noun:
+    pattern: "(@have/mange/bois) [beaucoup] {noun: plural-noun !verb-like !vowel-initial !time-noun !adjective} (@clause-end/et/ici/dans/à)"
+    replacement: beaucoup de
+    reason: '*Beaucoup* needs *de* before the noun *{noun}*.'
+    lesson: partitive-articles
+    wrong: J'ai beaucoup chats. → J'ai beaucoup de chats.
+    right: Il a beaucoup marché. | Je mange beaucoup dimanche.
+
+  c-est-before-article:
+    pattern: "^ [il est/elle est] (un/une) (bon/bonne/) {noun: person-noun} (@clause-end/très)"
+    replacement: c'est
+    reason: "Before a determiner and a noun such as *{noun}*, use *c'est*."
+    lesson: cest-vs-il-est
+    wrong: Il est un étudiant. → C'est un étudiant.
+    right: Il est étudiant. | Il est une heure.
+
+  participle-after-etre:
+    pattern: "@clause-start {subject = elle/ils/elles} (est/sont/n'est pas/ne sont pas) [{masculine-participle}]"
+    unless: [elle (ne) sont, "(ils/elles) (n') est"]
+    replacement: '{old}{participle-ending(subject)}'
+    reason: 'After *être* the participle agrees with *{subject}*: *{new}*.'
+    lesson: passe-compose-etre
+    wrong: Elle est allé au parc. → Elle est allée au parc.
+    right: Il est allé au parc.
+
+  chez-with-person:
+    pattern: (vais/vas/va/allons/allez/vont/aller/allé/allée) [au] {noun = médecin/dentiste/coiffeur/docteur}
+    unless: (prix/argent/mérite) va
+    replacement: chez le
+    reason: 'Going to a person takes *chez*: *chez le {noun}*.'
+    lesson: prepositions-of-place
+    wrong: Je vais au médecin. → Je vais chez le médecin.
+    right: Je parle au médecin.
