@@ -44,7 +44,11 @@ export function Notice({ tone, message, title, icon, action }: Props): ReactNode
           </Label>
         )}
         <Label variant="small">{message}</Label>
-        {action && <PillButton {...action} emphasis="quiet" />}
+        {action && (
+          <VStack style={styles.action}>
+            <PillButton {...action} emphasis="quiet" />
+          </VStack>
+        )}
       </VStack>
     </HStack>
   );
@@ -53,4 +57,6 @@ export function Notice({ tone, message, title, icon, action }: Props): ReactNode
 const styles = StyleSheet.create({
   notice: { borderRadius: RADIUS.base, padding: SPACING.md },
   body: { alignItems: 'flex-start' },
+  // Cancels the button's padding, so that its label aligns with the message.
+  action: { marginLeft: -SPACING.md },
 });

@@ -4,6 +4,7 @@ import { Text, type TextStyle } from 'react-native';
 import { FontFamilyContext } from '@/hooks/use-typeface';
 import { isolateRightToLeftRuns } from '@/utils/text-direction';
 
+import { bindPunctuation } from './bind-punctuation';
 import { Label, type LabelProps } from './Label';
 
 /** English that quotes the target language between *asterisks*. Nothing else in it is markup. */
@@ -15,7 +16,7 @@ export function RichText({
   const quoteStyle: TextStyle = fontFamily ? { fontFamily } : { fontWeight: '600' };
   return (
     <Label {...labelProps}>
-      {isolateRightToLeftRuns(children)
+      {isolateRightToLeftRuns(bindPunctuation(children))
         .split(/\*+([^*]+)\*+/)
         .map((text, index) =>
           index % 2 === 0 ? (

@@ -8,6 +8,8 @@ import { useTargetTextStyle } from '@/hooks/use-typeface';
 import type { TextSpan } from '@/rules/text-diff';
 import { RIGHT_TO_LEFT_MARK } from '@/utils/text-direction';
 
+import { bindPunctuation } from './bind-punctuation';
+
 export interface TargetTextProps {
   text: string | TextSpan[];
   size?: number;
@@ -16,9 +18,6 @@ export interface TargetTextProps {
   style?: StyleProp<TextStyle>;
   markStyle?: StyleProp<TextStyle>;
 }
-
-/** French puts a space before some marks, which must not wrap onto a line of their own. */
-const bindPunctuation = (text: string): string => text.replace(/ (?=[?!;:»])/g, '\u00a0');
 
 /** Text in the language being learned, in its own direction and typeface. */
 export function TargetText({

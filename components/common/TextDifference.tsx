@@ -18,7 +18,7 @@ interface Props {
 /** Two versions of a text, with what differs struck through in one and underlined in the other. */
 export function TextDifference({ before, after, beforeLabel, afterLabel }: Props): ReactNode {
   const styles = useStyles();
-  const { code, isRightToLeft } = useLanguage();
+  const { code, isRightToLeft, typeface } = useLanguage();
   const spans = markDifference(before, after, code);
   const labelStyle = isRightToLeft && styles.rightAligned;
   return (
@@ -29,7 +29,8 @@ export function TextDifference({ before, after, beforeLabel, afterLabel }: Props
         </Label>
         <TargetText text={spans.before} size={16} color="mutedText" markStyle={styles.removed} />
       </VStack>
-      <VStack testID="text-after">
+      {/* The Arabic typeface draws a highlight taller than its line. */}
+      <VStack testID="text-after" gap={typeface === 'arabic' ? 'xs' : undefined}>
         <Label variant="tiny" color="mutedText" style={labelStyle}>
           {afterLabel}
         </Label>

@@ -1,3 +1,4 @@
+import { bindPunctuation } from '@/components/common/bind-punctuation';
 import { RADIUS, SPACING, type Palette } from '@/constants/theme';
 
 function createStyleSheet(palette: Palette, fontScale: number): string {
@@ -27,6 +28,6 @@ export function createNotePage(bodyHtml: string, palette: Palette, fontScale: nu
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>Grammar note</title>
 <style>${createStyleSheet(palette, fontScale)}</style>
-<body>${bodyHtml}</body>
+<body>${bindPunctuation(bodyHtml)}</body>
 </html>`;
 }
