@@ -23,6 +23,9 @@ test.each([
   ['わけではありません', 'wakedewaarimasen'],
   ['きって', 'kitte'],
   ['カフェ', 'kafe'],
+  ['とうきょう', 'tōkyō'],
+  ['コーヒー', 'kōhī'],
+  ['そう おもう', 'sō omou'],
 ])('"%s" is romanized as it is spoken: "%s"', (reading, expected) => {
   expect(listReadingLines(reading, reading, 'ja')).toEqual([expected]);
 });
