@@ -33,15 +33,17 @@ export function RecallQuiz({
           <ReadingLine text={word.word} reading={word.reading} isCentered />
         </VStack>
         {chosenMeaning === null ? (
-          meanings.map((meaning) => (
-            <Touchable
-              key={meaning}
-              onPress={() => setChosenMeaning(meaning)}
-              style={styles.option}
-            >
-              <Label isCentered>{meaning}</Label>
-            </Touchable>
-          ))
+          <VStack role="group" aria-label="Meanings" gap="md">
+            {meanings.map((meaning) => (
+              <Touchable
+                key={meaning}
+                onPress={() => setChosenMeaning(meaning)}
+                style={styles.option}
+              >
+                <Label isCentered>{meaning}</Label>
+              </Touchable>
+            ))}
+          </VStack>
         ) : (
           <Notice tone={isCorrect ? 'success' : 'info'} title={title} message={message} />
         )}

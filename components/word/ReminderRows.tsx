@@ -1,9 +1,11 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { DividedCard } from '@/components/common/Section';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { SPACING } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useReminder } from '@/hooks/use-reminder';
 
@@ -18,14 +20,29 @@ export function ReminderRows(): ReactNode {
   return (
     <>
       <DividedCard>
-        <SwitchRow
-          icon="bell-outline"
-          hue="amber"
-          title="Daily reminder"
-          subtitle="At most once a day"
-          isOn={reminder.isEnabled}
-          onChange={setEnabled}
-        />
+        <View>
+          <SwitchRow
+            icon="bell-outline"
+            hue="amber"
+            title="Daily reminder"
+            subtitle="At most once a day"
+            isOn={reminder.isEnabled}
+            onChange={setEnabled}
+          />
+          {reminder.problem && (
+            <View style={styles.problem}>
+              {reminder.problem === 'denied' ? (
+                <Notice
+                  tone="warning"
+                  message="Reminders are off in system settings"
+                  action={{ label: 'Open settings', onPress: openSystemSettings }}
+                />
+              ) : (
+                <Notice tone="warning" message="Reminders work only in the installed phone app." />
+              )}
+            </View>
+          )}
+        </View>
         <Row
           icon="clock-outline"
           hue="blue"
@@ -34,16 +51,6 @@ export function ReminderRows(): ReactNode {
           onPress={() => setIsPickingTime(true)}
         />
       </DividedCard>
-      {reminder.problem === 'denied' && (
-        <Notice
-          tone="warning"
-          message="Reminders are off in system settings"
-          action={{ label: 'Open settings', onPress: openSystemSettings }}
-        />
-      )}
-      {reminder.problem === 'unavailable' && (
-        <Notice tone="warning" message="Reminders work only in the installed phone app." />
-      )}
       {isPickingTime && (
         <Suspense>
           <TimePicker
@@ -56,3 +63,7 @@ export function ReminderRows(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  problem: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
@@ -10,18 +10,32 @@ import { RichText } from '@/components/common/RichText';
 import { SpeakButton } from '@/components/common/SpeakButton';
 import { HStack, VStack } from '@/components/common/Stack';
 import { TargetText } from '@/components/common/TargetText';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_COLUMN_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
 import { formatHeadword } from '@/rules/pack-lookup';
 import type { Gender, Word } from '@/types/pack';
 
 const GENDER_NAMES: Record<Gender, string> = { m: 'masculine', f: 'feminine', n: 'neuter' };
 const LONG_HEADWORD_LENGTH = 14;
+/** The mean width of a bold letter as a fraction of the font size, rounded up. */
+const LETTER_WIDTH_RATIO = 0.62;
+/** The padding of the screen and of the card, on both sides. */
+const HORIZONTAL_PADDING = 4 * SPACING.lg;
+
+/** A font size at which no word of `headword` breaks across lines. */
+function useHeadwordSize(headword: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidth = Math.min(width, MAX_COLUMN_WIDTH) - HORIZONTAL_PADDING;
+  const maxWordLength = Math.max(...headword.split(' ').map((word) => word.length));
+  const fittingSize = Math.floor(lineWidth / (maxWordLength * LETTER_WIDTH_RATIO * fontScale));
+  return Math.min(headword.length > LONG_HEADWORD_LENGTH ? 26 : 38, fittingSize);
+}
 
 export function WordCard({ word }: { word: Word }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const headword = formatHeadword(word);
+  const headwordSize = useHeadwordSize(headword);
   return (
     <Card>
       <VStack testID="word-card" gap="xs" style={styles.headline}>
@@ -29,12 +43,7 @@ export function WordCard({ word }: { word: Word }): ReactNode {
           label={word.gender ? `${word.pos} · ${GENDER_NAMES[word.gender]}` : word.pos}
           hue="purple"
         />
-        <TargetText
-          text={headword}
-          size={headword.length > LONG_HEADWORD_LENGTH ? 26 : 38}
-          isBold
-          style={styles.centered}
-        />
+        <TargetText text={headword} size={headwordSize} isBold style={styles.centered} />
         <ReadingLine text={word.word} reading={word.reading} isCentered />
         <Label variant="title" isCentered style={styles.meaning}>
           {word.meaning}
