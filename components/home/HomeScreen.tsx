@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { HeroScreen } from '@/components/common/HeroScreen';
@@ -10,6 +9,7 @@ import { isUnlocked } from '@/rules/access';
 import { formatDate } from '@/utils/dates';
 
 import { HomeHero } from './HomeHero';
+import { PreviewNotice } from './PreviewNotice';
 import { Shortcuts } from './Shortcuts';
 import { TodaysLesson } from './TodaysLesson';
 import { WordTile } from './WordTile';
@@ -37,18 +37,7 @@ export function HomeScreen(): ReactNode {
         />
       )}
       <TodaysLesson />
-      {!hasFullAccess && (
-        <Notice
-          tone="info"
-          icon="lock-outline"
-          title="You’re previewing"
-          message="The first lesson is free, and what you earn in it is kept."
-          action={{
-            label: `Unlock ${language.englishName}`,
-            onPress: () => router.navigate(`/purchase/${language.code}`),
-          }}
-        />
-      )}
+      {!hasFullAccess && <PreviewNotice />}
       <Shortcuts hasFullAccess={hasFullAccess} />
       {hasFullAccess && <WordTile />}
     </HeroScreen>

@@ -28,6 +28,11 @@ const PROBLEM_MESSAGES = {
   failed: 'The payment didn’t go through. You can try again.',
   cancelled: 'The checkout was cancelled.',
 };
+// "Try again" would read as "pay again" while a payment is pending.
+const PENDING_PROBLEM_MESSAGES = {
+  ...PROBLEM_MESSAGES,
+  offline: 'You’re offline. Your payment will be checked when you have a connection.',
+};
 
 function MainAction({ state }: { state: OwnershipState }): ReactNode {
   const { code, englishName, priceCents } = useLanguage();
@@ -55,11 +60,12 @@ export function PurchaseScreen(): ReactNode {
   const state = getOwnershipState(language, ownership);
   const isForSale = !isUnlocked(language, ownership);
   const problem = problems[language.code];
+  const messages = state === 'pending' ? PENDING_PROBLEM_MESSAGES : PROBLEM_MESSAGES;
   usePurchasePolling();
 
   const footer = (
     <>
-      {isForSale && problem && <Notice tone="warning" message={PROBLEM_MESSAGES[problem]} />}
+      {isForSale && problem && <Notice tone="warning" message={messages[problem]} />}
       <MainAction state={state} />
     </>
   );
