@@ -59,9 +59,10 @@ export function createReminderStore(
 
     syncWithSystem: () =>
       enqueueTask(async () => {
+        const hasPermission = await notifier.hasPermission();
+        if (hasPermission) set({ problem: null });
         // This also clears a schedule left by a deleted or replaced profile.
         if (!getReminder().isEnabled) return notifier.cancel();
-        const hasPermission = await notifier.hasPermission();
         if (!hasPermission) set({ problem: 'denied' });
         await applyChange({ isEnabled: hasPermission });
       }),
