@@ -75,7 +75,11 @@ export function PracticeScreen(): ReactNode {
         data={listScenariosUpTo(pack, level)}
         keyExtractor={(scenario) => scenario.id}
         renderItem={({ item }) => (
-          <ScenarioCard scenario={item} onStart={() => startChat(item, level)} />
+          <ScenarioCard
+            scenario={item}
+            onStart={() => startChat(item, level)}
+            onOpenPhrases={() => router.navigate(`/scenario/${item.id}?level=${level}`)}
+          />
         )}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}

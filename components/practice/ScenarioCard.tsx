@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -15,13 +14,13 @@ import { SPACING } from '@/constants/theme';
 import { useCourse } from '@/hooks/use-course';
 import type { Scenario } from '@/types/pack';
 
-export function ScenarioCard({
-  scenario,
-  onStart,
-}: {
+interface Props {
   scenario: Scenario;
   onStart: () => void;
-}): ReactNode {
+  onOpenPhrases: () => void;
+}
+
+export function ScenarioCard({ scenario, onStart, onOpenPhrases }: Props): ReactNode {
   const { id, level, title, setting, partner, goals } = scenario;
   const isDone = useCourse().progress.finishedScenarioIds.includes(id);
   return (
@@ -46,12 +45,7 @@ export function ScenarioCard({
       </Touchable>
       <Divider />
       <HStack wraps style={styles.actions}>
-        <IconAction
-          icon="script-text-outline"
-          label="Phrases"
-          showsLabel
-          onPress={() => router.navigate(`/scenario/${id}`)}
-        />
+        <IconAction icon="script-text-outline" label="Phrases" showsLabel onPress={onOpenPhrases} />
         <IconAction
           icon="forum-outline"
           label="Start chat"

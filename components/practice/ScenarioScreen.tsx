@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { GoalList } from '@/components/chat/GoalList';
@@ -6,18 +7,20 @@ import { Label } from '@/components/common/Label';
 import { NotFoundScreen } from '@/components/common/MessageScreen';
 import { PillButton } from '@/components/common/PillButton';
 import { Screen } from '@/components/common/Screen';
-import { DividedCard, Section } from '@/components/common/Section';
-import { SentenceView } from '@/components/common/SentenceView';
-import { VStack } from '@/components/common/Stack';
 import { useStartChat } from '@/hooks/use-conversations';
 import { usePack } from '@/hooks/use-course';
 import { findScenario } from '@/rules/pack-lookup';
+import { levelSchema } from '@/types/language';
+
+import { ScenarioPhrases } from './ScenarioPhrases';
 
 export function ScenarioScreen({ scenarioId }: { scenarioId: string }): ReactNode {
   const scenario = findScenario(usePack(), scenarioId);
   const startChat = useStartChat();
+  const { level: chosenLevel } = useLocalSearchParams<{ level?: string }>();
   if (!scenario) return <NotFoundScreen subject="scenario" />;
-  const { title, level, setting, partner, goals, phrases, dialogue } = scenario;
+  const { title, setting, partner, goals } = scenario;
+  const level = levelSchema.safeParse(chosenLevel).data ?? scenario.level;
   return (
     <Screen
       title={title}
@@ -28,25 +31,7 @@ export function ScenarioScreen({ scenarioId }: { scenarioId: string }): ReactNod
         <Label>{setting}</Label>
         {goals.length > 0 && <GoalList goals={goals} metIds={[]} />}
       </Card>
-      <Section title="Useful phrases">
-        <DividedCard isPadded>
-          {phrases.map((phrase) => (
-            <SentenceView key={phrase.text} sentence={phrase} parts={phrase.parts} />
-          ))}
-        </DividedCard>
-      </Section>
-      <Section title="Sample dialogue">
-        <DividedCard isPadded>
-          {dialogue.map((line, index) => (
-            <VStack key={index}>
-              <Label variant="caption" color={line.role === 'learner' ? 'primary' : 'mutedText'}>
-                {line.role === 'learner' ? 'You' : partner.name}
-              </Label>
-              <SentenceView sentence={line} />
-            </VStack>
-          ))}
-        </DividedCard>
-      </Section>
+      <ScenarioPhrases scenario={scenario} />
     </Screen>
   );
 }

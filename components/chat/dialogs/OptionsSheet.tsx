@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Row } from '@/components/common/Row';
 import { DividedCard } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { ScenarioPhrases } from '@/components/practice/ScenarioPhrases';
 import { SpeechRateRow } from '@/components/settings/SpeechRateRow';
 import { useLanguage } from '@/hooks/use-course';
 import { usePreference } from '@/hooks/use-preference';
@@ -20,10 +20,14 @@ export function OptionsSheet({
   const { readingAid } = useLanguage();
   const [autoPlaysReplies, setAutoPlaysReplies] = usePreference('autoPlaysReplies');
   const [showsReadings, setShowsReadings] = usePreference('showsChatReadings');
+  const [showsPhrases, setShowsPhrases] = useState(false);
 
-  function openScenario(): void {
-    onClose();
-    router.navigate(`/scenario/${scenario.id}`);
+  if (showsPhrases) {
+    return (
+      <Sheet title={scenario.title} onClose={onClose}>
+        <ScenarioPhrases scenario={scenario} />
+      </Sheet>
+    );
   }
 
   return (
@@ -51,7 +55,7 @@ export function OptionsSheet({
           icon="script-text-outline"
           hue="teal"
           title="Phrases and sample dialogue"
-          onPress={openScenario}
+          onPress={() => setShowsPhrases(true)}
         />
       </DividedCard>
     </Sheet>

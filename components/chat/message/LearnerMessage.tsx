@@ -8,7 +8,9 @@ import { Label } from '@/components/common/Label';
 import { HStack, VStack } from '@/components/common/Stack';
 import { TargetText } from '@/components/common/TargetText';
 import { FAILURE_MESSAGES } from '@/constants/failure-messages';
+import { SPACING } from '@/constants/theme';
 import { useScreenReaderAnnouncement } from '@/hooks/use-screen-reader';
+import { usePlayback, useSpeechControls } from '@/hooks/use-speech';
 import { useThread } from '@/hooks/use-thread';
 import type { ChatMessage } from '@/types/chat';
 
@@ -58,12 +60,18 @@ function DeliveryProblem({
 
 export function LearnerMessage({ message, partnerName, onOpenSheet }: MessageProps): ReactNode {
   const isInFlight = useThread((state) => state.inFlightMessageId === message.id);
+  const isPlaying = usePlayback(message.id) !== null;
+  const { stop } = useSpeechControls();
   const isUnanswered = message.status !== 'sent';
   const openMenu = (): void => onOpenSheet({ kind: 'message', message });
   return (
     <View testID="learner-message">
       <HStack style={styles.line}>
-        <IconAction icon="dots-horizontal" label="Message actions" onPress={openMenu} />
+        {isPlaying ? (
+          <IconAction icon="stop-circle-outline" label="Stop" color="primary" onPress={stop} />
+        ) : (
+          <IconAction icon="dots-horizontal" label="Message actions" onPress={openMenu} />
+        )}
         <Bubble speaker="learner" onLongPress={openMenu}>
           <TargetText text={message.text} color="onLearnerBubble" />
         </Bubble>
@@ -80,6 +88,6 @@ export function LearnerMessage({ message, partnerName, onOpenSheet }: MessagePro
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'flex-end' },
-  problem: { alignItems: 'flex-end' },
+  problem: { alignItems: 'flex-end', paddingBottom: SPACING.sm },
   cause: { maxWidth: '85%', textAlign: 'right' },
 });
