@@ -1,0 +1,69 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { getButton, getVisibleText } from '@/dev/app-driver';
+import { installVoices } from '@/test/e2e/support/speech';
+
+import {
+  expect,
+  getDialog,
+  getLearnerMessages,
+  OPENING_LINE,
+  sendAndWaitForReply,
+  test,
+} from './support';
+
+async function longPressBubble(page: Page, bubble: Locator) {
+  await bubble.hover();
+  await page.mouse.down();
+  await getDialog(page, 'This message').waitFor();
+  await page.mouse.up();
+}
+
+test('a long press copies a reply', async ({ page, openChat }) => {
+  await openChat();
+
+  await longPressBubble(page, page.getByTestId('partner-bubble'));
+  await getButton(page, 'Copy').click();
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(OPENING_LINE);
+});
+
+test('a long press saves the corrected form of a message to the phrasebook', async ({
+  page,
+  openChat,
+}) => {
+  await openChat();
+  await sendAndWaitForReply(page, 'Soy Ana. Tengo tres gato.');
+
+  await longPressBubble(page, page.getByTestId('learner-bubble'));
+  await getButton(page, 'Save to phrasebook').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.goto('/phrasebook');
+  await expect(getVisibleText(page, 'Soy Ana. Tengo tres gatos.')).toBeVisible();
+});
+
+test('the keyboard can open a message’s actions and play it', async ({ page, openChat }) => {
+  const speech = await installVoices(page, ['es-MX']);
+  await openChat();
+  await sendAndWaitForReply(page, 'Me llamo Ana.');
+
+  await getButton(getLearnerMessages(page), 'Message actions').press('Enter');
+  await getButton(getDialog(page, 'This message'), 'Play').press('Enter');
+
+  await expect.poll(speech.listQueuedTexts).toEqual(['Me llamo Ana.']);
+});
+
+test('playback of the learner’s own message can be stopped', async ({ page, openChat }) => {
+  const speech = await installVoices(page, ['es-MX']);
+  await openChat();
+  await sendAndWaitForReply(page, 'Me llamo Ana.');
+  await longPressBubble(page, page.getByTestId('learner-bubble'));
+  await getButton(page, 'Play').click();
+  await expect.poll(speech.listQueuedTexts).toEqual(['Me llamo Ana.']);
+
+  await getButton(getLearnerMessages(page), 'Stop').click();
+
+  await expect.poll(speech.listQueuedTexts).toEqual([]);
+});

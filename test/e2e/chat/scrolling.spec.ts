@@ -1,0 +1,90 @@
+import type { Page } from '@playwright/test';
+
+import { getVisibleText, sendChatMessage } from '@/dev/app-driver';
+
+import {
+  expect,
+  getBox,
+  getLearnerMessages,
+  getReply,
+  getStreamingReply,
+  pauseModelReply,
+  sendAndWaitForReply,
+  test,
+} from './support';
+
+const SAMPLE_CHAT_PATH = '/chat/es-sample-0';
+const LONG_REPLY = `Encantado, Ana.${' Vivo cerca de la librería con mi familia.'.repeat(10)}`;
+const HALF_REPLY_TOKEN_COUNT = 56;
+
+const getThread = (page: Page) => page.getByTestId('thread');
+const getScrollOffset = (page: Page) => getThread(page).evaluate((thread) => thread.scrollTop);
+
+async function scrollUp(page: Page, distance: number) {
+  await getThread(page).hover();
+  await page.mouse.wheel(0, -distance);
+}
+
+test('the thread follows a reply as it grows', async ({ page, modelServer, launchApp }) => {
+  await launchApp({ profile: { conversationSizes: [11] }, path: SAMPLE_CHAT_PATH });
+  const resumeReply = pauseModelReply(modelServer, LONG_REPLY);
+
+  await sendChatMessage(page, 'Me llamo Ana.');
+  await expect(getStreamingReply(page)).toContainText('Encantado');
+  await expect(getStreamingReply(page)).toBeInViewport({ ratio: 1 });
+
+  resumeReply();
+  await expect(getReply(page, LONG_REPLY)).toBeInViewport({ ratio: 1 });
+});
+
+for (const { distance, position } of [
+  { distance: 150, position: 'the start of the reply' },
+  { distance: 500, position: 'older messages' },
+]) {
+  test(`the thread holds still during a reply after scrolling up to ${position}`, async ({
+    page,
+    modelServer,
+    launchApp,
+  }) => {
+    await launchApp({ profile: { conversationSizes: [22] }, path: SAMPLE_CHAT_PATH });
+    const resumeReply = pauseModelReply(modelServer, LONG_REPLY, HALF_REPLY_TOKEN_COUNT);
+    await sendChatMessage(page, 'Me llamo Ana.');
+    await expect(getStreamingReply(page)).toContainText('Encantado');
+    await scrollUp(page, distance);
+    await expect.poll(() => getScrollOffset(page)).toBe(distance);
+    const sentText = getVisibleText(getLearnerMessages(page), 'Me llamo Ana.');
+    const boxBeforeReply = await getBox(sentText);
+
+    resumeReply();
+    await expect(page.getByRole('log')).toContainText(LONG_REPLY);
+    await expect(getStreamingReply(page)).toBeHidden();
+
+    expect(await getBox(sentText)).toEqual(boxBeforeReply);
+  });
+}
+
+test('sending returns to the latest message', async ({ page, launchApp }) => {
+  await launchApp({ profile: { conversationSizes: [22] }, path: SAMPLE_CHAT_PATH });
+  await scrollUp(page, 400);
+  await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(200);
+
+  await sendAndWaitForReply(page, 'Me llamo Ana.');
+
+  await expect(getReply(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('scrolling up loads earlier messages, back to the start of a long conversation', async ({
+  page,
+  launchApp,
+}) => {
+  // 220 messages span several stored pages, of which the chat first loads only the last.
+  await launchApp({ profile: { conversationSizes: [220] }, path: SAMPLE_CHAT_PATH });
+  const setting = getVisibleText(page, 'A language exchange evening in a bookshop in Guadalajara.');
+  await getThread(page).waitFor();
+  await expect(setting).toBeHidden();
+
+  await expect(async () => {
+    await scrollUp(page, 2000);
+    await expect(setting).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+});
