@@ -3,7 +3,10 @@ import { BackendError } from '@/services/Backend';
 import type { Services } from '@/services/Services';
 import type { CallableName, CallResult, RequestOf, ResponseOf } from '@/types/contract';
 import type { Identity } from '@/types/purchase';
-import { runWithTimeout, TimeoutError } from '@/utils/async';
+import { runWithTimeout, sleep, TimeoutError } from '@/utils/async';
+
+/** A request fails just before the OS reports the lost connection, or the app finishes closing. */
+const DISCONNECT_GRACE_MS = 500;
 
 /** Adds the identity, the offline check and the timeout to a call. An answer after the timeout is ignored. */
 export type CallBackend = <Name extends CallableName>(
@@ -28,8 +31,10 @@ export function createCallBackend({ backend, network }: Services, identity: Iden
       return { ok: true, value };
     } catch (error) {
       if (error instanceof TimeoutError) return { ok: false, reason: 'timeout' };
-      if (await network.isOffline()) return { ok: false, reason: 'offline' };
-      return { ok: false, reason: error instanceof BackendError ? error.reason : 'unreachable' };
+      const reason = error instanceof BackendError ? error.reason : 'unreachable';
+      if (reason !== 'unreachable') return { ok: false, reason };
+      await sleep(DISCONNECT_GRACE_MS);
+      return { ok: false, reason: (await network.isOffline()) ? 'offline' : reason };
     }
   };
 }

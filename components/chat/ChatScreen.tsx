@@ -3,7 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import { IconAction } from '@/components/common/IconAction';
 import { Screen } from '@/components/common/Screen';
+import { usePack } from '@/hooks/use-course';
+import { useIsKeyboardVisible } from '@/hooks/use-keyboard';
 import type { OpenConversation } from '@/hooks/use-thread';
+import { findWord } from '@/rules/pack-lookup';
 
 import { ChatSheet, type ChatSheetRequest } from './dialogs/ChatSheet';
 import { GoalBar } from './GoalBar';
@@ -15,6 +18,9 @@ export function ChatScreen({ conversation, scenario }: OpenConversation): ReactN
   const [sheet, setSheet] = useState<ChatSheetRequest | null>(null);
   const composerRef = useRef<ComposerHandle>(null);
   const threadRef = useRef<ThreadHandle>(null);
+  const word = findWord(usePack(), conversation.wordId);
+  // On a small phone the keyboard leaves little room for the thread.
+  const showsGoals = !useIsKeyboardVisible() && scenario.goals.length > 0;
   const actions = (
     <>
       <IconAction
@@ -36,8 +42,8 @@ export function ChatScreen({ conversation, scenario }: OpenConversation): ReactN
       actions={actions}
       hasOwnScrolling
     >
-      {scenario.goals.length > 0 && <GoalBar conversation={conversation} scenario={scenario} />}
-      <Thread ref={threadRef} scenario={scenario} onOpenSheet={setSheet} />
+      {showsGoals && <GoalBar conversation={conversation} scenario={scenario} />}
+      <Thread ref={threadRef} scenario={scenario} word={word} onOpenSheet={setSheet} />
       <Composer
         ref={composerRef}
         onOpenSheet={setSheet}

@@ -52,11 +52,11 @@ export function SentenceView({ sentence, parts, hasSlowReplay, action }: Props):
         <VStack fills>
           <GlossedLines sentence={sentence} sourceId={sourceId} />
         </VStack>
-        <HStack style={styles.actions}>
+        <VStack style={styles.actions}>
           <SpeakButton sourceId={sourceId} text={text} subject={text} />
           {hasSlowReplay && <SpeakButton sourceId={sourceId} text={text} subject={text} isSlow />}
           {action}
-        </HStack>
+        </VStack>
       </HStack>
       {parts && <SentenceParts parts={parts} />}
     </VStack>
@@ -65,5 +65,5 @@ export function SentenceView({ sentence, parts, hasSlowReplay, action }: Props):
 
 const styles = StyleSheet.create({
   rightAligned: { textAlign: 'right' },
-  actions: { alignSelf: 'flex-start', marginRight: -SPACING.sm },
+  actions: { alignSelf: 'flex-start', marginRight: -SPACING.sm, marginVertical: -SPACING.sm },
 });

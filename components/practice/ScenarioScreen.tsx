@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { GoalList } from '@/components/chat/GoalList';
@@ -14,10 +13,15 @@ import { levelSchema } from '@/types/language';
 
 import { ScenarioPhrases } from './ScenarioPhrases';
 
-export function ScenarioScreen({ scenarioId }: { scenarioId: string }): ReactNode {
+interface Props {
+  scenarioId: string;
+  /** The level chip that was selected in Practice. */
+  chosenLevel?: string;
+}
+
+export function ScenarioScreen({ scenarioId, chosenLevel }: Props): ReactNode {
   const scenario = findScenario(usePack(), scenarioId);
   const startChat = useStartChat();
-  const { level: chosenLevel } = useLocalSearchParams<{ level?: string }>();
   if (!scenario) return <NotFoundScreen subject="scenario" />;
   const { title, setting, partner, goals } = scenario;
   const level = levelSchema.safeParse(chosenLevel).data ?? scenario.level;

@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { HStack } from '@/components/common/Stack';
+import { Stepper } from '@/components/common/Stepper';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useActivityDays, useToday } from '@/hooks/use-activity';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
@@ -19,7 +20,6 @@ import {
   type LocalDate,
 } from '@/utils/dates';
 
-import { Stepper } from './Stepper';
 
 const DAYS_PER_WEEK = 7;
 const STATUS_NAMES = { active: 'studied', shielded: 'covered by a shield' };

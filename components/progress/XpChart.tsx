@@ -6,6 +6,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Card } from '@/components/common/Card';
 import { Label } from '@/components/common/Label';
 import { HStack } from '@/components/common/Stack';
+import { Stepper } from '@/components/common/Stepper';
 import { SPACING } from '@/constants/theme';
 import { useActivityDays, useToday } from '@/hooks/use-activity';
 import { useLanguage } from '@/hooks/use-course';
@@ -14,7 +15,6 @@ import { listDailyXp, type DailyXp } from '@/rules/activity';
 import { formatDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/format';
 
-import { Stepper } from './Stepper';
 
 const DAY_COUNT = 30;
 const LAST_INDEX = DAY_COUNT - 1;

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useReminder } from '@/hooks/use-reminder';
 
-const TimePicker = lazy(() => import('./TimePicker'));
+import { TimePicker } from './TimePicker';
 
 export function ReminderRows(): ReactNode {
   const reminder = useReminder();
@@ -52,13 +52,11 @@ export function ReminderRows(): ReactNode {
         />
       </DividedCard>
       {isPickingTime && (
-        <Suspense>
-          <TimePicker
-            time={reminder.time}
-            onPick={setTime}
-            onClose={() => setIsPickingTime(false)}
-          />
-        </Suspense>
+        <TimePicker
+          initialTime={reminder.time}
+          onPick={setTime}
+          onClose={() => setIsPickingTime(false)}
+        />
       )}
     </>
   );

@@ -1,32 +1,69 @@
-import type { ReactNode } from 'react';
-import { en, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { useState, type ReactNode } from 'react';
 
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { Label } from '@/components/common/Label';
+import { PillButton } from '@/components/common/PillButton';
+import { DividedCard } from '@/components/common/Section';
+import { Sheet } from '@/components/common/Sheet';
+import { Stepper } from '@/components/common/Stepper';
 import { formatTime, parseTime, type LocalTime } from '@/utils/dates';
 
-registerTranslation('en', en);
+const MINUTE_STEP = 5;
+const PRESET_TIMES = [
+  { value: '09:00', label: 'Morning' },
+  { value: '13:00', label: 'Midday' },
+  { value: '19:00', label: 'Evening' },
+];
 
 interface Props {
-  time: LocalTime;
+  initialTime: LocalTime;
   onPick: (time: LocalTime) => void;
   onClose: () => void;
 }
 
-export default function TimePicker({ time, onPick, onClose }: Props): ReactNode {
+export function TimePicker({ initialTime, onPick, onClose }: Props): ReactNode {
+  const [time, setTime] = useState(initialTime);
   const { hour, minute } = parseTime(time);
+
+  function confirmTime(): void {
+    onPick(time);
+    onClose();
+  }
+
   return (
-    <TimePickerModal
-      visible
-      locale="en"
-      label="Reminder time"
-      confirmLabel="Set"
-      use24HourClock
-      hours={hour}
-      minutes={minute}
-      onDismiss={onClose}
-      onConfirm={({ hours, minutes }) => {
-        onPick(formatTime(hours, minutes));
-        onClose();
-      }}
-    />
+    <Sheet
+      title="Reminder time"
+      footer={<PillButton label="Set" onPress={confirmTime} />}
+      onClose={onClose}
+    >
+      <Label variant="display" isCentered>
+        {time}
+      </Label>
+      <ChipGroup
+        label="Time of day"
+        options={PRESET_TIMES}
+        selectedValue={time}
+        onSelect={setTime}
+      />
+      <DividedCard>
+        <Stepper
+          label={`Hour: ${hour}`}
+          unit="hour"
+          value={hour}
+          min={0}
+          max={23}
+          onChange={(newHour) => setTime(formatTime(newHour, minute))}
+        />
+        <Stepper
+          label={`Minute: ${minute}`}
+          unit={`${MINUTE_STEP} minutes`}
+          value={minute}
+          min={0}
+          max={60 - MINUTE_STEP}
+          step={MINUTE_STEP}
+          onChange={(newMinute) => setTime(formatTime(hour, newMinute))}
+        />
+      </DividedCard>
+    </Sheet>
   );
 }

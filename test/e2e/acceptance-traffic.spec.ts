@@ -10,8 +10,8 @@ import {
 } from '@/dev/app-driver';
 import { OWNER_IDENTITY } from '@/dev/test-identity';
 import { readPack } from '@/scripts/read-pack';
-import { finishCheckout, openCheckout, submitRestoreCode } from '@/test/e2e/purchase/support';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { finishCheckout, openCheckout, submitRestoreCode } from '@/test/e2e/support/purchase';
 import { installVoices } from '@/test/e2e/support/speech';
 
 const FIRST_DAY = new Date(2026, 2, 11, 12);

@@ -3,12 +3,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { OpenSheet } from '@/components/chat/dialogs/ChatSheet';
 import { Label } from '@/components/common/Label';
+import { Notice } from '@/components/common/Notice';
 import { VStack } from '@/components/common/Stack';
 import { SPACING } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useThread } from '@/hooks/use-thread';
+import { formatHeadword } from '@/rules/pack-lookup';
 import type { ChatMessage } from '@/types/chat';
-import type { Scenario } from '@/types/pack';
+import type { Scenario, Word } from '@/types/pack';
 
 import { LearnerMessage, type MessageProps } from './LearnerMessage';
 import { PartnerMessage } from './PartnerMessage';
@@ -27,6 +29,8 @@ export interface ThreadHandle {
 interface Props {
   ref: Ref<ThreadHandle>;
   scenario: Scenario;
+  /** The Word of the Day that this conversation practises. */
+  word: Word | undefined;
   onOpenSheet: OpenSheet;
 }
 
@@ -42,7 +46,7 @@ const ThreadRow = memo(function ThreadRow(props: MessageProps): ReactNode {
   );
 });
 
-function ThreadIntro({ scenario }: { scenario: Scenario }): ReactNode {
+function ThreadIntro({ scenario, word }: Pick<Props, 'scenario' | 'word'>): ReactNode {
   return (
     <VStack gap="sm" style={styles.intro}>
       <Label variant="small" isCentered>
@@ -51,12 +55,19 @@ function ThreadIntro({ scenario }: { scenario: Scenario }): ReactNode {
       <Label color="mutedText" isCentered style={styles.disclosure}>
         {`${scenario.partner.name} is an AI and can be wrong. Your messages go to a model provider for the reply and are not stored by Verbena’s server.`}
       </Label>
+      {word && (
+        <Notice
+          tone="info"
+          icon="white-balance-sunny"
+          message={`Try to use “${formatHeadword(word)}”: ${word.meaning}`}
+        />
+      )}
     </VStack>
   );
 }
 
 /** An inverted list: offset 0 is the latest message, so it follows new text and the keyboard by itself. */
-export function Thread({ ref, scenario, onOpenSheet }: Props): ReactNode {
+export function Thread({ ref, scenario, word, onOpenSheet }: Props): ReactNode {
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const messages = useThread((state) => state.messages);
   const hasEarlierMessages = useThread((state) => state.hasEarlierMessages);
@@ -75,7 +86,9 @@ export function Thread({ ref, scenario, onOpenSheet }: Props): ReactNode {
       renderItem={({ item }) => (
         <ThreadRow message={item} partnerName={scenario.partner.name} onOpenSheet={onOpenSheet} />
       )}
-      ListFooterComponent={hasEarlierMessages ? null : <ThreadIntro scenario={scenario} />}
+      ListFooterComponent={
+        hasEarlierMessages ? null : <ThreadIntro scenario={scenario} word={word} />
+      }
       onEndReached={hasEarlierMessages ? () => loadEarlierMessages(PAGE_MESSAGE_COUNT) : undefined}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       initialNumToRender={10}

@@ -1,8 +1,8 @@
 import { checkAnswer, getButton, getVisibleText, skipLessonIntro } from '@/dev/app-driver';
 import { readPack } from '@/scripts/read-pack';
-import { rejectWrites } from '@/test/e2e/progress/support';
-import { finishCheckout, openCheckout } from '@/test/e2e/purchase/support';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { rejectWrites } from '@/test/e2e/support/progress';
+import { finishCheckout, openCheckout } from '@/test/e2e/support/purchase';
 
 import { auditScreen } from './audit';
 

@@ -1,5 +1,4 @@
 import { getButton, getVisibleText, sendChatMessage } from '@/dev/app-driver';
-
 import {
   expect,
   getBox,
@@ -11,7 +10,7 @@ import {
   sendAndWaitForReply,
   setModelTranslation,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 test('check 6: a message sent offline is Pending until Retry delivers it', async ({
   page,

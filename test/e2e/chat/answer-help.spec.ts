@@ -1,5 +1,4 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
-
 import {
   expect,
   getBox,
@@ -11,7 +10,7 @@ import {
   setModelReply,
   setModelTranslation,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 test('the opening line has a suggested reply, also offline', async ({
   page,

@@ -1,5 +1,4 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
-
 import {
   expect,
   getBubbles,
@@ -10,7 +9,7 @@ import {
   REPLY,
   startScenario,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 test.beforeEach(({ openChat }) => openChat());
 

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getVisibleText } from '@/dev/app-driver';
-
 import {
   expect,
   getCorrection,
@@ -10,7 +9,7 @@ import {
   sendAndWaitForReply,
   setModelReply,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 function getMarkedText(page: Page, side: 'before' | 'after') {
   return getCorrection(page).getByTestId(`text-${side}`).getByTestId('marked-text');

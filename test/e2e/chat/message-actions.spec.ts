@@ -1,8 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { getButton, getVisibleText } from '@/dev/app-driver';
-import { installVoices } from '@/test/e2e/support/speech';
-
 import {
   expect,
   getDialog,
@@ -10,7 +8,9 @@ import {
   OPENING_LINE,
   sendAndWaitForReply,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
+import { installVoices } from '@/test/e2e/support/speech';
+
 
 async function longPressBubble(page: Page, bubble: Locator) {
   await bubble.hover();

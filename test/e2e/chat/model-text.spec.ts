@@ -1,5 +1,4 @@
 import { getButton } from '@/dev/app-driver';
-
 import {
   expect,
   getCorrection,
@@ -9,7 +8,7 @@ import {
   setModelReply,
   setModelTranslation,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 const MARKUP = '<img src="/markup.png"> <a href="/markup">hola</a> [hola](/markup)';
 

@@ -1,6 +1,4 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
-import { installVoices } from '@/test/e2e/support/speech';
-
 import {
   expect,
   getBubbles,
@@ -14,7 +12,9 @@ import {
   setModelReply,
   startScenario,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
+import { installVoices } from '@/test/e2e/support/speech';
+
 
 test('a scenario card shows its setting, partner and goals', async ({ page, launchApp }) => {
   await launchApp({ profile: {}, path: '/practice' });

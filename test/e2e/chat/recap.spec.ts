@@ -1,5 +1,4 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
-
 import {
   expect,
   getDialog,
@@ -8,7 +7,7 @@ import {
   setModelReply,
   startScenario,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 const PLURAL_CORRECTION = {
   original: 'Tengo tres gato.',

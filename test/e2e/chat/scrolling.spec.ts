@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { getVisibleText, sendChatMessage } from '@/dev/app-driver';
-
 import {
   expect,
   getBox,
@@ -11,7 +10,7 @@ import {
   pauseModelReply,
   sendAndWaitForReply,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 const SAMPLE_CHAT_PATH = '/chat/es-sample-0';
 const LONG_REPLY = `Encantado, Ana.${' Vivo cerca de la librería con mi familia.'.repeat(10)}`;

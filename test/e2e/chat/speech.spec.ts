@@ -1,6 +1,4 @@
 import { getButton, sendChatMessage } from '@/dev/app-driver';
-import { installVoices } from '@/test/e2e/support/speech';
-
 import {
   expect,
   getDialog,
@@ -13,7 +11,9 @@ import {
   sendAndWaitForReply,
   setModelReply,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
+import { installVoices } from '@/test/e2e/support/speech';
+
 
 const NO_VOICE_TITLE = 'No voice installed for this language';
 

@@ -1,5 +1,4 @@
 import { getButton, getVisibleText, sendChatMessage } from '@/dev/app-driver';
-
 import {
   expect,
   getBubbles,
@@ -13,7 +12,7 @@ import {
   setModelReply,
   startScenario,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 test('the partner speaks first, without the network', async ({ page, context, launchApp }) => {
   await launchApp({ profile: {}, path: '/practice' });

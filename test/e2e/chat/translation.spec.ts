@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { getButton } from '@/dev/app-driver';
-
 import {
   expect,
   getReply,
@@ -10,7 +9,7 @@ import {
   sendAndWaitForReply,
   setModelTranslation,
   test,
-} from './support';
+} from '@/test/e2e/support/chat';
 
 const REPLY_PARTS = [
   { text: 'Encantado, Ana', gloss: 'delighted, Ana', role: 'expression' },

@@ -1,8 +1,12 @@
 import { getVisibleText } from '@/dev/app-driver';
 import { SAMPLE_PROFILES } from '@/dev/profiles/sample-profiles';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { answerFirstExercise, finishFirstLesson, getCourseLevel, NOW } from './support';
+import {
+  answerFirstExercise,
+  finishFirstLesson,
+  getCourseLevel,
+  NOW,
+} from '@/test/e2e/support/progress';
 
 test('check 2: reaching 2,000 XP with all of A1 finished shows A2', async ({ page, launchApp }) => {
   const profile = SAMPLE_PROFILES.nearA2;

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import { SAMPLE_PROFILES } from '@/dev/profiles/sample-profiles';
 import { expect, test } from '@/test/e2e/support/fixtures';
-import { enableReminder, readLastNotifierCall } from '@/test/e2e/word/support';
+import { NOW } from '@/test/e2e/support/progress';
+import { enableReminder, readLastNotifierCall } from '@/test/e2e/support/word';
 
-import { NOW } from './support';
 
 async function deleteAllProgress(page: Page) {
   await getButton(page, /^Delete all progress/).click();

@@ -1,7 +1,6 @@
 import { getVisibleText } from '@/dev/app-driver';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { getCourseLevel, NOW, pressDevPanelButton } from './support';
+import { getCourseLevel, NOW, pressDevPanelButton } from '@/test/e2e/support/progress';
 
 test('a sample profile replaces the current learner', async ({ page, launchApp }) => {
   await launchApp({ profile: { xp: 30 }, languageCode: 'fr', now: NOW });

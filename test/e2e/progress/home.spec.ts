@@ -1,7 +1,6 @@
 import { getButton, getVisibleText, solveExercises } from '@/dev/app-driver';
 import { SAMPLE_PROFILES } from '@/dev/profiles/sample-profiles';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
 import {
   advancePastMidnight,
   answerFirstExercise,
@@ -9,7 +8,7 @@ import {
   leaveAndReturnHome,
   NOW,
   returnToForeground,
-} from './support';
+} from '@/test/e2e/support/progress';
 
 test('Home names both the XP and the lessons that the next level needs', async ({
   page,

@@ -1,7 +1,6 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import { SAMPLE_PROFILES } from '@/dev/profiles/sample-profiles';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
 import {
   APP_CLOSED_PATH,
   getCourseLevel,
@@ -9,7 +8,7 @@ import {
   NOW,
   updateProfileValue,
   writeProfileValue,
-} from './support';
+} from '@/test/e2e/support/progress';
 
 const CHART_NAME = /^XP in the last 30 days/;
 

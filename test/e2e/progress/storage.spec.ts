@@ -2,7 +2,6 @@ import { enterAnswer, getButton, getVisibleText } from '@/dev/app-driver';
 import { SAMPLE_PROFILES } from '@/dev/profiles/sample-profiles';
 import { MANIFEST_KEY } from '@/storage/manifest';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
 import {
   answerFirstExercise,
   APP_CLOSED_PATH,
@@ -13,7 +12,7 @@ import {
   rejectWrites,
   startExercises,
   writeStoredText,
-} from './support';
+} from '@/test/e2e/support/progress';
 
 const OTHER_TAB_MESSAGE = 'Verbena is open in another tab';
 const TRUNCATED_JSON = '{"current":7,"longe';

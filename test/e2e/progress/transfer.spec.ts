@@ -6,8 +6,7 @@ import { createSampleSnapshot } from '@/dev/profiles/sample-snapshot';
 import { encodeTransferText } from '@/rules/transfer-text';
 import { readPack } from '@/scripts/read-pack';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { NOW, readClipboard, rejectWrites } from './support';
+import { NOW, readClipboard, rejectWrites } from '@/test/e2e/support/progress';
 
 const TRANSFER_PATH = '/settings/transfer';
 

@@ -1,7 +1,11 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { buyLanguage, getLanguageRow, readRestoreCode, submitRestoreCode } from './support';
+import {
+  buyLanguage,
+  getLanguageRow,
+  readRestoreCode,
+  submitRestoreCode,
+} from '@/test/e2e/support/purchase';
 
 test('check 9: a paid checkout makes German Owned and opens its lessons', async ({
   page,

@@ -1,8 +1,12 @@
 import { finishLesson, getButton, getVisibleText } from '@/dev/app-driver';
-import { getLesson } from '@/test/e2e/progress/support';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { blockBackend, BUY_BUTTON_NAME, finishCheckout, openCheckout } from './support';
+import { getLesson } from '@/test/e2e/support/progress';
+import {
+  blockBackend,
+  BUY_BUTTON_NAME,
+  finishCheckout,
+  openCheckout,
+} from '@/test/e2e/support/purchase';
 
 test('what Preview earns is kept after buying', async ({ page, launchApp }) => {
   await launchApp({ profile: {}, path: '/purchase/de' });

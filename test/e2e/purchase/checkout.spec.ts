@@ -1,14 +1,13 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
-import { readClipboard, returnToForeground } from '@/test/e2e/progress/support';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
+import { readClipboard, returnToForeground } from '@/test/e2e/support/progress';
 import {
   BUY_BUTTON_NAME,
   finishCheckout,
   getLanguageRow,
   openCheckout,
   readRestoreCode,
-} from './support';
+} from '@/test/e2e/support/purchase';
 
 test.beforeEach(async ({ page, launchApp }) => {
   await launchApp({ profile: {}, path: '/languages' });

@@ -1,8 +1,7 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import { OWNER_IDENTITY } from '@/dev/test-identity';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { buyLanguage, readRestoreCode, submitRestoreCode } from './support';
+import { buyLanguage, readRestoreCode, submitRestoreCode } from '@/test/e2e/support/purchase';
 
 const OWNED_ROW_NAME = /Owned$/;
 

@@ -1,7 +1,6 @@
 import { checkAnswer, getButton, getVisibleText, skipLessonIntro } from '@/dev/app-driver';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { addPhrase, FIRST_LESSON, getField, NOW } from './support';
+import { addPhrase, FIRST_LESSON, getField, NOW } from '@/test/e2e/support/study';
 
 const EMPTY_PHRASEBOOK_TEXT = 'Your phrasebook is empty — save phrases from chats or add your own';
 

@@ -1,8 +1,7 @@
 import { checkAnswer, getButton, getVisibleText, skipLessonIntro } from '@/dev/app-driver';
 import { readPack } from '@/scripts/read-pack';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { FIRST_LESSON, getVerdict, SMALL_PHONE_VIEWPORT } from './support';
+import { FIRST_LESSON, getVerdict, SMALL_PHONE_VIEWPORT } from '@/test/e2e/support/study';
 
 for (const { languageCode, lessonNumber } of [
   { languageCode: 'es', lessonNumber: 40 },

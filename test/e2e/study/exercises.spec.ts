@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { enterAnswer, getButton, skipLessonIntro, solveExercises } from '@/dev/app-driver';
 import { readPack } from '@/scripts/read-pack';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { getAnswerField, getVerdict, SMALL_PHONE_VIEWPORT } from '@/test/e2e/support/study';
 import type { ExerciseType } from '@/types/pack';
 
-import { getAnswerField, getVerdict, SMALL_PHONE_VIEWPORT } from './support';
 
 /** From Home, solves the first lesson up to its first exercise of `type`, and returns that one. */
 async function openExercise(page: Page, languageCode: string, type: ExerciseType) {

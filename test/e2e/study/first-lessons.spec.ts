@@ -4,8 +4,7 @@ import { LANGUAGES } from '@/content/languages';
 import { enterAnswer, getButton, getVisibleText, skipLessonIntro } from '@/dev/app-driver';
 import { readPack } from '@/scripts/read-pack';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { getAnswerField } from './support';
+import { getAnswerField } from '@/test/e2e/support/study';
 
 /** Types each ASCII run of `text`, and taps the special-letter key of every other character. */
 async function typeOnEnglishKeyboard(page: Page, text: string) {

@@ -7,8 +7,7 @@ import {
   solveExercises,
 } from '@/dev/app-driver';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { FIRST_LESSON, getPrompt, getVerdict, NOW } from './support';
+import { FIRST_LESSON, getPrompt, getVerdict, NOW } from '@/test/e2e/support/study';
 
 const [FIRST_EXERCISE, ...LATER_EXERCISES] = FIRST_LESSON.exercises;
 

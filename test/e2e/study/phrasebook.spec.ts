@@ -1,8 +1,7 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { installVoices } from '@/test/e2e/support/speech';
-
-import { addPhrase, getField } from './support';
+import { addPhrase, getField } from '@/test/e2e/support/study';
 
 test('a phrase plays in the voice of its language', async ({ page, launchApp }) => {
   const speech = await installVoices(page, ['en-US', 'es-MX']);

@@ -1,7 +1,6 @@
 import { checkAnswer, getButton, getVisibleText, solveExercises } from '@/dev/app-driver';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { FIRST_LESSON, NOW } from './support';
+import { FIRST_LESSON, NOW } from '@/test/e2e/support/study';
 
 // A sample profile's cards are the pack's first exercises, in order.
 const CARD_EXERCISES = FIRST_LESSON.exercises;

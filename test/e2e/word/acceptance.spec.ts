@@ -1,8 +1,7 @@
 import { getVisibleText } from '@/dev/app-driver';
-import { NOW } from '@/test/e2e/progress/support';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { getReminderSwitch, readNotifierCalls } from './support';
+import { NOW } from '@/test/e2e/support/progress';
+import { getReminderSwitch, readNotifierCalls } from '@/test/e2e/support/word';
 
 for (const path of ['/word', '/settings']) {
   test(`check 12: denied permission turns the toggle off and shows the message, on ${path}`, async ({

@@ -1,10 +1,9 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
-import { sendAndCaptureRequest, setModelReply } from '@/test/e2e/chat/support';
-import { APP_CLOSED_PATH, NOW } from '@/test/e2e/progress/support';
+import { sendAndCaptureRequest, setModelReply } from '@/test/e2e/support/chat';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { APP_CLOSED_PATH, NOW } from '@/test/e2e/support/progress';
 import { installVoices } from '@/test/e2e/support/speech';
-
-import { writeWordHistory } from './support';
+import { writeWordHistory } from '@/test/e2e/support/word';
 
 test.beforeEach(async ({ page, launchApp }) => {
   await launchApp({ profile: {}, now: NOW, path: APP_CLOSED_PATH });
@@ -92,4 +91,12 @@ test('"Use it in a chat" opens a free chat that sends the word to the partner', 
     scenarioId: 'free',
     wordId: 'es-word-agua',
   });
+});
+
+test('"Use it in a chat" names the word in the conversation', async ({ page }) => {
+  await page.goto('/word');
+
+  await getButton(page, /^Use it in a chat/).click();
+
+  await expect(page.getByTestId('thread')).toContainText('Try to use “el agua”');
 });

@@ -1,15 +1,14 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import { SAMPLE_PROFILES } from '@/dev/profiles/sample-profiles';
+import { expect, test } from '@/test/e2e/support/fixtures';
 import {
   advancePastMidnight,
   answerFirstExercise,
   getCourseLevel,
   NOW,
-} from '@/test/e2e/progress/support';
-import { blockBackend } from '@/test/e2e/purchase/support';
-import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { enableReminder, getWordCard } from './support';
+} from '@/test/e2e/support/progress';
+import { blockBackend } from '@/test/e2e/support/purchase';
+import { enableReminder, getWordCard } from '@/test/e2e/support/word';
 
 test('the day’s word holds through a level-up and a restart', async ({ page, launchApp }) => {
   const profile = SAMPLE_PROFILES.nearA2;

@@ -1,8 +1,7 @@
 import { getButton, getVisibleText } from '@/dev/app-driver';
-import { APP_CLOSED_PATH, NOW } from '@/test/e2e/progress/support';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { getWordCard, writeWordHistory } from './support';
+import { APP_CLOSED_PATH, NOW } from '@/test/e2e/support/progress';
+import { getWordCard, writeWordHistory } from '@/test/e2e/support/word';
 
 test('on the first day there are no past words', async ({ page, launchApp }) => {
   await launchApp({ profile: {}, now: NOW, path: '/word' });

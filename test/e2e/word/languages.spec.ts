@@ -1,10 +1,9 @@
 import { LANGUAGES } from '@/content/languages';
 import { getButton } from '@/dev/app-driver';
-import { APP_CLOSED_PATH, NOW } from '@/test/e2e/progress/support';
-import { getLanguageRow } from '@/test/e2e/purchase/support';
 import { expect, test } from '@/test/e2e/support/fixtures';
-
-import { getWordCard, writeWordHistory } from './support';
+import { APP_CLOSED_PATH, NOW } from '@/test/e2e/support/progress';
+import { getLanguageRow } from '@/test/e2e/support/purchase';
+import { getWordCard, writeWordHistory } from '@/test/e2e/support/word';
 
 test.use({ viewport: { width: 320, height: 568 } });
 

@@ -2,21 +2,20 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import { DEV_SETTINGS_KEY, type DevSettings } from '@/dev/dev-settings';
+import { expect, test } from '@/test/e2e/support/fixtures';
 import {
   pressDevPanelButton,
   readStorage,
   returnToForeground,
   writeStoredText,
-} from '@/test/e2e/progress/support';
-import { expect, test } from '@/test/e2e/support/fixtures';
-
+} from '@/test/e2e/support/progress';
 import {
   enableReminder,
   getReminderSwitch,
   getWordCard,
   readLastNotifierCall,
   readNotifierCalls,
-} from './support';
+} from '@/test/e2e/support/word';
 
 const DENIED_MESSAGE = 'Reminders are off in system settings';
 
@@ -34,12 +33,12 @@ async function changeSystemPermission(
   await returnToForeground(page);
 }
 
-async function pickReminderTime(page: Page, hour: string, minute: string) {
+/** Picks 18:30, starting from the Evening preset of 19:00. */
+async function pickEveningTime(page: Page) {
   await getButton(page, /^Reminder time/).click();
-  for (const number of [hour, minute]) {
-    // The dial handles the tap by position, and its numbers ignore pointer events.
-    await getVisibleText(page.getByRole('dialog'), number).click({ force: true });
-  }
+  await page.getByRole('radio', { name: 'Evening' }).click();
+  await getButton(page, 'Previous hour').click();
+  await getButton(page, 'Next 5 minutes').click({ clickCount: 6 });
   await getButton(page, 'Set').click();
 }
 
@@ -71,7 +70,7 @@ test('switching the reminder off cancels it', async ({ page }) => {
 test('a new time reschedules the reminder', async ({ page }) => {
   await enableReminder(page);
 
-  await pickReminderTime(page, '18', '30');
+  await pickEveningTime(page);
 
   await expect(getButton(page, /^Reminder time/)).toContainText('18:30');
   expect(await readLastNotifierCall(page)).toBe('schedule 18:30');
@@ -81,7 +80,7 @@ test('a time moved later after today’s reminder fired starts tomorrow', async 
   await enableReminder(page);
   await page.clock.setSystemTime(new Date(2026, 2, 11, 12));
 
-  await pickReminderTime(page, '18', '30');
+  await pickEveningTime(page);
 
   await expect.poll(() => readLastNotifierCall(page)).toBe('schedule 18:30 from tomorrow');
 });

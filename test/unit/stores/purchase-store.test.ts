@@ -111,7 +111,7 @@ describe('a pending purchase', () => {
   });
 
   test('reports no earlier failed check once it is paid', async () => {
-    backend.call.mockRejectedValue(new BackendError('unreachable'));
+    backend.call.mockRejectedValue(new BackendError('internal'));
     await getPurchases().checkPendingPurchases();
 
     backend.call.mockResolvedValue({ status: 'paid' });

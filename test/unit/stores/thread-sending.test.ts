@@ -201,6 +201,7 @@ test.each([
   backend.call.mockRejectedValue(error);
 
   await sendMessage(thread, 'Hola');
+  await jest.advanceTimersByTimeAsync(500);
 
   expect(thread.getState().messages.at(-1)).toMatchObject({ status: 'failed', failureReason });
 });

@@ -2,7 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { sendChatMessage } from '@/dev/app-driver';
 import type { ModelServer } from '@/dev/model-server';
-import { test as base, expect } from '@/test/e2e/support/fixtures';
+
+import { test as base, expect } from './fixtures';
 
 export const OPENING_LINE = '¡Hola! Soy Diego. ¿Cómo te llamas?';
 /** Not a line of the pack, so translating it needs a call. */

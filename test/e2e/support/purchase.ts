@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getVisibleText } from '@/dev/app-driver';
 import type { LocalBackend } from '@/dev/launcher/backend';
-import { expect } from '@/test/e2e/support/fixtures';
+
+import { expect } from './fixtures';
 
 export const BUY_BUTTON_NAME = /^Buy for/;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { IconAction } from '@/components/common/IconAction';
-import { Label } from '@/components/common/Label';
-import { HStack, VStack } from '@/components/common/Stack';
+import { IconAction } from './IconAction';
+import { Label } from './Label';
+import { HStack, VStack } from './Stack';
 
 interface Props {
   label: string;
@@ -11,17 +11,18 @@ interface Props {
   value: number;
   min: number;
   max: number;
+  step?: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, unit, value, min, max, onChange }: Props): ReactNode {
+export function Stepper({ label, unit, value, min, max, step = 1, onChange }: Props): ReactNode {
   return (
     <HStack>
       <IconAction
         icon="chevron-left"
         label={`Previous ${unit}`}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => onChange(value - step)}
       />
       <VStack fills>
         <Label aria-live="polite" variant="strong" isCentered>
@@ -32,7 +33,7 @@ export function Stepper({ label, unit, value, min, max, onChange }: Props): Reac
         icon="chevron-right"
         label={`Next ${unit}`}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => onChange(value + step)}
       />
     </HStack>
   );

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { NOTIFIER_LOG_KEY } from '@/dev/dev-settings';
 import { findWord } from '@/rules/pack-lookup';
 import { readPack } from '@/scripts/read-pack';
-import { readStorage, writeProfileValue } from '@/test/e2e/progress/support';
-import { expect } from '@/test/e2e/support/fixtures';
+
+import { expect } from './fixtures';
+import { readStorage, writeProfileValue } from './progress';
 
 export const getWordCard = (page: Page) => page.getByTestId('word-card').filter({ visible: true });
 
