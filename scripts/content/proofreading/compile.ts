@@ -52,6 +52,7 @@ function mergeFiles(source: PackSource, files: NamedFile[]): ProofreadingFile {
     (merged, file) => ({
       ...merged,
       ...file,
+      unless: [...merged.unless, ...file.unless],
       sets: { ...merged.sets, ...file.sets },
       tables: { ...merged.tables, ...file.tables },
       paradigms: { ...merged.paradigms, ...file.paradigms },
@@ -91,7 +92,8 @@ export function compileProofreading(source: PackSource, pack: Pack): Proofreadin
     ({ location, value }) =>
       problems.attempt(location, () => {
         const entry = ruleSchema.parse(value);
-        const rule = compileRule(source, pack, entry, patterns);
+        const unless = [...entry.unless, ...definitions.unless];
+        const rule = compileRule(source, pack, { ...entry, unless }, patterns);
         includeWordLists(data, rule, resolver);
         return { location, entry, rule };
       }) ?? [],

@@ -53,6 +53,8 @@ export type RuleEntry = z.infer<typeof ruleSchema>;
 export const fileSchema = z.strictObject({
   ignoredCharacters: textSchema.optional(),
   capitalizedWords: slugSchema.optional(),
+  /** Exceptions that apply to every rule of the language. */
+  unless: createListSchema(textSchema).default([]),
   sets: z
     .record(slugSchema, createListSchema(createShorthandSchema('words', setPartSchema)))
     .default({}),

@@ -19,10 +19,10 @@ const VALID_RULE = {
   right: 'iki ev',
 };
 
-function listProblems(ruleFields: object, sets: object = {}): string[] {
+function listProblems(ruleFields: object, fileFields: object = {}): string[] {
   const directory = mkdtempSync(path.join(tmpdir(), 'verbena-rules-'));
   const file = {
-    sets,
+    ...fileFields,
     tables: { singular: 'evler>ev' },
     rules: { count: { ...VALID_RULE, ...ruleFields } },
   };
@@ -41,6 +41,10 @@ test('accepts a valid rule', () => {
   expect(listProblems({})).toEqual([]);
 });
 
+test("applies a file's exceptions to its rules", () => {
+  expect(listProblems({ right: '"iki evler"' }, { unless: '" ... "' })).toEqual([]);
+});
+
 test.each([
   [{ pattern: 'iki [{noun: missing}]' }, 'unknown set "missing"'],
   [{ pattern: 'iki {noun: singular}' }, 'no [text to replace] in "iki {noun: singular}"'],
@@ -57,7 +61,7 @@ test.each([
 });
 
 test('reports a set that includes itself', () => {
-  expect(listProblems({}, { loop: '@loop' })).toEqual([
+  expect(listProblems({}, { sets: { loop: '@loop' } })).toEqual([
     'proofreading/nouns.yaml: loop: "loop" is defined in terms of itself',
   ]);
 });

@@ -1,6 +1,11 @@
 # Short vowels are optional, so patterns and replacements are written without them.
 ignoredCharacters: "\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652\u0670"
 
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - « ... »
+
 sets:
   feminine-noun: سيارة مدرسة مدينة غرفة جامعة حديقة شقة حقيبة طاولة بنت قهوة لغة شركة قرية مكتبة صورة قطة
   masculine-noun: بيت كتاب قلم باب ولد مطعم فندق مكتب هاتف قميص كلب مطبخ شارع مطار متحف
@@ -31,7 +36,7 @@ rules:
     reason: '*{noun}* is feminine, so its adjective is *{new}*.'
     lesson: adjectives
     wrong: عندي سيارة كبير. → عندي سيارة كبيرة.
-    right: باب السيارة كبير. | هذا باب سيارة كبير.
+    right: باب السيارة كبير. | هذا باب سيارة كبير. | قلت «عندي سيارة كبير جدا» بالخطأ.
 
   masculine-adjective:
     pattern:
@@ -78,12 +83,14 @@ rules:
 
   non-human-plural:
     pattern: '@phrase-start (ال){noun: thing-plural} [{article = ال/}{adjective = كثير/جميل/جديد/كبير/صغير/قديم}(ون/ين)] @clause-end'
-    unless: '{thing-plural} (ال)كثيرين'
+    unless:
+      - '{thing-plural} (ال)كثيرين'
+      - ^ كتب
     replacement: '{article}{adjective}ة'
     reason: '*{noun}* is a plural of things, so its adjective is feminine singular: *{new}*.'
     lesson: non-human-plurals
     wrong: عندي كتب كثيرون. → عندي كتب كثيرة.
-    right: كتب كثيرون عن هذا. | أصحاب السيارات كثيرون.
+    right: كتب كثيرون عن هذا. | أصحاب السيارات كثيرون. | كتب كثيرون، وقرأ قليلون.
 
   present-be:
     pattern: '^ [أنا أكون] {role} $'
@@ -95,12 +102,14 @@ rules:
 
   verb-with-she:
     pattern: '^ هي (لا) [ي{stem: present-stem}]'
-    unless: ي{present-stem} ... {possessed-by-her}
+    unless:
+      - ي{present-stem} ... {possessed-by-her}
+      - ي{present-stem} (أحد/الجميع/الناس)
     replacement: ت{stem}
     reason: With *هي* the verb is *{new}*.
     lesson: present-singular
     wrong: هي يكتب. → هي تكتب.
-    right: هي يعمل أبوها هنا.
+    right: هي يعمل أبوها هنا. | هي لا يعرف أحد أين ذهبت.
 
   verb-with-i:
     pattern: '^ أنا (لا) [ي{stem: present-stem}] ($/في/إلى)'
@@ -127,11 +136,11 @@ rules:
     right: عندي ثلاث عشرة سيارة.
 
   jussive-after-lam:
-    pattern: '^ (أنا/نحن/) لم [{jussive}]'
-    # In a question the same letters are lima, "why".
+    pattern: '^ (أنا/نحن) لم [{jussive}]'
+    # In a question, or without the pronoun, the same letters can be lima, "why".
     unless: ['لم ... (؟/?)']
     replacement: '{jussive(old)}'
     reason: '*لم* is followed by the present stem, not the past: *لم {new}*.'
     lesson: negation-with-lam
-    wrong: لم ذهبت. → لم أذهب. | لَمْ ذَهَبْتُ → لَمْ أذهب
-    right: لم ذهبت؟
+    wrong: أنا لم ذهبت. → أنا لم أذهب. | أنا لَمْ ذَهَبْتُ → أنا لَمْ أذهب
+    right: لم ذهبت؟ | لم ذهبت إلى السوق

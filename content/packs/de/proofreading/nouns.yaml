@@ -1,5 +1,10 @@
 capitalizedWords: capitalized-word
 
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - (sagt man/heißt es/schreibt man/was bedeutet) ... $
+
 sets:
   capitalized-word: '@gender @plural-noun @month sie ihnen ihr ihre ihren ihrem ihrer'
   month: januar februar märz april mai juni juli august september oktober november dezember
@@ -10,7 +15,7 @@ sets:
     deutsche bekannte angestellte verwandte erwachsene jugendliche fremde kranke alte kleine große
     liebe gute nächste erste zweite dritte letzte beste ferne weite nähe morgen mal paar
     bisschen dank laut gefallen glauben eins zwei drei vier fünf sechs sieben acht neun
-    zehn elf zwölf null hundert tausend single ex
+    zehn elf zwölf null hundert tausend single ex foto
   # These add -n or -en outside the nominative, which the article rules do not supply.
   weak-noun:
     words: '@masculine-noun'
@@ -30,7 +35,7 @@ sets:
       except: '@either-gender-noun @pack.noun @inflected-adjective @lexicon.verb'
   neuter-noun:
     words: >
-      @pack.noun.n mädchen problem hotel restaurant kino theater museum glas bild foto spiel lied tier
+      @pack.noun.n mädchen problem hotel restaurant kino theater museum glas bild spiel lied tier
       pferd hemd taxi flugzeug schiff dorf baby hobby ticket telefon konzert eis obst heft sofa
     except: '@either-gender-noun'
   inflected-adjective: { valuesOf: adjective-with-e }
@@ -99,11 +104,20 @@ rules:
       - (ist/war) mit (der/die/das/ein)
       - (komm/kommst du/hör/hör mir) (mit/zu)
       - (,/und) {word} (der/die/das/dem/den) {gender} {word}
+      - ein uhr
+      - bis zu (ein/eine/einen)
+      - (meiner/meinem/deiner/seiner/ihrer/unserer/allem) ({word}/{name}) nach
     replacement: '{article(old, case(preposition), gender(noun))}'
     reason: '*{preposition}* takes the {case-name(case(preposition))}, and *{noun}* is {gender-name(gender(noun))}: *{new}*, not *{old}*.'
     lesson: dative-prepositions
     wrong: Ich fahre mit der Bus. → Ich fahre mit dem Bus.
-    right: Die Frau, mit der Kaffee besser schmeckt. | Ich trinke ab und zu ein Bier.
+    right: >
+      Die Frau, mit der Kaffee besser schmeckt. |
+      Ich trinke ab und zu ein Bier. |
+      Von ein Uhr bis zwei Uhr. |
+      Es dauert bis zu eine Woche. |
+      Allem Anschein nach das Problem. |
+      Sagt man mit der Bus oder mit dem Bus?
 
   accusative-after-preposition:
     pattern: '{preposition = für/gegen/durch/ohne} [{article}] @noun'
@@ -115,11 +129,12 @@ rules:
       - und durch
       - ohne {article} {gender} {word}
       - (,/und) {word} (der/die/das/dem/den) {gender} {word}
+      - ein uhr
     replacement: '{article(old, case(preposition), gender(noun))}'
     reason: '*{preposition}* takes the {case-name(case(preposition))}, and *{noun}* is {gender-name(gender(noun))}: *{new}*, not *{old}*.'
     lesson: accusative-prepositions
     wrong: Das ist für mein Bruder. → Das ist für meinen Bruder.
-    right: Was für ein Tag! | Er ging, ohne dem Mann zu helfen.
+    right: Was für ein Tag! | Er ging, ohne dem Mann zu helfen. | Ich komme gegen ein Uhr.
 
   accusative-object:
     pattern: '(ich/du/wir/er/es) {verb: case !preposition-or-copula} (auch/noch/nur/) [{article nominative-looking}] @noun (@clause-end/bitte/mit/für)'
@@ -142,12 +157,15 @@ rules:
       - '^ [der] {noun: neuter-noun} (ist/war/hat/kostet/kommt/heißt/steht/liegt/$)'
       - '^ [der] {noun: feminine-noun !animate} ist (sehr) {plain-adjective} $'
       - wo ist [der/die/das] @noun $
-    unless: (die/der) {also-plural} (hat/$)
+    unless:
+      - (die/der) {also-plural} (hat/$)
+      # A dative of the person affected.
+      - der {feminine-noun} ist (sehr) (kalt/warm/heiß/schlecht/wichtig)
     replacement: '{nominative-article(gender(noun))}'
     reason: '*{noun}* is {gender-name(gender(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
     wrong: Das Tisch ist groß. → Der Tisch ist groß. | Wo ist die Bahnhof? → Wo ist der Bahnhof?
-    right: Ist das Kaffee? | Der Frau ist kalt. | Die Lehrer kommen.
+    right: Ist das Kaffee? | Der Frau ist kalt. | Die Lehrer kommen. | Der Chefin ist kalt.
 
   indefinite-article:
     pattern: '(das/es/er/sie/hier) {verb = ist/war} [ein/eine/einen/kein/keine/mein/meine/dein/deine] @noun @clause-end'
@@ -155,20 +173,23 @@ rules:
       - '@maybe-plural'
       - einen (tag/monat/abend/sommer/augenblick)
       - (eine/meine/deine/keine) {pack.noun.feminine}
+      - es (ist/war) ein uhr
     replacement: '{article(old, case(verb), gender(noun))}'
     reason: '*{noun}* is {gender-name(gender(noun))}, so after *{verb}* it takes *{new}*, not *{old}*.'
     lesson: noun-gender
     wrong: Das ist mein Mutter. → Das ist meine Mutter.
-    right: Das ist einen Versuch wert.
+    right: Das ist einen Versuch wert. | Es ist ein Uhr.
 
   feminine-subject:
     pattern: '^ [ein/mein/dein/kein/unser] {noun: feminine-noun}'
-    unless: '@compound'
+    unless:
+      - '@compound'
+      - ein uhr
     replacement: '{old}e'
     reason: '*{noun}* is feminine, so it takes *{new}*, not *{old}*.'
     lesson: possessives
     wrong: Mein Schwester wohnt hier. → Meine Schwester wohnt hier.
-    right: Mein Bruder wohnt hier.
+    right: Mein Bruder wohnt hier. | Ein Uhr ist zu spät.
 
   adjective-ending:
     pattern: '{article = ein/eine/einen/einem} [{plain-adjective}] @noun'
@@ -188,10 +209,18 @@ rules:
     unless:
       - '@compound'
       - ({gender !homograph}/{name}/um/am/im/der/die/das/den/dem/bis/ab/halb/nummer/seit/vor/mit/nach/in/von/bei/zu/aus/an) ({number-word}/{count-digits})
+      # The number is part of the subject.
+      - (wir/ihr/alle) {number-word}
+      - (fahren viele auto/viele auto fahren)
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*.'
     lesson: plurals
     wrong: >
       Ich habe zwei Kind. → Ich habe zwei Kinder. |
       Ich bin 20 Jahr alt. → Ich bin 20 Jahre alt.
-    right: Zwei Bier, bitte. | Es ist drei Uhr.
+    right: >
+      Zwei Bier, bitte. |
+      Es ist drei Uhr. |
+      Hier fahren viele Auto. |
+      Können wir zwei Auto fahren? |
+      Wir arbeiten alle drei Tag und Nacht.

@@ -67,11 +67,12 @@ rules:
 
   hunger-with-haben:
     pattern: '^ (ich/du/wir) [{haben}] {noun = hunger/durst/angst}'
+    unless: '{haben} ... (gewohnt/gewöhnt)'
     replacement: '{haben(old)}'
     reason: '*{noun}* is a noun that goes with *haben*: *{new} {noun}*.'
     lesson: haben-and-accusative
     wrong: Ich bin Hunger. → Ich habe Hunger.
-    right: Ich bin hungrig.
+    right: Ich bin hungrig. | Ich bin Hunger gewohnt.
 
   stem-change:
     pattern: '^ {subject = du/er/man} [{stem-change}]'
@@ -88,9 +89,20 @@ rules:
       - '^ {subject = du} [{verb: lexicon.present !lexicon.present.du}]'
       - '^ {subject = er} [{verb: lexicon.present !lexicon.present.er !subjunctive-shaped}]'
       - '^ {subject = wir} [{verb: lexicon.present !lexicon.present.wir}]'
-    unless: ['du ... ?', 'du (liebe/meine)', '{lexicon.present capitalized}']
+    unless:
+      - du ... ?
+      - du (liebe/meine)
+      - '{lexicon.present capitalized}'
+      # The pronoun is mentioned, or calls for attention.
+      - ist (ein/der/) (pronomen/plural/singular/wort/informell/formell)
+      - du (tut mir leid/kann sein/geht klar/macht nichts $/danke/sagen ist)
     replacement: '{lexicon.present(verb, subject)}'
     reason: With *{subject}* the verb is *{new}*, not *{old}*.
     lesson: present-tense
     wrong: Ich wohnen in Berlin. → Ich wohne in Berlin. | Du hat Zeit. → Du hast Zeit.
-    right: Du liebe Zeit! | Er habe keine Zeit.
+    right: >
+      Du liebe Zeit! |
+      Er habe keine Zeit. |
+      Du ist informell. |
+      Du tut mir leid. |
+      Du sagen ist hier normal.

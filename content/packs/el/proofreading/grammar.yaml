@@ -1,3 +1,9 @@
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - « ... »
+  - (είναι σωστό/τι σημαίνει/πώς γράφεται) ... $
+
 sets:
   noun: { words: '@pack.noun.gender', except: γιατρός συνάδελφος λεφτά διακοπές }
   plural-noun: { valuesOf: pack.noun.plural, except: '@pack.noun' }
@@ -37,21 +43,26 @@ patterns:
 rules:
   missing-stress-mark:
     pattern: '[{stressed}]'
+    unless:
+      # The stressed first vowel is elided.
+      - (μου/σου/του/το/τα/θα/να/που/πού) ' {stressed}
     skipsUpperCase: true
     replacement: '{stressed(old)}'
     reason: 'A word of two or more syllables needs its stress mark: *{new}*.'
     lesson: stress-marks
     wrong: Θελω νερο. → Θέλω νερό.
-    right: ΘΕΛΩ ΝΕΡΟ. | Πότε; Ποτέ.
+    right: ΘΕΛΩ ΝΕΡΟ. | Πότε; Ποτέ. | Μου 'δωσε το βιβλίο.
 
   indefinite-object:
     pattern: '{verb = @object-verb} [(ένας/έναν/ένα) {noun: accusative}]'
-    unless: '{accusative} ... να'
+    unless:
+      - '{accusative} ... να'
+      - (ό,τι/όπως) βλέπω
     replacement: έναν {accusative(noun)}
     reason: 'The object of *{verb}* is in the accusative: *{new}*.'
     lesson: accusative
     wrong: Θέλω ένας καφές. → Θέλω έναν καφέ.
-    right: Θέλω ένας φίλος να έρθει. | Θέλω ένα καφέ.
+    right: Θέλω ένας φίλος να έρθει. | Θέλω ένα καφέ. | Από ό,τι βλέπω ένας δρόμος είναι κλειστός.
 
   definite-object:
     pattern: '^ (εγώ/θα/) {verb = @object-verb} [(ο/τον) {noun: accusative}] ($/, παρακαλώ)'
@@ -65,11 +76,20 @@ rules:
     pattern:
       - '(^/είναι) [{article}] {noun: gender !time-noun}'
       - '@object-verb [ένα/ένας/μια/μία] {noun: gender !time-noun !accusative}'
+    unless:
+      # A mentioned word is neuter.
+      - το {gender} (γράφεται/σημαίνει/προφέρεται/είναι (αρσενικό/θηλυκό/ουσιαστικό))
+      # An order leaves out μερίδα.
+      - (μια/μία) (κοτόπουλο/ψωμί/τυρί/ρύζι/ψάρι) ($/,)
     replacement: '{article(old, gender(noun))}'
     reason: '*{noun}* is {gender-name(gender(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
     wrong: Η σπίτι είναι εδώ. → Το σπίτι είναι εδώ. | Θέλω ένα μπίρα. → Θέλω μια μπίρα.
-    right: Η γιατρός είναι εδώ. | Η οδός είναι μικρή.
+    right: >
+      Η γιατρός είναι εδώ. |
+      Η οδός είναι μικρή. |
+      Το θάλασσα είναι θηλυκό. |
+      Μία κοτόπουλο, παρακαλώ.
 
   adjective-and-noun:
     pattern: '(^/είναι) [{adjective}] {noun: gender} $'
@@ -91,12 +111,14 @@ rules:
 
   article-with-name:
     pattern: '^ [{name-with-article}] (μένει/δουλεύει/μιλάει/είναι από)'
-    unless: '{word} ... (;/?)'
+    unless:
+      - '{word} ... (;/?)'
+      - (δουλεύει/μιλάει/μένει) (ο/η)
     replacement: '{name-with-article(old)}'
     reason: 'A name takes the article when you talk about the person: *{new}*.'
     lesson: article-with-names
     wrong: Μαρία μένει εδώ. → Η Μαρία μένει εδώ.
-    right: Μαρία, έλα εδώ.
+    right: Μαρία, έλα εδώ. | Άννα μιλάει ο Νίκος.
 
   na-between-verbs:
     pattern: '(^/εγώ/δεν/θα) [θέλω/μπορώ/πρέπει/ήθελα] {verb: first-person-verb}'
@@ -109,20 +131,23 @@ rules:
 
   liking-several-things:
     pattern: '(μου/σου/του/της/μας/σας/τους) [αρέσει] (πολύ) (τα/οι) {noun: plural-noun !time-plural}'
-    unless: αρέσει ... να
+    unless:
+      - αρέσει ... να
+      - αν {word} αρέσει ... είναι
     replacement: αρέσουν
     reason: 'The verb agrees with *{noun}*, which is plural: *αρέσουν*.'
     lesson: liking
     wrong: Μου αρέσει τα βιβλία. → Μου αρέσουν τα βιβλία.
-    right: Μου αρέσει τα παιδιά να παίζουν.
+    right: Μου αρέσει τα παιδιά να παίζουν. | Αν σου αρέσει τα βιβλία είναι εδώ.
 
   min-after-na:
     pattern: '{particle = να/ας} [δεν] {word}'
+    unless: ^ να δεν ... (;/?)
     replacement: μην
     reason: After *{particle}* the negative is *μην*, not *δεν*.
     lesson: negation-with-min
     wrong: Να δεν πας. → Να μην πας.
-    right: Δεν θέλω να πας.
+    right: Δεν θέλω να πας. | Να δεν σου το είπα;
 
   den-before-tha:
     pattern: '[θα δεν]'
@@ -138,7 +163,7 @@ rules:
     reason: '*Σε* and *{article}* join into *{new}*.'
     lesson: se-and-apo
     wrong: Πάω σε το σχολείο. → Πάω στο σχολείο.
-    right: Πάω σε ένα σχολείο.
+    right: Πάω σε ένα σχολείο. | Είναι σωστό το σε το σχολείο;
 
   number-and-noun:
     pattern: '(^/@object-verb) {number = δύο/δυο/πέντε/έξι/εφτά/επτά/οχτώ/οκτώ/δέκα} [{noun: plural !time-noun !portion}] ($/,/και)'

@@ -6,7 +6,7 @@ sets:
       guion truhan ion crie crio fie fio guie guio lie lio rio frio hui flui pie pio video videos periodo
       periodos futbol beisbol basquetbol chofer choferes coctel cocteles icono iconos zodiaco cardiaco
       policiaco austriaco austriaca olimpiada olimpiadas elite karate reuma kerosen pudin bumeran
-      super mini min max mama papa bebe porfa finde uber
+      super mini min max mama papa bebe porfa finde uber uni dire mani
     - words: '@lexicon.accented'
       matching: '([aei](me|te|nos|l[aeo]s?)|iac[oa]s?)$'
       except: >
@@ -43,6 +43,7 @@ sets:
     gano llego compro termino paso dejo creo lanzo entro olvido invito regalo cambio enseño grabo publico
     regreso robo mato salvo participo logro
   gerund: { matching: '(ando|iendo|yendo)$' }
+  command-with-pronoun: { matching: '[áéíóú].*[ae](me|nos)$' }
 
 tables:
   accented:
@@ -155,7 +156,12 @@ rules:
       - (mi/su/tengo/mucho) [sueno]
       - (la/una) [montana]
       - (tengo/tenía/mucha/de) [practica]
-    unless: [se . ., (la/una) tenia, no se hacia, lo sabia que]
+    unless:
+      - se . .
+      - (la/una) tenia
+      - no se hacia
+      - lo sabia que
+      - '{adjective.fs} (y/,) seria'
     replacement: '{homograph(old)}'
     reason: Here the word is *{new}*, with its written mark, not *{old}*.
     lesson: written-accents
@@ -163,7 +169,7 @@ rules:
       Hablo ingles. → Hablo inglés. |
       Tengo 20 anos. → Tengo 20 años. |
       No sabia eso. → No sabía eso.
-    right: Es una mujer sabia y seria. | Quiero una papa.
+    right: Es una mujer sabia y seria. | Quiero una papa. | Es alta y seria la profesora.
 
   accent-on-noun:
     pattern:
@@ -171,11 +177,12 @@ rules:
       - (^/en/con/por/de/es/era/fue/tengo/tiene/hay) (mi/una) [{accented-noun}]
       - (en/con/por/de/para/a/es/era/fue/gusta) (el/la/los/las/tu) [{accented-noun}]
       - (el/la/los/las) [ultimo/ultima/ultimos/ultimas/numero/pagina]
+    unless: ^ una {accented-noun} ... otra
     replacement: '{accented-noun(old)}'
     reason: 'Here the word is *{new}*; *{old}* without its mark is a verb form.'
     lesson: written-accents
     wrong: Es mi numero. → Es mi número. | Fue el ultimo día. → Fue el último día.
-    right: Ella la practica. | Yo lo publico.
+    right: Ella la practica. | Yo lo publico. | Una practica yoga y la otra corre.
 
   accent-on-preterite:
     pattern:
@@ -204,11 +211,20 @@ rules:
       - me (guste/encante/importe/interese/moleste/toque/falte)
       - no porque
       - ^ cuando ... (dijo/dije/prometió/prometí) que
+      - paso a paso
+      - '{clause-verb} que'
+      - ^ cuando (yo) (me) {preterite-in-e} ... ({plain-verb lexicon.present !lexicon.preterite}/te {lexicon.yo lexicon.present}/{command-with-pronoun})
     replacement: '{preterite(old)}'
     reason: 'The past form is stressed on its ending: *{new}*.'
     lesson: preterite-ar
     wrong: Ayer compre pan. → Ayer compré pan. | Ella se quedo aquí. → Ella se quedó aquí.
-    right: Quiero que compre pan.
+    right: >
+      Quiero que compre pan. |
+      Ella paso a paso mejora. |
+      Mi amigo creo que vino ayer. |
+      Cuando llegue te llamo, me olvidé la llave. |
+      Cuando termine te cuento lo que pasó, me dijo. |
+      Cuando llegue el tren avísame, perdí el horario.
 
   question-word-accent:
     pattern:
@@ -222,6 +238,10 @@ rules:
       - '{question-word} ... ,'
       - ¿ (cuanto/cuantos/cuanta/cuantas) (más/menos/antes)
       - donde (siempre/{name}/mi/tu/su/yo/tú/el/la)
+      # A second verb shows that the first clause is subordinate.
+      - (donde/cuando/como) ({clitic}) {verb} ... ({plain-verb}/hay/sales/qué)
+      - (quien/donde/cual) (tú/usted/) (quieras/quiera/sea)
+      - que tal vez
     replacement: '{question-word(old)}'
     reason: 'A question word carries an accent: *{new}*.'
     lesson: question-words
@@ -229,7 +249,15 @@ rules:
       ¿Donde vives? → ¿Dónde vives? |
       Hola, ¿como estas? → Hola, ¿cómo estás? |
       ¿Que hora es? → ¿Qué hora es?
-    right: ¿Como pan o arroz? | ¿Cuando llegas, me llamas? | ¿Que no vienes? | ¿Donde siempre?
+    right: >
+      ¿Como pan o arroz? |
+      ¿Cuando llegas, me llamas? |
+      ¿Que no vienes? |
+      ¿Donde siempre? |
+      ¿Donde vives hace frío? |
+      ¿Como estás cansado no sales? |
+      ¿Cuando es verano hace calor? |
+      ¿Con quien tú quieras?
 
   why-in-two-words:
     pattern: ¿ (y) [porqué/por que]
@@ -258,13 +286,22 @@ rules:
       - esta en (realidad/cambio/particular/concreto/especial)
       - (y/pon/deja/quiero/prefiero/tengo/hice/hago) (esta/estas)
       - (esta/estas) (cuando/bajo/rápido/seguro/lento)
+      - esta en (la (que/cual)/{color})
+      - (o/llevo/compro/dame/gusta) (esta/estas)
     replacement: '{estar-accent(old)}'
     reason: The verb is *{new}*, with an accent; *{old}* points at something, like "this".
     lesson: estar
     wrong: >
       ¿Dónde esta el baño? → ¿Dónde está el baño? |
       Mi padre esta cansado. → Mi padre está cansado.
-    right: Esta casa es mía. | Pon esta aquí. | Vi a ella esta mañana. | Prefiero esta en azul.
+    right: >
+      Esta casa es mía. |
+      Pon esta aquí. |
+      Vi a ella esta mañana. |
+      Prefiero esta en azul. |
+      La casa esta en la que vivo es vieja. |
+      Creo que esta en azul es más bonita. |
+      Me llevo esta aquí.
 
   el-pronoun:
     # Later in a sentence the better fix is often to drop the pronoun, so the rule stays silent.
@@ -300,12 +337,14 @@ rules:
 
   mas-accent:
     pattern: '{word !name} [mas]'
-    unless: mas (no/nunca/yo/él/ella/nadie/sin/ya/se/me/te/le/lo/el/la/los/las/{pronoun-verb})
+    unless:
+      - mas (no/nunca/yo/él/ella/nadie/sin/ya/se/me/te/le/lo/el/la/los/las/{pronoun-verb})
+      - '{adjective !noun} mas {word !function-word} @clause-end'
     replacement: más
     reason: '"More" is *más*, with an accent.'
     lesson: comparatives
     wrong: Es mas alto que yo. → Es más alto que yo.
-    right: Quise ir mas no pude.
+    right: Quise ir mas no pude. | Es pobre mas honrado.
 
   misplaced-accent:
     pattern: '[{misplaced-accent}]'
@@ -322,11 +361,12 @@ rules:
       - '(^/{preposition}) [está] {noun = semana/noche/clase/persona/ciudad/película/experiencia/vez/historia}'
       - '^ [él] {noun: masculine-noun !verb-like !modifier} (pasado/{copula})'
       - '(^/con/es) [tú] {noun: singular-noun !verb-like !modifier !time-noun !uncounted} (?/{copula}/favorito/favorita)'
+    unless: está {time-noun} (y día/tras)
     replacement: '{unstressed(old)}'
     reason: 'Before the noun *{noun}* the word is *{new}*, with no accent.'
     lesson: written-accents
     wrong: Mí madre trabaja. → Mi madre trabaja. | Está semana viajo. → Esta semana viajo.
-    right: Para mí café, por favor. | Él mañana trabaja.
+    right: Para mí café, por favor. | Él mañana trabaja. | Está noche y día trabajando.
 
   indirect-question:
     pattern:
@@ -343,7 +383,7 @@ rules:
   because-in-one-word:
     pattern: '({adjective}/{noun}/{name}/mucho) (,) [por que/porqué] (yo/él/ella/ellos/) ({adverb}) ({clitic}) {verb}'
     unless:
-      - (¿/sé/se/sabe/sabes/saber/sabía/entiendo/entender/pregunta/pregunto/pregunté/preguntó/preguntar/explica/explicó/explicar/expliqué/dime/dije/dijo/decir/razón/razones/motivo/idea) ... (por que/porqué)
+      - (¿/{asking-verb}/se/entiendo/entender/comprendo/comprender/dime/cuéntame/explícame/razón/razones/motivo/idea) ... (por que/porqué)
       - (por que/porqué) ... ?
     replacement: porque
     reason: '"Because" is *porque*: one word, with no accent.'

@@ -20,6 +20,15 @@ sets:
   quality-form:
     words: '@adjective'
     except: '@state-adjective feliz felices triste tristes alegre alegres fuerte fácil difícil joven jóvenes diferente cómodo cómoda'
+  # Feminine nouns that are masculine when they describe a man.
+  epithet: bala cabeza cabezas figura máquina mano
+  # After these, mucho can mean "often".
+  habit-verb:
+    words: '@verb @infinitive'
+    matching: ^(le[eoí]|ve([aeor]|mos|ía)|us[aoé]|cocin|com[eií]|escuch|trabaj|viaj|compr[aoé])
+  language-verb: { words: '@verb @infinitive', matching: ^(habl|aprend|enseñ|estudi|practic) }
+  # Their predicate lists one value for each: las tallas son grande y mediana.
+  category-noun: tamaños tallas niveles opciones categorías palabras respuestas
 
 paradigms:
   leading-adjective:
@@ -88,6 +97,7 @@ rules:
       - a @number hora
       - '@number {present.yo} (y/de/en/para/por)'
       - '@number (punto/coma/guion) (@number/cero/uno/{digits})'
+      - '@number {person-noun} y {person-noun}'
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*, not *{old}*.'
     lesson: plurals
@@ -95,7 +105,12 @@ rules:
       Yo tengo 20 año → Yo tengo 20 años |
       tres gato → tres gatos |
       Tengo dos pregunta. → Tengo dos preguntas.
-    right: Tengo 1 año. | A las tres trabajo. | Vivo en el 2 piso. | Capítulo dos página tres.
+    right: >
+      Tengo 1 año. |
+      A las tres trabajo. |
+      Vivo en el 2 piso. |
+      Capítulo dos página tres. |
+      Tengo dos niño y niña.
 
   singular-after-one:
     pattern: '(^/@have/hace/por/en) {number = 1/un/una} [{noun: singular time-noun}]'
@@ -115,7 +130,12 @@ rules:
     reason: '*{noun}* is feminine, but it takes *el* because it starts with a stressed a.'
     lesson: noun-gender
     wrong: La agua está fría. → El agua está fría.
-    right: La amiga de Ana. | Él la ama. | Las aguas son claras.
+    right: >
+      La amiga de Ana. |
+      Él la ama. |
+      Las aguas son claras. |
+      ¿Se dice el agua o la agua? |
+      Dije “la agua” por error.
 
   singular-possessive:
     pattern:
@@ -183,6 +203,14 @@ rules:
       - '{determiner} (gracias/color/talla/tamaño/tipo/número/marca)'
       - (una/esta/este/esa/ese) (señor/señora/señorita) @clause-end
       - (los/las) {singular-noun} y {singular-noun}
+      - '@be (el/un/los/unos) {epithet}'
+      - (el/un) (mano a mano/boca a boca/puerta a puerta/margarita/cuba/parte del tiempo)
+      # Café is also a colour.
+      - (o/y/prefiero) (la/las) café @clause-end
+      # Una can mean "one, anybody".
+      - (si/cuando) (tiene/es/quiere/necesita) una
+      # A choice between two articles.
+      - ¿ (es) {article} {noun} o {article} {noun} ?
     replacement: '{determiner(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
@@ -195,7 +223,14 @@ rules:
       La ayudo mucho. |
       Es una modelo. |
       El turista y la turista. |
-      La mano y el mapa.
+      La mano y el mapa. |
+      Es un cabeza dura. |
+      Es el boca a boca. |
+      Pedí un margarita. |
+      El parte del tiempo dice lluvia. |
+      La falda azul o la café. |
+      Cuando tiene una tiempo, lee. |
+      ¿Es el problema o la problema?
 
   article-before-plural:
     pattern: '[el/la] {noun: plural-noun !class !verb-like}'
@@ -268,6 +303,7 @@ rules:
       - hace (mucho/poco/cuánto) {class !time-noun}
       - (y/,) (a/de/en/con/por) (otro/otra/otros/otras)
       - (muchos/muchas/pocos/pocas/otros/otras/cuántos/cuántas/algunos/algunas) {singular-noun !mass-noun}
+      - '{habit-verb} mucho {noun} (de/extra/{word !function-word !plain-verb})'
     replacement: '{quantifier(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: muy-vs-mucho
@@ -275,7 +311,12 @@ rules:
       Hay mucho personas. → Hay muchas personas. |
       Muchos gracias. → Muchas gracias. |
       Tengo mucho hambre. → Tengo mucha hambre.
-    right: Escucho mucho música clásica. | Aprendí mucho gracias a ti. | Hay mucha agua.
+    right: >
+      Escucho mucho música clásica. |
+      Aprendí mucho gracias a ti. |
+      Hay mucha agua. |
+      Leo mucho novelas históricas. |
+      Uso mucho ropa deportiva.
 
   todo-and-noun:
     pattern:
@@ -289,22 +330,31 @@ rules:
       - (con/a/en/por/para) {whole} {word} {noun} (no) ({present}/{copula}/@experiencer)
       - (el/la/mi/su) {plural-noun}
       - (los/las/mis/sus) {singular-noun}
+      - (sobre/ante/pese a/pesar de/después de/^ con) todo
+      - ((les/os) {word}/di/doy/dio/dar/deseo) a (todos/todas)
     replacement: '{whole(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: >
       Todo los días corro. → Todos los días corro. |
       Leo todos las noches. → Leo todas las noches.
-    right: Vienen todos el lunes. | Limpio todo los sábados.
+    right: >
+      Vienen todos el lunes. |
+      Limpio todo los sábados. |
+      Me gusta sobre todo la noche. |
+      Pese a todo la familia sigue unida. |
+      Les di a todos las gracias.
 
   greeting:
     pattern: '[buenos/buenas/bueno/buena/buen] {noun: greeting}'
-    unless: '(es/está/muy/son) (bueno/buena/buenos/buenas)'
+    unless:
+      - (es/está/muy/son) (bueno/buena/buenos/buenas)
+      - bueno {greeting} (después/antes/atrás/así/como {determiner})
     replacement: '{greeting(noun)}'
     reason: '*{noun}* is {class-name(class(noun))}, so it is *{new} {noun}*.'
     lesson: adjective-agreement
     wrong: Buenos noches. → Buenas noches. | Buenas días. → Buenos días.
-    right: Buenas tardes.
+    right: Buenas tardes. | Bueno días después volvió.
 
   determiner-before-adjective:
     pattern: '[{determiner}] {modifier = gran/excelente/increíble/mejor/peor/mejores/peores/grandes} {noun: class !modifier}'
@@ -378,13 +428,32 @@ rules:
       - '{preposition} ({word}) {noun} (física/política/público/electrónica)'
       - (vez/veces/poco/rato/tiempo) (muy/más/) {word}
       - (de/con/en/a/por/desde/sin) {word} {noun} (muy/más/) (ansioso/ansiosa/orgulloso/orgullosa/furioso/furiosa/curioso/curiosa)
+      # Two nouns without articles share the adjective.
+      - '{noun} (y/e/o/ni) ({singular-noun} (muy/más/) {ends-in-s}/{plural-noun} (muy/más/) {adjective.mp})'
+      - '{color} y {color}'
+      - '{language-verb} ... {noun} (chino/italiano/coreano)'
+      # A term of address or a comment that ends the clause.
+      - '{noun !human !humans} (guapo/guapa) @clause-end'
+      - '{masculine-noun !human} (hermosa/preciosa/linda) @clause-end'
+      - (gracias/beso/besos/abrazo/abrazos/saludo/saludos) {word}
+      - '{noun} (seguro/rápido) @clause-end'
     replacement: '{stem}{agreeing(ending, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: >
       Tengo una casa blanco. → Tengo una casa blanca. |
       Mi comida favorito es el pan. → Mi comida favorita es el pan.
-    right: Tengo una camisa rojo oscuro. | Llegué a la casa cansado. | Es un vaso de leche pequeño.
+    right: >
+      Tengo una camisa rojo oscuro. |
+      Llegué a la casa cansado. |
+      Es un vaso de leche pequeño. |
+      Lleva camisa y pantalón negros. |
+      Venden zapatos y camisas nuevos. |
+      Es una foto blanco y negro. |
+      Aprendo en una academia italiano. |
+      Un beso guapa. |
+      Muchas gracias muy amable. |
+      Es una broma seguro.
 
   adjective-after-verb:
     pattern: '(@subject-start/y) @subject ({adverb}) @linking-verb @predicate'
@@ -408,13 +477,27 @@ rules:
       - (pareja/víctima/visita/estrella/familia) (no) @be {adjective.mp}
       - (pareja/víctima/visita/estrella) (no) @be
       - '{noun} , @subject (no) (son/eran/fueron/serían/están/estaban)'
+      - '@color-list'
+      - (están/estaban/se sienten) (genial/fenomenal/excelente/increíble)
+      - (personaje/ídolo/cariño/mascota/talla) (no) @be
+      - '{category-noun} ({word}) son {word} (,/y/o)'
+      - ', y {state-adjective} por'
+      - son {adjective.ms} y {adjective.fs !plain-adjective}
     replacement: '{stem}{agreeing(ending, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: >
       La casa es bonito. → La casa es bonita. |
       Mis amigos son muy amable. → Mis amigos son muy amables.
-    right: El agua está fría. | Esta noche está cerrado. | Mi clase favorita es italiano.
+    right: >
+      El agua está fría. |
+      Esta noche está cerrado. |
+      Mi clase favorita es italiano. |
+      La bandera es rojo, blanco y verde. |
+      Mis padres están genial. |
+      Mi ídolo es mexicana. |
+      Las tallas son grande y mediana. |
+      Mis padres son chino y coreana.
 
   later-adjective-after-verb:
     pattern: '(@subject-start/y) @subject ({adverb}) @linking-verb @earlier-adjectives @predicate'
@@ -436,11 +519,13 @@ rules:
       - (,/y/pero) (bueno/listo/seguro/perfecto/genial/rápido/tranquilo/tranquila/guapo/guapa) (,/que)
       - ', @any-adjective $'
       - pero bueno
+      - (están/estaban/se sienten) (genial/fenomenal/excelente/increíble)
+      - es (bajo/alto/positivo/negativo) en
     replacement: '{stem}{agreeing(ending, pronoun-class(pronoun))}'
     reason: 'The adjective agrees with *{pronoun}*: *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: Ella es muy alto. → Ella es muy alta.
-    right: Yo soy alta. | Para ella es bueno.
+    right: Yo soy alta. | Para ella es bueno. | Ellos están genial. | Ella es alto en el coro.
 
   later-adjective-after-pronoun:
     pattern: '(@subject-start/y) {pronoun: pronoun-class} ({adverb}) @linking-verb @earlier-adjectives @predicate'
@@ -466,20 +551,23 @@ rules:
 
   uno-before-noun:
     pattern: '(@have/quiero/necesito/es/con/en) [uno] {noun: class !verb-like !uncounted !modifier}'
+    unless: (si/cuando) (no) (es/tiene) uno
     replacement: '{one(class(noun))}'
     reason: Before the noun *{noun}*, "one" or "a" is *{new}*, not *uno*.
     lesson: hay-and-numbers
     wrong: Tengo uno hermano. → Tengo un hermano.
-    right: Quiero uno nuevo. | Tengo uno.
+    right: Quiero uno nuevo. | Tengo uno. | Cuando es uno niño todo es fácil.
 
   article-before-otro:
     pattern: '[(un/una) {other = otro/otra}]'
-    unless: (la/cada/a/de/en/con) una
+    unless:
+      - (la/cada/a/de/en/con) una
+      - ({verb}/dame) una (otra vez/otro {time-noun})
     replacement: '{other}'
     reason: '"Another" is just *{other}*, with no article before it.'
     lesson: noun-gender
     wrong: Quiero un otro café. → Quiero otro café.
-    right: Quiero el otro café.
+    right: Quiero el otro café. | Compré una otro día. | Dame una otra vez.
 
   plural-after-quantifier:
     pattern:
@@ -509,11 +597,14 @@ rules:
       - '{color}/dulce/picante/genial/fenomenal/personal/rápido/lento/bajo/seguro/mayor y menor'
       # Here the verb is the error.
       - (^/pero/porque) (él/ella/(el/la/mi/su/mucha) {singular-noun}) (no) {plural-class}
+      # Adjectives used as adverbs.
+      - (estamos/están/estábamos/estaban) (excelente/increíble/horrible/terrible)
+      - '{category-noun} ({word}) son {word} (,/y/o)'
     replacement: '{adjective(old, plural-class(verb))}'
     reason: '*{verb}* is plural, so the adjective is plural too: *{new}*.'
     lesson: adjective-agreement
     wrong: Somos muy feliz. → Somos muy felices.
-    right: Son azul y verde.
+    right: Son azul y verde. | Estamos excelente, gracias. | Los niveles son fácil, medio y difícil.
 
   adjective-after-possessive:
     pattern:
@@ -534,12 +625,14 @@ rules:
 
   feminine-article-for-woman:
     pattern: '@subject-start (ella/(mi/su) {human feminine-noun}) ({adverb}) (es/era/fue) [un] (gran/buena/) {noun: common-gender-noun}'
-    unless: modelo
+    unless:
+      - modelo
+      - líder nato
     replacement: una
     reason: 'For a woman, *{noun}* takes *{new}*, not *{old}*.'
     lesson: noun-gender
     wrong: Ella es un cantante famoso. → Ella es una cantante famosa.
-    right: Ella es un modelo a seguir. | Para ella es un artista.
+    right: Ella es un modelo a seguir. | Para ella es un artista. | Ella es un líder nato.
 
   adjective-after-common-gender-noun:
     pattern: '(@be/ser) {article = una} (gran) {noun: common-gender-noun} (muy) [{ending: quality-form}/@derived-adjective]'
@@ -557,11 +650,12 @@ rules:
       - '@be {word} {noun}'
       - '{plural-noun} {word !ends-in-s}'
       - y (bueno/perfecto/genial)
+      - '@color-list'
     replacement: '{agreeing(ending, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: Vivo en una casa grande y blanco. → Vivo en una casa grande y blanca.
-    right: Estudio las culturas china y mexicana.
+    right: Estudio las culturas china y mexicana. | Llevo una camiseta azul y blanco.
 
   nationality-after-noun:
     pattern: '{noun = comida/cultura/música/película/lengua/cocina/ciudad/actriz} [{feminine-nationality}] (@clause-end/y/es/en)'
@@ -574,11 +668,12 @@ rules:
 
   one-of-group:
     pattern: '@subject-start (ella/(la/mi/su/esta) {feminine-noun}/) (es/era/fue) [uno] de (las/mis/sus) (mejores) {noun: class plural-noun}'
+    unless: ^ (es/era/fue) uno de (las/mis/sus) {noun} (@clause-end/de/{name})
     replacement: '{one-of(class(noun))}'
     reason: '*{noun}* is feminine, so one of them is *{new}*.'
     lesson: noun-gender
     wrong: Es uno de mis canciones favoritas. → Es una de mis canciones favoritas.
-    right: Es uno de mis libros.
+    right: Es uno de mis libros. | Es uno de las islas Canarias.
 
   neuter-demonstrative:
     pattern:
@@ -632,19 +727,22 @@ rules:
       - '^ {pronoun = ella} ... (y/pero/porque) ({adverb}) (es/era) (@degree) [{personal-quality adjective.ms}] @adjective-end'
       - '@subject-start {pronoun = ella} ({adverb}) (es/era) una {human} (muy) @any-adjective (, @any-adjective) (,/y/e/, y) (muy) [{quality-form adjective.ms}] (@clause-end/y/que)'
     unless:
-      - (un/el/al/del/su/mi/tu/este/ese/él/lo/le/alguien/{name}/{masculine-noun}) ... (y/pero/porque) ({adverb}) (es/era)
+      - (un/el/al/del/su/mi/tu/este/ese/él/lo/le/me/mí/yo/conmigo/te/jefe/pareja/bebé/alguien/{name}/{masculine-noun}) ... (y/pero/porque) ({adverb}) (es/era)
       - (,/y) (bueno/perfecto) ,
     replacement: '{adjective(old, pronoun-class(pronoun))}'
     reason: 'The adjective agrees with *{pronoun}*: *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: Ella canta y es muy talentoso. → Ella canta y es muy talentosa.
-    right: Ella tiene un hijo y es muy guapo. | Ella tiene novio y es muy guapo.
+    right: >
+      Ella tiene un hijo y es muy guapo. |
+      Ella tiene novio y es muy guapo. |
+      Ella me dejó porque era muy tímido.
 
   mejor-before-friend:
-    pattern: '{possessive} [{noun = amigo/amiga/amigos/amigas} {second = mejor/mejores}] (@clause-end/y/{copula}/se/si/en/de/a)'
+    pattern: '{possessive} [{noun = amigo/amiga/amigos/amigas} {second = mejor/mejores}] (@clause-end/y/{copula}/se llama/si/en/de/a)'
     unless: '{verb !copula} (a) {possessive} (amigo/amiga/amigos/amigas) mejor'
     replacement: '{leading-adjective(second, class(noun))} {noun}'
     reason: '*Mejor* goes before the noun: *{new}*.'
     lesson: superlatives
     wrong: Es mi amiga mejor. → Es mi mejor amiga.
-    right: Veo a mi amiga mejor.
+    right: Veo a mi amiga mejor. | Tu amigo mejor se calla.

@@ -70,27 +70,39 @@ rules:
 
   conmigo:
     pattern: ['[con {pronoun: with-pronoun}] (@clause-end/a/al/en/hoy/mañana)']
+    unless:
+      - '{grammar-term} ... con (yo/tú)'
+      - (yo/tú) ... {grammar-term}
     replacement: '{with-pronoun(pronoun)}'
     reason: '*Con* joins this pronoun in one word: *{new}*.'
     lesson: prepositional-pronouns
     wrong: ¿Vienes con mí? → ¿Vienes conmigo?
-    right: Voy con mi madre.
+    right: Voy con mi madre. | ¿Cómo se conjuga con tú? | Con yo, el verbo cambia.
 
   pronoun-after-preposition:
     pattern: '{preposition: pronoun-preposition} [yo/tú] @clause-end'
+    unless:
+      - '{grammar-term} ... (para/sin) (yo/tú)'
+      - (yo/tú) ... {grammar-term}
     replacement: '{after-preposition(old)}'
     reason: After *{preposition}*, *{old}* becomes *{new}*.
     lesson: prepositional-pronouns
     wrong: Es para tú. → Es para ti.
-    right: Entre tú y yo. | Háblame de tú.
+    right: Entre tú y yo. | Háblame de tú. | ¿Cuál es la terminación para yo?
 
   thanks-for:
     pattern: (^/,/muchas) gracias [para] (el/la/los/las/tu/tus/su/sus/todo/{infinitive}/$)
+    unless:
+      - no , gracias para
+      - para ({article}/{possessive}) (que/{human}/{humans})
     replacement: por
     reason: 'Thanks are given with *por*: *gracias por*, not *gracias para*.'
     lesson: por-vs-para
     wrong: Gracias para tu ayuda. → Gracias por tu ayuda.
-    right: Le di las gracias para ser amable.
+    right: >
+      Le di las gracias para ser amable. |
+      Gracias para los que vinieron. |
+      Muchas gracias para tu madre también.
 
   personal-a:
     pattern:
@@ -102,33 +114,49 @@ rules:
       - '[admiro/respeto/llamo] (mi/mis) {person: relative}'
     unless:
       - (me/te/nos/lo/la/le) {verb !experiencer-verb} (a/que/) {infinitive}
-      - (^/¿/,/{word !person !human !humans !name}) (va/van/viene/vienen/vino/vinieron/puede/pueden/quiere/quieren/iba/iban/tiene/tienen/debe/deben) (a/que/) {infinitive}
+      - (^/¿/,/{word !person !human !humans !name}) (va/van/viene/vienen/vino/vinieron/puede/pueden/quiere/quieren/iba/iban/tiene/tienen/debe/deben/quiso/pudo/acaba/acaban/vuelve/volvió) (a/que/de/) {infinitive}
       - (me/es/muy/qué/un/el/al) (llamé/extraño/amo/visitar/ayudar)
       - '{word given-name} {name}'
       - (conocer/conozco/conocí/ver/veo/vi) {word} familia
+      # The verb has its object, so the person is being addressed.
+      - (te/nos/os/lo/la) ({verb-of-meeting}/quiero/admiro/respeto/llamo)
+      # The person is the subject of the next verb.
+      - (cuando/lo que/^ para/(antes/después) de) {word} ({possessive}/los/las/la) {noun} (no) ({clitic}) {verb}
+      - ¿ ... (puede/pueden/podría/podrían) ayudar (la/los/las)
     replacement: '{old} a'
     reason: A person as the object, here *{person}*, needs *a* after *{old}*.
     lesson: personal-a
     wrong: Veo Ana. → Veo a Ana. | Visito mis abuelos. → Visito a mis abuelos.
-    right: Visito Madrid. | Veo Netflix. | Me llamo Ana. | Tengo mis amigos aquí.
+    right: >
+      Visito Madrid. |
+      Veo Netflix. |
+      Me llamo Ana. |
+      Tengo mis amigos aquí. |
+      Nos vemos Ana. |
+      Te quiero mucho mi amigo. |
+      Cuando llamé mi madre no estaba. |
+      Volvió a llamar mi madre. |
+      ¿En qué podría ayudar la gente?
 
   mucho-with-noun:
     pattern: '(@have/hace/hacía/hizo) [muy] {noun: much}'
-    unless: muy frío (el/la/los/las/mi/un)
+    unless:
+      - muy frío (el/la/los/las/mi/un)
+      - lo {word} muy frío
     replacement: '{much(noun)}'
     reason: '*{noun}* is a noun here, so it takes *{new}*, not *muy*.'
     lesson: muy-vs-mucho
     wrong: Tengo muy hambre. → Tengo mucha hambre. | Hace muy calor. → Hace mucho calor.
-    right: El té está muy frío.
+    right: El té está muy frío. | Lo tengo muy frío.
 
   muy-with-adjective:
     pattern: '(@be/estoy/estás/estamos) [mucho/mucha] ({next: adjective !noun}/{next: wellbeing}) (@clause-end/y)'
-    unless: mucho (frío/mal)
+    unless: mucho (frío/mal/dulce/picante/{color})
     replacement: muy
     reason: '"Very" before *{next}* is *muy*, not *{old}*.'
     lesson: muy-vs-mucho
     wrong: Es mucho bonito. → Es muy bonito.
-    right: Es mucho mejor. | Es mucho trabajo.
+    right: Es mucho mejor. | Es mucho trabajo. | Es mucho dulce.
 
   double-comparative:
     pattern: '(@be/mucho) [más {comparative: irregular-comparative}]'
@@ -197,8 +225,14 @@ rules:
       - (¿/{asking-verb}/dime/dile) ... (cual/cuales/quien/quienes)
       - (cual/cuales/quien/quienes) ... ?
       - (cual/cuales) {copula}
+      # Cleft sentences.
+      - '{copula} (muchas/otras) personas quienes'
+      - quien ... (, no/y no/sino)
     replacement: que
     reason: 'A clause that identifies *{noun}* starts with *que*.'
     lesson: relative-clauses
     wrong: Es una persona quien escribe. → Es una persona que escribe.
-    right: Es mi madre quien decide.
+    right: >
+      Es mi madre quien decide. |
+      Son otras personas quienes deciden. |
+      Es una persona quien decide, no una máquina.

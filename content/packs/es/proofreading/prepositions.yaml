@@ -18,20 +18,30 @@ tables:
 rules:
   missing-de:
     pattern:
-      - ^ [después/antes] (@any-infinitive ... ,/(la/las/el/mi/mis) {noun} ,/eso ,) (yo/nosotros/él/ella/) ({clitic}) {plain-verb !lexicon.imperfect !copula}
+      - ^ [después/antes] (@any-infinitive ... ,/(la/las/mi/mis) {noun !human !humans} ,/eso ,) (yo/nosotros/él/ella/) ({clitic}) {plain-verb !lexicon.imperfect !copula}
       - '[millones/millón/miles] {plural-noun !verb-like !modifier}'
       - (tengo/tiene/tenía/tenemos) (muchas) [ganas] @any-infinitive
       - la [oportunidad] @any-infinitive
       - '[fui/fuimos/ir] (compras/vacaciones) (@clause-end/y/con/a/en)'
-      - ({place-noun}/casa) (está/estaba/) (muy) [cerca/lejos/al lado/enfrente/detrás] (la/el/mi/su) ({place-noun}/casa) (@clause-end/y)
-    unless: (si/cuando) ({word}) {word} la oportunidad
+      - ({place-noun}/casa) (está/estaba/) (muy) [cerca/lejos/al lado/enfrente/detrás] (la/mi/su) ({place-noun}/casa) (@clause-end/y)
+    unless:
+      - (si/cuando) ({word}) {word} la oportunidad
+      - ', {reporting-verb} (,/$/{possessive})'
     replacement: '{old} de'
     reason: '*De* is needed here: *{new}*.'
     lesson: verbs-with-prepositions
     wrong: >
       Después comer, fuimos al cine. → Después de comer, fuimos al cine. |
       Tengo ganas verte. → Tengo ganas de verte.
-    right: Quiero comer y después dormir. | Antes morir que mentir.
+    right: Quiero comer y después dormir. | Antes morir que mentir. | Antes la gente, creo, leía más.
+
+  missing-del:
+    pattern: ({place-noun}/casa) (está/estaba/) (muy) [{first = cerca/lejos/al lado/enfrente/detrás} el] {place-noun} (@clause-end/y)
+    replacement: '{first} del'
+    reason: '*{first}* needs *de*, which joins *el*: *{new}*.'
+    lesson: verbs-with-prepositions
+    wrong: Mi casa está cerca el parque. → Mi casa está cerca del parque.
+    right: ¿Está cerca el parque?
 
   de-before-que:
     pattern: (di/dio/doy/dimos/dieron/darme/darse) [cuenta] que
@@ -43,16 +53,30 @@ rules:
 
   missing-a:
     pattern:
-      - '[{attending}] (la/las/una/un/el/mi/mis) (escuela/universidad/clase/clases/colegio/concierto/fiesta/boda)'
+      - '[{attending}] (la/las/una/un/mi/mis) (escuela/universidad/clase/clases/colegio/concierto/fiesta/boda)'
       - '[voy/fui/fuimos/viajé/ir/viajar] {word place-name} (@clause-end/y/con/en/para/por)'
-      - '[voy/fui/fuimos/ir/regresé/regresamos/llegué/llegamos] ((la/el/mi/un/una) {place-noun}/(mi) casa) (@clause-end/y/con/para/muy/a/en)'
+      - '[voy/fui/fuimos/ir/regresé/regresamos/llegué/llegamos] ((la/mi/un/una) {place-noun}/(mi) casa) (@clause-end/y/con/para/muy/a/en)'
       - '@subject-start (@human-subject/@plural-human-subject) ({adverb}) (me/nos/) [ayuda/ayudan/ayudó/enseña/enseñó/enseñaron/invitó/inspira/motiva] @any-infinitive'
-    unless: ['({clitic}/que/^/,) {attending lexicon.el !lexicon.yo}']
+    unless:
+      - ({clitic}/que/^/,) {attending lexicon.el !lexicon.yo}
+      - '{attending} {article} {noun} (entera/entero/completa/completo)'
+      - (a/al) ... (asistió/asistieron)
     replacement: '{old} a'
     reason: '*{old}* needs *a* here: *{new}*.'
     lesson: verbs-with-prepositions
     wrong: Asistí la clase. → Asistí a la clase. | Quiero ir España. → Quiero ir a España.
-    right: Quiero visitar España.
+    right: Quiero visitar España. | Ayer asistió la clase entera.
+
+  missing-al:
+    pattern:
+      - '[{first: attending} el] (colegio/concierto)'
+      - '[{first = voy/fui/fuimos/ir/regresé/regresamos/llegué/llegamos} el] {place-noun masculine-noun} (@clause-end/y/con/para/muy/a/en)'
+    unless: '{attending lexicon.el} el colegio'
+    replacement: '{first} al'
+    reason: '*{first}* needs *a*, which joins *el*: *{new}*.'
+    lesson: verbs-with-prepositions
+    wrong: Fui el banco. → Fui al banco.
+    right: Fuimos el centro de atención. | Asistió el colegio entero.
 
   infinitive-without-preposition:
     pattern:
@@ -66,22 +90,31 @@ rules:
       - de (comer/beber/tomar/cenar/desayunar/almorzar)
       - (que/qué/más/menos/algo/nada) (no) (@experiencer) {auxiliary} de
       - (me/te/se/nos) (decidí/decidió/decidimos/decidieron/decido/decide/decides/decidiste/deciden/decidía)
+      - ({experiencer-verb}/prefiero/prefieres/prefiere) de
+      - (espero/quiero) que @any-infinitive ... {clitic} {word}
     replacement: '{first}'
     reason: The infinitive follows *{first}* directly, with no word between.
     lesson: verbs-with-prepositions
     wrong: Quiero a viajar. → Quiero viajar. | Necesito que estudiar. → Necesito estudiar.
-    right: ¿Qué quieres de comer? | Se decidió a viajar. | Es lo que me gusta de viajar.
+    right: >
+      ¿Qué quieres de comer? |
+      Se decidió a viajar. |
+      Es lo que me gusta de viajar. |
+      ¿Qué cosas te gustan de vivir aquí? |
+      Espero que estudiar no te canse.
 
   infinitive-for-gerund:
     pattern:
       - '{first = de/para/sin} [{gerund-infinitive}]'
       - '@subject-start (a mí) ({adverb}) @experiencer {first: liking-verb} [{gerund-infinitive}]'
-    unless: (se/no/me/tren/autobús) para
+    unless:
+      - (se/no/me/tren/autobús) para
+      - (infinitivo/significado/traducción/pronunciación) de
     replacement: '{gerund-infinitive(old)}'
     reason: 'After *{first}*, Spanish uses the infinitive where English has "-ing": *{new}*.'
     lesson: infinitive-phrases
     wrong: Antes de saliendo, como. → Antes de salir, como. | Me gusta nadando. → Me gusta nadar.
-    right: Sigo nadando.
+    right: Sigo nadando. | ¿Cuál es el infinitivo de durmiendo?
 
   infinitive-after-preposition:
     pattern:
@@ -108,12 +141,12 @@ rules:
     right: Busco por la casa. | Escucho a mi madre.
 
   arriving-at:
-    pattern: '{verb: arriving} [en] ({word place-name}/(el/la/mi) {place-noun}/casa/clase) (@clause-end/y/a/tarde/con)'
+    pattern: '{verb: arriving} [en] ({word place-name}/(el/la/mi) {place-noun}/casa/clase) (@clause-end/y/a (la una/las)/tarde/con)'
     replacement: a
     reason: '*{verb}* takes *a* before the place, not *en*.'
     lesson: verbs-with-prepositions
     wrong: Llegamos en Madrid a las dos. → Llegamos a Madrid a las dos.
-    right: Llegamos en tren. | Llegué en clase turista.
+    right: Llegamos en tren. | Llegué en clase turista. | El verano llega en Chile a finales de año.
 
   por-for-cause:
     pattern:
@@ -123,15 +156,20 @@ rules:
     unless:
       - (su/sus) (edad/familia/generación/público/pueblo/país/comunidad)
       # Too excited to do it.
-      - para (dormir/dormirme/comer/hablar/pensar/esperar/estudiar/trabajar)
+      - para (dormir/dormirme/comer/hablar/pensar/esperar/estudiar/trabajar/concentrarme)
+      - demasiado {word} para
+      - para ser (tan/{weekday}/{possessive})
     replacement: por
     reason: This phrase takes *por*, not *para*.
     lesson: por-vs-para
     wrong: Es famosa para sus canciones. → Es famosa por sus canciones.
-    right: Es muy famosa para su edad.
+    right: >
+      Es muy famosa para su edad. |
+      Es muy famoso para ser tan joven. |
+      Estoy muy feliz para ser lunes.
 
   more-than-number:
-    pattern: '(más/menos) [que] @number (años/horas/días/meses/minutos/semanas/veces/millones/dólares)'
+    pattern: '(@have/hace/por/durante/dura/duró/cuesta/costó/esperé/esperamos/pasé/pasamos) (más/menos) [que] @number (años/horas/días/meses/minutos/semanas/veces/millones/dólares)'
     unless:
       - (no/nunca/nada/ni/sin/vale/valen/nadie) ... (más/menos) que
       - '{time-noun} (atrás/antes/después)'
@@ -139,7 +177,7 @@ rules:
     reason: Before a number, "than" is *de*, not *que*.
     lesson: comparatives
     wrong: Duró más que dos horas. → Duró más de dos horas.
-    right: No tengo más que dos horas.
+    right: No tengo más que dos horas. | Cansa más que dos horas de gimnasio.
 
   than-before-pronoun:
     pattern: ((más/menos) {adjective}/mayor/menor/mejor) [de] yo
@@ -159,9 +197,9 @@ rules:
     right: Es tan alta que su madre se sorprende.
 
   infinitive-as-subject:
-    pattern: '^ [{gerund-infinitive}] es (mi/un/una/(muy) (divertido/importante/bueno))'
+    pattern: '^ [{gerund-infinitive}] es (mi/(un/una) (deporte/actividad/pasatiempo)/(muy) importante)'
     replacement: '{gerund-infinitive(old)}'
     reason: 'An activity as the subject is an infinitive: *{new}*.'
     lesson: infinitive-phrases
     wrong: Corriendo es mi pasión. → Correr es mi pasión.
-    right: Practicando es como se aprende.
+    right: Practicando es como se aprende. | Caminando es una hora. | Cocinando es un desastre.

@@ -4,7 +4,7 @@ sets:
     emocionado emocionada contento contenta contentos contentas ocupado ocupada enfermo enferma
     emocionados emocionadas ocupados ocupadas estresado estresada estresados
   permanent-quality: >
-    inteligente inteligentes importante importantes famoso famosa talentoso talentosa responsable honesto honesta
+    inteligente inteligentes importante importantes famoso famosa talentoso talentosa honesto honesta
   feeling: hambre sed sueño miedo prisa
   conjugated:
     words: '@present.yo @present.el'
@@ -19,6 +19,8 @@ sets:
   wish-verb: quiero quieres quiere queremos espero esperamos necesito prefiero ojalá
   # Other third-person forms are also commands: tú come.
   never-command: tiene va puede quiere hace dice viene sale pone sabe necesita
+  # As the name of a class, these take no article.
+  school-subject: historia biología química física geografía filosofía economía psicología literatura lengua ciencias
 
 tables:
   estar: >
@@ -107,17 +109,23 @@ rules:
   age-with-tener:
     pattern:
       - '[soy/eres/somos] @age'
-      - '[estoy] @age (@clause-end/de edad)'
+      - '(@clause-start/y/yo) [estoy] @age ($/de edad)'
       - cuando [era] @age
       - ^ {capitalized !lexicon.vocabulary !noun} ({name}) [es] @age
       - (él/ella/usted/yo/(mi/su) {person-noun}/(mi/su) (madre/padre)) [es/era] @age
       - cuántos años [eres]
-    unless: '@age (mayor/menor/mayores/menores/más/menos)'
+    unless:
+      - '@age (mayor/menor/mayores/menores/más/menos)'
+      - somos @age de {word}
     replacement: '{tener(old)}'
     reason: 'Age is something you have in Spanish: *{new}*, not *{old}*.'
     lesson: tener
     wrong: Soy 20 años. → Tengo 20 años. | Mi hermano es diez años. → Mi hermano tiene diez años.
-    right: Soy dos años mayor que tú. | Son veinte años de trabajo.
+    right: >
+      Soy dos años mayor que tú. |
+      Son veinte años de trabajo. |
+      En cada país estoy dos años. |
+      Somos 20 años de historia.
 
   feeling-with-tener:
     pattern: '[soy/estoy/estás/estamos] (mucha/mucho/) {feeling}'
@@ -131,15 +139,23 @@ rules:
     pattern:
       - '[soy/somos] (@degree) {state: temporary-state} (@clause-end/y/hoy/ahora)'
       - '@subject-start (@human-subject/@plural-human-subject/yo/nosotros) ({adverb}) [{estar}] (@degree) {state: temporary-state} (@clause-end/y/con/por/hoy/ahora/conmigo/cuando)'
-      - '[{estar}] {state = lleno/llena/llenos/llenas/enamorado/enamorada} de'
+      - '[{estar}] {state = lleno/llena/llenos/llenas} de'
       - '[es/son/era] {state = ubicado/ubicada/situado/situada} en'
       - '[soy/somos] {state = de acuerdo}'
       - '[soy/eres/somos] (muy) {state: wellbeing} (@clause-end/y/gracias)'
+    unless:
+      # These also describe a character.
+      - (muy/tan/bastante/demasiado) (ocupado/ocupada/ocupados/ocupadas/preocupado/preocupada)
     replacement: '{estar(old)}'
     reason: '*{state}* says how someone is right now, so it takes *{new}*, not *{old}*.'
     lesson: ser-vs-estar
     wrong: Soy cansado. → Estoy cansado. | Soy muy bien, gracias. → Estoy muy bien, gracias.
-    right: El viaje es cansado. | Soy bien alto. | Soy enfermo crónico.
+    right: >
+      El viaje es cansado. |
+      Soy bien alto. |
+      Soy enfermo crónico. |
+      Mi madre es muy preocupada. |
+      Es enamorado de la música.
 
   location-with-estar:
     pattern:
@@ -209,11 +225,12 @@ rules:
     pattern: '@experiencer [{plural-liking}] (mucho/más/) (los/las/mis/tus/sus/estos/estas/esos/esas) {noun: plural-noun !time-noun}'
     unless:
       - (que/cuando/si/eso/esto/{singular-noun}/{infinitive}) (no) (más) @experiencer {plural-liking} ... (son/es)
+      - si (no) @experiencer {plural-liking} {word} {plural-noun} (no) {lexicon.ellos}
     replacement: '{plural-liking(old)}'
     reason: 'The verb agrees with *{noun}*, which is plural: *{new}*.'
     lesson: gustar
     wrong: Me gusta los perros. → Me gustan los perros.
-    right: Me gusta los domingos ir al parque.
+    right: Me gusta los domingos ir al parque. | Si te gusta las entradas están aquí.
 
   article-after-gustar:
     pattern: '(@subject-start/y) (a (mí/él/ella)/también/) (no) @experiencer [{stem = gusta/encanta}(n) ({degree = mucho})] {noun: class !time-noun !modifier !infinitive !conjugated !person-noun !verb-like} ($/,/porque/de/con/y/pero/{quality-form !ends-in-s})'
@@ -221,11 +238,17 @@ rules:
       - (gustan/encantan) (mucho) {singular-noun}
       - (mamá/papá/gracias/hombre/mujer/amor/cariño/gente/parte/cantidad)
       - (gustan/encantan) {plural-noun} (de/con/,)
+      - '{school-subject}'
+      - (reina/princesa/cielo/corazón) $
     replacement: '{stem}{verb-ending(class(noun))} {degree} {definite-article(class(noun))}'
     reason: 'The thing liked is the subject and takes its article: *{new} {noun}*.'
     lesson: gustar
     wrong: Me gusta música. → Me gusta la música. | Me gusta gatos. → Me gustan los gatos.
-    right: Me gustan películas como esa. | Me gusta Madrid.
+    right: >
+      Me gustan películas como esa. |
+      Me gusta Madrid. |
+      No me gusta geografía porque es difícil. |
+      Me encanta reina.
 
   a-before-person-who-likes:
     pattern:
@@ -251,14 +274,19 @@ rules:
 
   verb-with-preposition:
     pattern: '[{verb: linking-preposition}] {infinitive !noun}'
-    unless: '(que/cuando/si/como/se/un/el/buen/mal) {linking-preposition}'
+    unless:
+      - (que/cuando/si/como/se/un/el/buen/mal) {linking-preposition}
+      - (para/al) {linking-preposition} {infinitive} (que/{copula})
     replacement: '{verb} {linking-preposition(verb)}'
     reason: '*{verb}* needs *{linking-preposition(verb)}* before an infinitive such as *{infinitive}*.'
     lesson: verbs-with-prepositions
     wrong: >
       Quiero aprender bailar. → Quiero aprender a bailar. |
       Trato estudiar. → Trato de estudiar.
-    right: Quiero aprender, bailar y cantar.
+    right: >
+      Quiero aprender, bailar y cantar. |
+      Para aprender leer es útil. |
+      Para empezar decir que estoy feliz.
 
   preposition-after-verb:
     pattern:
@@ -270,11 +298,18 @@ rules:
       - en (la mayoría/el fondo/su totalidad/su mayoría/la práctica/la actualidad)
       - (^/{word !function-word}/él/ella/yo/que/ya) (casó/casé)
       - (ha/he/han/había) casado
+      - en (el/mi/tu/su) (opinión/caso/experiencia)
+      - (ver/veo/vi/tengo/tiene) (casado/casada)
+      - (me/te/nos/lo/la) enamoró
     replacement: '{fixed-preposition(verb)}'
     reason: '*{verb}* goes with *{new}*, not *{old}*.'
     lesson: verbs-with-prepositions
     wrong: Depende en la hora. → Depende de la hora.
-    right: Depende en parte de ti.
+    right: >
+      Depende en parte de ti. |
+      Depende en mi opinión del clima. |
+      Quiero ver casada a mi hija. |
+      Me enamoró con Neruda.
 
   me-llamo-es:
     pattern: '^ (hola ,/hola/yo/) [me llamo es] {word}'
@@ -286,12 +321,14 @@ rules:
 
   liking-one-thing:
     pattern: '@clause-start (a mí) (no) @experiencer [{singular-liking}] (mucho) ((el/la/mi/tu/su) {thing: singular-noun !time-noun !collective-noun}/{thing: infinitive})'
-    unless: '{singular-liking} ... (y/e/o/ni/,/como/los/las)'
+    unless:
+      - '{singular-liking} ... (y/e/o/ni/,/como/los/las)'
+      - mi (amor/vida/cielo/amigo/amiga) $
     replacement: '{singular-liking(old)}'
     reason: 'The verb agrees with *{thing}*, which is singular: *{new}*.'
     lesson: gustar
     wrong: Me gustan el café. → Me gusta el café. | Me gustan bailar. → Me gusta bailar.
-    right: Me gustan el café y el té.
+    right: Me gustan el café y el té. | Me encantan mi amor.
 
   infinitive-after-verb:
     pattern:
@@ -314,6 +351,8 @@ rules:
       # In a past context, hablo may be habló without its accent.
       - (él/ella/usted) (no) {present.yo} ... (ayer/anoche/pasado/pasada/cuando/{digits})
       - tú (también/siempre/) {present.el !copula !never-command}
+      - '@detached-predicate'
+      - (tú/él/ella/usted/ellos/ellas/ustedes) @main-clause
     replacement: '{present(verb, person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: present-ar
@@ -322,16 +361,27 @@ rules:
       Ana y yo somos amigos. |
       Tú come y calla. |
       Yo hace años que no fumo. |
-      Para ella son importantes.
+      Para ella son importantes. |
+      Yo es la primera vez que vengo. |
+      Tú es informal. |
+      ¿Ella crees que viene? |
+      Ella soy yo.
 
   verb-after-plural-subject:
     pattern: '^ (mis/tus/sus/nuestros/nuestras/los/las) {noun: plural-noun !time-noun !verb-like} ({quality-form}) (no) [es/está/tiene/vive/trabaja/habla/incluye/va/quiere]'
-    unless: es (lo/que/un/una/el/la/mi/algo)
+    unless:
+      - es (lo/que/un/una/el/la/mi/algo)
+      - '@impersonal-predicate'
+      - (tiene que/va a/quiere) {infinitive}(los/las)
     replacement: '{third-plural(old)}'
     reason: '*{noun}* is plural, so the verb is *{new}*, not *{old}*.'
     lesson: present-er-ir
     wrong: Mis padres vive en Lima. → Mis padres viven en Lima.
-    right: Los lunes trabaja mucho. | Las matemáticas es mi clase favorita.
+    right: >
+      Los lunes trabaja mucho. |
+      Las matemáticas es mi clase favorita. |
+      Los verbos es difícil aprenderlos. |
+      Las llaves tiene que traerlas Ana.
 
   verb-after-pronoun-in-any-tense:
     pattern: '@subject-start {pronoun: person} ({adverb}) ({clitic}) [{verb: plain-verb !experiencer-verb}]'
@@ -343,11 +393,19 @@ rules:
       - ', {person} ({adverb}) ({clitic}) {lexicon.nosotros}'
       - (yo/tú/nosotros/nosotras) ({adverb}) se {lexicon.present}
       - '{person} (no/también) {verb} ... ?'
+      - '@detached-predicate'
+      - (tú/él/ella/usted/ellos/ellas/ustedes) @main-clause
     replacement: '{lexicon.conjugate(lexicon.tense-id(verb), person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: ser-and-pronouns
     wrong: Ayer yo fue al cine. → Ayer yo fui al cine. | Ella me dije eso. → Ella me dijo eso.
-    right: Yo tenía sueño. | Ella viste bien. | Tú ven conmigo. | Lo que hice yo fue salir.
+    right: >
+      Yo tenía sueño. |
+      Ella viste bien. |
+      Tú ven conmigo. |
+      Lo que hice yo fue salir. |
+      Ustedes se usa en México. |
+      Ella pensé que venía.
 
   verb-after-person:
     pattern:
@@ -360,24 +418,36 @@ rules:
       - (gente/familia/mundo) ({adverb}) (son/eran) ({article}/{possessive}/{person}/@number/{plural-noun}/{name}/todos)
       - '({noun}/{name}/{adjective}) , {word} ({word}) {noun} ({adverb}) ({clitic}) {lexicon.ellos}'
       - ', {word} {humans}'
+      - '@detached-predicate'
+      - '{noun} @main-clause'
+      - (son/eran) ({plural-determiner}/lo)
     replacement: '{lexicon.conjugate(lexicon.tense-id(verb), subject-person(noun))}'
     reason: The verb agrees with *{noun}*, so it is *{new}*, not *{old}*.
     lesson: present-er-ir
     wrong: >
       La gente hablan rápido. → La gente habla rápido. |
       Mis abuelos vivía aquí. → Mis abuelos vivían aquí.
-    right: Los problemas de la gente tienen solución. | Mi familia son mis amigos.
+    right: >
+      Los problemas de la gente tienen solución. |
+      Mi familia son mis amigos. |
+      El profesor soy yo. |
+      Mis padres es posible que vengan. |
+      Mi mejor amigo son los libros. |
+      Mi familia son lo mejor. |
+      El profesor fui yo.
 
   verb-after-joint-subject:
     pattern:
       - '^ {capitalized !lexicon.vocabulary !verb} y {pronoun = yo} ({adverb}) [{verb: plain-verb lexicon.ellos !experiencer-verb}]'
       - '(^ (@opener) (,)/pero/porque/cuando) ((mi/mis) (mejor) {noun}/él/ella/ellos) y {pronoun = yo} ({adverb}) (nos) [{verb: plain-verb !experiencer-verb}]'
-    unless: yo (hace/hacía/creo/pienso)
+    unless:
+      - yo (hace/hacía/creo/pienso)
+      - '@impersonal-predicate'
     replacement: '{lexicon.conjugate(lexicon.tense-id(verb), joint-person(pronoun))}'
     reason: 'Someone *y yo* means "we", so the verb is *{new}*.'
     lesson: ser-and-pronouns
     wrong: Mi familia y yo fueron al mar. → Mi familia y yo fuimos al mar.
-    right: Vino mi hermano y yo salí.
+    right: Vino mi hermano y yo salí. | Mi novia y yo es la primera vez que venimos.
 
   verb-after-two-people:
     pattern: '^ (él/ella/(mi/su) {human}) y (mi/mis/su/sus) {noun: joint-person} ({adverb}) (se) [{verb !experiencer-verb !noun !lexicon.nosotros !lexicon.tu}]'
@@ -391,11 +461,12 @@ rules:
   singular-copula:
     pattern:
       - '^ (el/la/mi/su) {noun: singular-noun !time-noun !collective-noun} (no) [{singular-copula}] (@degree) {adjective !ends-in-s} @adjective-end'
+    unless: mi (amor/vida/cielo/{human}) fui
     replacement: '{singular-copula(old)}'
     reason: The verb agrees with *{noun}*, so it is *{new}*, not *{old}*.
     lesson: ser-and-pronouns
     wrong: El viaje fui muy largo. → El viaje fue muy largo.
-    right: El problema son los precios.
+    right: El problema son los precios. | Mi amor fui muy feliz.
 
   plural-copula:
     pattern:
@@ -447,12 +518,19 @@ rules:
       - '[estoy] (un/una/) {next = estudiante/persona}'
       - '@subject-start (@human-subject/@plural-human-subject/yo) ({adverb}) [{ser}] (muy) {next: permanent-quality} (@clause-end/y/e/para/en)'
       - '[{ser}] de {next: word place-name}'
-    unless: (lejos/cerca/distancia/cuánto/kilómetros/horas/harto/harta) ... {ser} de
+    unless:
+      - (lejos/cerca/distancia/cuánto/cuántos/cuántas/kilómetros/horas/harto/harta) ... {ser} de
+      - de {word place-name} (a/hasta)
     replacement: '{ser(old)}'
     reason: 'Identity, origin and character take *ser*: *{new}*, not *{old}*.'
     lesson: ser-vs-estar
     wrong: Yo estoy una estudiante. → Yo soy una estudiante. | Estoy de México. → Soy de México.
-    right: Allí está una amiga. | ¿A qué distancia está de Madrid?
+    right: >
+      Allí está una amiga. |
+      ¿A qué distancia está de Madrid? |
+      ¿A cuántos minutos está de Madrid? |
+      Está de Madrid a dos horas. |
+      Mi hijo está muy responsable.
 
   existential-haber:
     pattern: '[{existential}] (muchos/muchas/varios/varias/unos/unas/pocos/pocas/tantos/tantas/@number/) {noun: plural-noun !time-noun}'
@@ -488,11 +566,15 @@ rules:
       - (¿/^/sé/sabe/sabes/saber/entiendo/dime/pregunto) (y) para que
       - para que ... ?
       - '({past-verb}/{lexicon.conditional}) ... (para/sin/antes de) que'
+      # After an object pronoun, que means "because".
+      - (te/os/lo/la/los/las) {wish-verb} que
+      - no dudo que
+      - ({asking-verb}/explícame/cuéntame) para que (sirve/sirven/es/son)
     replacement: '{subjunctive(lexicon.conjugate(lexicon.tense-id(old), subjunctive-person(old)))}'
     reason: 'After *{trigger} que* the verb is subjunctive: *{new}*, not *{old}*.'
     lesson: subjunctive-wishes
     wrong: Quiere que yo estudio más. → Quiere que yo estudie más.
-    right: Sabe que yo estudio mucho.
+    right: Sabe que yo estudio mucho. | Aquí te espero que tengo tiempo.
 
   subjunctive-after-wish:
     pattern: '@subjunctive-trigger (tú/nosotros/@human-subject/@plural-human-subject/) (no) ({clitic}) [{subjunctive !noun !function-word}]'
@@ -501,7 +583,11 @@ rules:
     reason: 'After *{trigger} que* the verb is subjunctive: *{new}*, not *{old}*.'
     lesson: subjunctive-wishes
     wrong: Quiero que vienes. → Quiero que vengas. | Espero que estás bien. → Espero que estés bien.
-    right: Creo que vienes. | Quiero que vengas.
+    right: >
+      Creo que vienes. |
+      Quiero que vengas. |
+      No dudo que tienes razón. |
+      Te espero que tienes las llaves.
 
   going-to:
     pattern: '[voy/vas/vamos/van/va/iba/íbamos/iré/iremos/fuimos] {infinitive !noun}'

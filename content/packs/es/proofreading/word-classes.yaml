@@ -2,6 +2,13 @@
 # "fa" is a feminine singular that starts with a stressed a.
 capitalizedWords: capitalized-word
 
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - « ... »
+  - (se dice/se escribe/es correcto/está bien decir/qué significa) ... $
+  - diferencia (hay) entre ... ?
+
 sets:
   capitalized-word: usted ustedes como donde que cual cuando quien espanol ingles sabado miercoles
   function-word: >
@@ -243,6 +250,15 @@ sets:
     suave débil militar rural mundial principal similar global oficial emocional comercial
     ambiental espiritual
   color: rojo roja blanco blanca negro negra amarillo amarilla morado rubio verde azul gris
+  # In a sentence with one of these, a word may be mentioned rather than used.
+  grammar-term: >
+    verbo verbos pronombre pronombres palabra frase oración forma terminación conjugación conjuga conjugar
+    infinitivo gerundio significado significa traducción plural singular formal informal masculino femenino
+    decirlo
+  # Verbs that take a clause, whose subject may be moved before them: ella dicen que es buena.
+  clause-verb:
+    words: '@verb'
+    matching: ^(quier|tem[oe]|di[cgj]|p(ie|e)ns|veo|ves$|ent(ie|e)nd|sab|cre[eoí]|contaron|recuerd|supon|imagin|esper)
 
 tables:
   adjective-to-stem:
@@ -370,3 +386,9 @@ patterns:
   have: tengo/tienes/tiene/tenemos/tienen/tenía/tenían/tuve/tener/hay/había
   be: soy/eres/es/somos/son/era/eran/fue/fueron/sería/será/está/están/estaba/estaban
   experiencer: me/te/le/nos/les
+  # The phrase before one of these is a topic or a mentioned word, not the verb's subject.
+  impersonal-predicate: (es/era/fue/está) (muy/más/) ({adjective !ends-in-s}/mejor/posible/probable/verdad/claro) (que/(no) @any-infinitive)/(es/era/fue) (la {word} vez/lo que/por nada/por eso/cuando)/va a ser que/@experiencer (da/dio/daba)/se (dice/usa/escribe/pronuncia/conjuga)
+  mention-predicate: (es/son) (un/una/el/la/más/muy/) {grammar-term}
+  detached-predicate: '@impersonal-predicate/@mention-predicate/({linking-form}/fui/fuiste/fuimos) (yo/tú/nosotros/nosotras)'
+  main-clause: ({adverb}) ({clitic}) {clause-verb} (que/si/qué/dónde/cuándo/cómo)
+  color-list: '{color} (,/y/o/con) {color}'

@@ -32,11 +32,18 @@ rules:
       - ^ {capitalized !function-word !pack.text} @number
       - (les/des/sur/tous/nous/vous/et) @number ({verb-like}/personne)
       - '@number personne (ne/n'')'
+      - pour cent
+      - en {word} @number
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*, not *{old}*.'
     lesson: plurals
     wrong: J'ai deux chat. → J'ai deux chats. | J'ai 20 an. → J'ai 20 ans.
-    right: J'habite 12 rue Monge. | Un des deux travaille. | C'est le 14 juillet.
+    right: >
+      J'habite 12 rue Monge. |
+      Un des deux travaille. |
+      C'est le 14 juillet. |
+      C'est cent pour cent chocolat. |
+      J'en veux trois orange et deux rouges.
 
   possessive-before-vowel:
     pattern: '[ma/ta/sa] {noun: vowel-initial singular-noun}'
@@ -69,6 +76,11 @@ rules:
       - (suis/es/elle est/il est) {determiner} {person-noun}
       - (une/ma/ta/sa) ami
       - (sur/et/pour) ce {word} (à/,/!)
+      - la numéro (@number/un/{digits})
+      - (un/le) (tête à tête/bouche à/porte à porte/porte {word !function-word !adjective !finite-verb})
+      - (j'/tu/il/elle/on) en {finite-verb} (un/une)
+      # A choice between two articles.
+      - ^ (c'est) {determiner} {noun} ou {determiner} {noun} ?
     replacement: '{determiner(old, gender(noun))}'
     reason: '*{noun}* is {gender(noun)}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
@@ -76,15 +88,25 @@ rules:
       J'ai un maison. → J'ai une maison. |
       Le table est là. → La table est là. |
       Mon mère dort. → Ma mère dort.
-    right: Il le porte. | C'est mon école. | Une livre de beurre. | Quelqu'un porte un sac.
+    right: >
+      Il le porte. |
+      C'est mon école. |
+      Une livre de beurre. |
+      Quelqu'un porte un sac. |
+      Je prends la numéro deux. |
+      Le bouche à oreille marche bien. |
+      J'en prends une chocolat. |
+      On dit un voiture ou une voiture ? |
+      C'est un voiture ou une voiture ?
 
   contraction-and-noun:
     pattern: '[au/du] {noun: feminine-noun !vowel-initial}'
+    unless: (tête à tête/bouche à/porte à porte)
     replacement: '{contracted(old)}'
     reason: '*{noun}* is feminine, so it takes *{new}*, not *{old}*.'
     lesson: aller-and-contractions
     wrong: Je vais au plage. → Je vais à la plage.
-    right: Je vais au musée.
+    right: Je vais au musée. | C'est du bouche à oreille.
 
   plural-after-determiner:
     pattern:
@@ -121,11 +143,15 @@ rules:
       - (une/la/ma/ta/sa/cette) {word} {masculine-noun}
       - (un/une/le/la/mon/ma/ta/sa/ce/cette) {word} {plural-noun}
       - (les/des/mes) {word} {singular-noun}
+      # Compounds typed without their hyphen.
+      - grand (mère/mères/tante/rue/place/route)
+      # Bon can mean "well".
+      - ^ bon {noun} (ou/suivante/terminée/finie)
     replacement: '{adjective(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: C'est une petit maison. → C'est une petite maison. | Bon nuit ! → Bonne nuit !
-    right: Le petit porte un sac.
+    right: Le petit porte un sac. | La grand place est belle. | Bon question suivante.
 
   adjective-after-noun:
     pattern: '(^/@have/est/voudrais/veux/porte/aime) (un/une/le/la/l''/mon/ma/ton/ta/son/sa/les/des/mes/@number) {noun: class noun !time-noun !prenominal} (très) [{adjective}]'
@@ -135,6 +161,9 @@ rules:
       - (bon/grand/petit/nouveau/nouvelle/grande/petite/gros/vieux/long/longue/cher/chère/beau/mauvais/jeune) {word !function-word !finite-verb}
       - (un/le) {feminine-noun}
       - (une/la) {masculine-noun}
+      - '@color-list'
+      - '{color} (souris/perle/{noun})'
+      - (français/anglais/espagnol/allemand/italien) (français/anglais/espagnol/allemand/italien)
     replacement: '{adjective(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
@@ -142,7 +171,10 @@ rules:
     right: >
       J'ai une robe bleu clair. |
       C'est une voiture bon marché. |
-      C'est une photo noir et blanc.
+      C'est une photo noir et blanc. |
+      J'ai une robe noir et or. |
+      J'ai une traduction français anglais. |
+      J'ai une veste gris souris.
 
   adjective-after-verb:
     pattern:
@@ -154,17 +186,36 @@ rules:
       - (il/elle) (sont/étaient)
       - (ils/elles) (est/était/n')
       - '{noun} , (les/mes/tes/ses/ces/nos)'
+      - '@color-list'
+      - (couleur est/couleurs sont) {color}
+      - langue est (français/anglais/espagnol/allemand/italien)
     replacement: '{adjective(old, class(subject))}'
     reason: '*{subject}* is {class-name(class(subject))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: Ma sœur est petit. → Ma sœur est petite. | Ils sont content. → Ils sont contents.
-    right: Je suis contente. | Vous êtes content. | Elle est bon public.
+    right: >
+      Je suis contente. |
+      Vous êtes content. |
+      Elle est bon public. |
+      Elle est noir et rose. |
+      Les couleurs sont bleu, blanc et rouge. |
+      Ma couleur est bleu.
 
   tout-and-noun:
     pattern: '[{tout}] (les/la) {noun: class period}'
-    unless: ['(tous/toutes) la', '{finite-verb} tout (les/la)', '(de/du) tout']
+    unless:
+      - (tous/toutes) la
+      - '{finite-verb} tout (les/la)'
+      - (de/du) tout
+      - (malgré/après/avant/par-dessus) tout
+      - '{word} tout la semaine (prochaine/dernière)'
+      - (nous/vous/ils/on) ... tous les {period} (de/d'/{digits}/{adjective})
     replacement: '{tout(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: tout
     wrong: Tout les jours, je cours. → Tous les jours, je cours.
-    right: Ils travaillent tous la nuit.
+    right: >
+      Ils travaillent tous la nuit. |
+      Malgré tout la journée était belle. |
+      Je vais finir tout la semaine prochaine. |
+      Nous aimons tous les nuits d'été.

@@ -36,20 +36,21 @@ tables:
 rules:
   age-with-avoir:
     pattern: "[je suis/tu es/il est/elle est/nous sommes/vous êtes/ils sont/elles sont] (@number/neuf) (ans/an)"
-    unless: (ans/an) (plus/moins/de/en/trop/après/avant/son/ton/mon/votre)
+    unless: (ans/an) (plus/moins/de/en/à/au/dans/chez/ici/trop/après/avant/son/ton/mon/votre)
     replacement: '{with-avoir(old)}'
     reason: 'Age is something you have in French: *{new}*, not *{old}*.'
     lesson: avoir
     wrong: Je suis 20 ans. → J'ai 20 ans.
-    right: Je suis deux ans plus jeune.
+    right: Je suis deux ans plus jeune. | Je suis deux ans à Paris puis je rentre.
 
   sensation-with-avoir:
     pattern: '[je suis/tu es/il est/elle est/nous sommes/vous êtes/ils sont/elles sont] (très) {sensation}'
+    unless: s'il est besoin
     replacement: '{with-avoir(old)}'
     reason: '*{sensation}* goes with *avoir*: *{new} {sensation}*.'
     lesson: avoir
     wrong: Je suis faim. → J'ai faim.
-    right: Il est froid.
+    right: Il est froid. | S'il est besoin, je viens.
 
   auxiliary-etre:
     pattern: "[j'ai/tu as/il a/vous avez] (déjà) {participle: etre-participle}"
@@ -80,11 +81,12 @@ rules:
 
   infinitive-after-modal:
     pattern: '(je/tu/il/elle/on/nous/vous/ne) {modal} (pas) [{infinitive}]'
+    unless: vais (pas) (habillé/déguisé/accompagné) (en/de)
     replacement: '{infinitive(old)}'
     reason: 'A verb after *{modal}* stays in the infinitive: *{new}*.'
     lesson: vouloir-pouvoir-devoir
     wrong: Je veux mangé. → Je veux manger.
-    right: Je le veux grillé.
+    right: Je le veux grillé. | Je vais habillé en noir.
 
   avoir-with-je:
     pattern: "[(je/j') (a/as/avoir)]"
@@ -111,6 +113,12 @@ rules:
       - '{finite-verb} tu {lexicon.present.infinitive}'
       - (est/sont/suis) tu
       - '{word} , (elle/elles) ({lexicon.verb.nous}/{lexicon.verb.vous})'
+      - '@mention-predicate'
+      # Inversion typed without its hyphen.
+      - (ai/as/es/avais/aurais) (je/tu)
+      - ^ (nous/vous) {word} (je/tu/vous)
+      - ^ vous (souhaite/remercie/prie)
+      - (mot/pronom) {person}
     replacement: '{lexicon.present(verb, person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: er-verbs
@@ -118,7 +126,16 @@ rules:
       Tu parle bien. → Tu parles bien. |
       Ils mange ici. → Ils mangent ici. |
       Je parler anglais. → Je parle anglais.
-    right: Il nous parle. | Tu suis un cours. | Vous parler est un plaisir. | Lui et elle sont là.
+    right: >
+      Il nous parle. |
+      Tu suis un cours. |
+      Vous parler est un plaisir. |
+      Lui et elle sont là. |
+      As tu fait ça ? |
+      Tu est un pronom. |
+      Vous est plus poli. |
+      Vous souhaite une bonne journée. |
+      Le mot je est court.
 
   subjunctive-after-wish:
     pattern: "{trigger: subjunctive-trigger} (que/qu') {pronoun: person} [{verb: lemma !lexicon.subjunctive}]"
@@ -176,20 +193,23 @@ rules:
     pattern:
       - "(je/tu/il/elle/on/nous/vous/ne) {first: modal} (pas) [{verb: lemma activity}]"
       - "(j'/tu/il/elle/n') {first = aime/aimes/adore} (pas/bien/beaucoup/) [{verb: lemma activity}]"
-    unless: "(si/s'/quand/que/qu'/comme/où) (je/j'/tu/il/elle/on/nous/vous) (ne/n'/) {word}"
+    unless:
+      - (si/s'/quand/que/qu'/comme/où) (je/j'/tu/il/elle/on/nous/vous) (ne/n'/) {word}
+      - (adore/bien) (regarde/écoute) (ça) $
     replacement: '{lemma(old)}'
     reason: 'A verb after *{first}* stays in the infinitive: *{new}*.'
     lesson: vouloir-pouvoir-devoir
     wrong: J'aime joue au tennis. → J'aime jouer au tennis. | Je veux mange. → Je veux manger.
-    right: Si tu veux mange. | Ce que j'aime coûte cher.
+    right: Si tu veux mange. | Ce que j'aime coûte cher. | J'adore regarde ça.
 
   weather-with-faire:
     pattern: "^ (aujourd'hui (,)) [il est] {weather = chaud/froid} dehors"
+    unless: dehors ... dedans
     replacement: il fait
     reason: 'Weather takes *faire*: *il fait {weather}*.'
     lesson: faire
     wrong: Il est froid dehors. → Il fait froid dehors.
-    right: Le café est froid aujourd'hui.
+    right: Le café est froid aujourd'hui. | Il est froid dehors et chaud dedans.
 
   je-m-appelle:
     pattern: "^ (bonjour/salut/) (,) [je m'appelle (est/suis)/je suis m'appelle/je m'(appele/apelle/appel/apele)] {word}"
@@ -204,11 +224,17 @@ rules:
       - "(je/j'/tu/nous/vous) [{verb = cherche/cherches/cherchons/cherchez} pour] (un/une/mes/la/le) (hôtel/restaurant/appartement/travail/clés/gare/pharmacie)"
       - "(j'/tu/nous/vous) [{verb = attends/attendons/attendez} pour] (le/un/mon) (bus/train/taxi/métro)"
       - "[{verb = écoute/écoutes/écoutons/écoutez/écouter} à] (la/de la) musique"
+    unless:
+      - pour le travail
+      - pour {word} {noun} (un/une/des)
     replacement: '{verb}'
     reason: '*{verb}* takes its object directly, with no preposition.'
     lesson: verbs-with-a-and-de
     wrong: J'attends pour le bus. → J'attends le bus.
-    right: J'attends pour payer. | Je cherche pour mon frère.
+    right: >
+      J'attends pour payer. |
+      Je cherche pour mon frère. |
+      Je cherche pour le travail un ordinateur.
 
   playing-a-sport:
     pattern: '(je/tu/il/elle/on/nous/vous/ils/elles/aime/adore) [{verb = joue/joues/jouons/jouez/jouent/jouer} (le/du/)] {sport = tennis/football/foot/basket/golf/rugby/volley/hockey} (@clause-end/et/avec/le/tous)'
@@ -226,14 +252,6 @@ rules:
     wrong: J'ai beaucoup chats. → J'ai beaucoup de chats.
     right: Il a beaucoup marché. | Je mange beaucoup dimanche.
 
-  c-est-before-article:
-    pattern: "^ [il est/elle est] (un/une) (bon/bonne/) {noun: person-noun} (@clause-end/très)"
-    replacement: c'est
-    reason: "Before a determiner and a noun such as *{noun}*, use *c'est*."
-    lesson: cest-vs-il-est
-    wrong: Il est un étudiant. → C'est un étudiant.
-    right: Il est étudiant. | Il est une heure.
-
   participle-after-etre:
     pattern: "@clause-start {subject = elle/ils/elles} (est/sont/n'est pas/ne sont pas) [{masculine-participle}]"
     unless: [elle (ne) sont, "(ils/elles) (n') est"]
@@ -245,9 +263,11 @@ rules:
 
   chez-with-person:
     pattern: (vais/vas/va/allons/allez/vont/aller/allé/allée) [au] {noun = médecin/dentiste/coiffeur/docteur}
-    unless: (prix/argent/mérite) va
+    unless:
+      - (prix/argent/mérite/reconnaissance) va
+      - (ce/cet/cette) {noun !person-noun} va
     replacement: chez le
     reason: 'Going to a person takes *chez*: *chez le {noun}*.'
     lesson: prepositions-of-place
     wrong: Je vais au médecin. → Je vais chez le médecin.
-    right: Je parle au médecin.
+    right: Je parle au médecin. | Ce chapeau va au docteur.

@@ -1,4 +1,12 @@
 # Word classes shared by the French rules.
+
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - « ... »
+  - (on dit/dit-on/on écrit/écrit-on/correct de dire/que veut dire) ... $
+  - différence entre ... ?
+
 sets:
   function-word: >
     à a au aux avant avec après bien bon car ce ces cet chez comme comment contre dans de dedans dehors
@@ -68,6 +76,11 @@ sets:
     petit petite grand grande bon bonne beau belle nouveau nouvelle vieux vieille joli jolie jeune gros
     grosse mauvais mauvaise premier première dernier dernière autre extrême suprême pareil secret
     discret complet net violet muet cadet inquiet concret
+  color: vert bleu gris noir blanc rouge jaune rose orange marron violet beige or argent
+  # In a sentence with one of these, a word may be mentioned rather than used.
+  grammar-term: >
+    mot verbe pronom article forme terminaison conjugaison conjugue conjuguer participe pluriel singulier
+    masculin féminin contraire sens formel informel
 
 tables:
   gender:
@@ -115,3 +128,6 @@ patterns:
   have: ai/as/a/avons/avez/ont/avais/avait
   # After these words, le, la and les cannot be pronouns before a verb.
   noun-position: ^/dans/sur/sous/avec/chez/est/sont/@have/aime/aimes/adore/déteste/préfère/voici/voilà
+  mention-predicate: est (un/une/le/la/plus/) {grammar-term}/est plus poli
+  # Adjectives that name a mixed colour are invariable.
+  color-list: '{color} (et/,) {color}'

@@ -40,6 +40,9 @@ rules:
       - de (il/ils/on)
       - ^ {finite-verb} (le/la) {word !noun}
       - (sur/mot/pour) (ce/le/la/de/que/je) est
+      - (le/la/de/que/je/ne/me/te/se) @mention-predicate
+      - (conjugaison/participe/pluriel/singulier/féminin/masculin/contraire/sens) de
+      - (laisse/laissez/fais/faites) (le/la) {infinitive-shaped !noun}
     replacement: '{elided(first)}{next}'
     reason: '*{first}* drops its vowel before the vowel sound of *{next}*: *{new}*.'
     lesson: elision
@@ -52,7 +55,10 @@ rules:
       Le héros arrive. |
       Prends-le avec toi. |
       Si elle vient. |
-      La une du journal.
+      La une du journal. |
+      Le est masculin. |
+      Le contraire de avec est sans. |
+      Alors laisse la entrer.
 
   contraction:
     pattern: '[{preposition = à/de} {article = le/les}] ({noun !lexicon.present.infinitive}/{name}/$)'
@@ -68,19 +74,33 @@ rules:
 
   de-after-negation:
     pattern: "(ne/n') {transitive} (pas/jamais) [du/de la/des] {noun !vowel-initial} $"
+    unless:
+      # A question that expects "yes" keeps the article.
+      - pas ... ?
     replacement: de
     reason: 'After a negation, *{old}* becomes *de*: *de {noun}*.'
     lesson: de-after-negation
     wrong: Je n'ai pas du pain. → Je n'ai pas de pain.
-    right: Ce n'est pas du pain. | Je ne bois pas du vin, mais du jus. | Je n'ai pas du tout faim.
+    right: >
+      Ce n'est pas du pain. |
+      Je ne bois pas du vin, mais du jus. |
+      Je n'ai pas du tout faim. |
+      Tu n'as pas du sucre ?
 
   de-after-quantity:
     pattern: '(@have/mange/bois) {quantity} [du/des/de la] {noun !vowel-initial} (@clause-end/et/ici)'
+    unless:
+      - en @have assez
+      - trop de la chance
     replacement: de
     reason: 'A quantity takes plain *de*: *{quantity} de {noun}*.'
     lesson: partitive-articles
     wrong: J'ai beaucoup des livres. → J'ai beaucoup de livres.
-    right: Je parle beaucoup des films. | J'ai beaucoup des livres que tu aimes.
+    right: >
+      Je parle beaucoup des films. |
+      J'ai beaucoup des livres que tu aimes. |
+      J'en ai assez de la pluie. |
+      J'ai trop de la chance.
 
   preposition-with-place:
     pattern:
@@ -104,8 +124,11 @@ rules:
 
   stressed-pronoun:
     pattern: '{preposition = avec/pour/chez/sans} [je/tu/il/ils] @clause-end'
+    unless:
+      - ({grammar-term}/dire/dit/écrit) ... (avec/pour/sans)
+      - (je/tu/il/ils) ... ({grammar-term}/on (dit/met/écrit))
     replacement: '{stressed(old)}'
     reason: After *{preposition}*, *{old}* becomes *{new}*.
     lesson: stressed-pronouns
     wrong: Je viens avec tu. → Je viens avec toi.
-    right: Je viens avec elle.
+    right: Je viens avec elle. | Comment on conjugue avec tu ? | Avec il, on met un t.

@@ -1,3 +1,8 @@
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - ^ ... सही है (या/?)
+
 sets:
   masculine-noun:
     words: '@pack.noun.m'
@@ -25,6 +30,10 @@ tables:
   copula: मैं>हूँ हम>हैं आप>हैं तुम>हो
   joined-pronoun: मैं+को>मुझे मैं+से>मुझसे वह+को>उसे वह+से>उससे वह+ने>उसने यह+को>इसे यह+में>इसमें वह+में>उसमें
 
+patterns:
+  # What follows a word that is mentioned rather than used.
+  mention: (का/के) (मतलब/अर्थ/बहुवचन)/से वाक्य/(को/में) ... (कहते/फ़र्क/फर्क/अंतर)
+
 rules:
   feminine-agreement:
     pattern: '[{feminine}] {noun: feminine-noun} ($/है/थी/कहाँ/यहाँ/बहुत/अच्छी/में/पर)'
@@ -40,12 +49,14 @@ rules:
 
   masculine-agreement:
     pattern: '[{masculine}] {noun: masculine-noun} ($/है/था/कहाँ है/{word !noun !postposition} है $)'
-    unless: ['से {masculine}']
+    unless:
+      - से {masculine}
+      - '{masculine-noun} {word habitual-shaped}'
     replacement: '{masculine(old)}'
     reason: '*{noun}* is masculine, so it takes *{new}*, not *{old}*.'
     lesson: possessives
     wrong: यह मेरी घर है। → यह मेरा घर है।
-    right: वह मेरी दोस्त है। | यह मेरी घर की चाबी है।
+    right: वह मेरी दोस्त है। | यह मेरी घर की चाबी है। | बड़ी काम करती है।
 
   ergative:
     pattern: '^ [{ergative}] (कल/आज/) ((चाय/कॉफ़ी) {verb = पी}/(पानी/दूध) {verb = पिया}/(खाना/आम/केला) {verb = खाया}/रोटी {verb = खाई}/किताब {verb = पढ़ी}/काम {verb = किया}) $'
@@ -61,11 +72,17 @@ rules:
       - '{oblique-possessive} {oblique}'
       - (बड़ा/छोटा/नया/पुराना/अच्छा/अगला/पिछला/आधा) {oblique}
       - '{oblique} का {oblique}'
+      - '@mention'
     replacement: '{oblique(old)}'
     reason: Before *{postposition}*, *{old}* becomes *{new}*.
     lesson: oblique-case
     wrong: वह कमरा में है। → वह कमरे में है।
-    right: पिता को बुलाओ। | कमरा बड़ा है।
+    right: >
+      पिता को बुलाओ। |
+      कमरा बड़ा है। |
+      कमरा का मतलब क्या है? |
+      कुत्ता को अंग्रेज़ी में क्या कहते हैं? |
+      कमरा में सही है या कमरे में?
 
   oblique-phrase:
     pattern: '[{possessive: oblique-possessive} {noun: oblique}] {postposition = में/से/को/ने/का/के}'
@@ -99,14 +116,6 @@ rules:
     wrong: मैं ठीक है। → मैं ठीक हूँ।
     right: मैं ठीक हूं। | आप कैसे हो?
 
-  verb-last:
-    pattern: '^ मैं [{verb = हूँ/हूं} ({count = एक}) {role}] $'
-    replacement: '{count} {role} {verb}'
-    reason: In a plain sentence the verb *{verb}* comes last.
-    lesson: hona-and-word-order
-    wrong: मैं हूँ छात्र। → मैं छात्र हूँ।
-    right: मैं हूँ ना।
-
   having:
     pattern: '^ [मुझे] (एक) {noun: possession} (नहीं) है $'
     replacement: मेरे पास
@@ -125,8 +134,9 @@ rules:
 
   pronoun-with-postposition:
     pattern: '[{pronoun = मैं/वह/यह} {postposition}]'
+    unless: '@mention'
     replacement: '{joined-pronoun(pronoun, postposition)}'
     reason: '*{pronoun}* changes its form with *{postposition}*: *{new}*.'
     lesson: postpositions
     wrong: वह ने खाना खाया। → उसने खाना खाया।
-    right: वह घर में है।
+    right: वह घर में है। | यह और वह में क्या अंतर है?

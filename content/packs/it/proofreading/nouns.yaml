@@ -1,5 +1,11 @@
 capitalizedWords: polite-pronoun
 
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - « ... »
+  - (si dice/si scrive/è corretto/cosa significa) ... $
+
 sets:
   polite-pronoun: lei
   # Nouns with two genders, and words that are more often something else.
@@ -39,6 +45,8 @@ sets:
   relative: >
     madre padre fratello sorella figlio figlia marito moglie nonno nonna zio zia cugino cugina mamma papà
     suocero suocera cognato cognata
+  # Verbs after which su means "up".
+  phrasal-verb: { matching: '^(vado$|vai$|tir|port|mett|mess|butt|vien|ven[gi])' }
 
 tables:
   plural:
@@ -101,6 +109,10 @@ rules:
       - (i/gli/le) {singular-noun}
       - (sono/sei/lui è/lei è) {article} {person-noun}
       - '{article} {class} {class !verb-like}'
+      - (all'/dall'/n'è) (uno/una)
+      # An object pronoun that starts the main clause.
+      - (se/che/quando) ({word}) (piace/piacciono/ho/hai/ha) (lo/la/le/gli) {verb-like}
+      - (porta a porta/faccia a faccia/testa a testa)
     replacement: '{article(old, class(noun), onset(noun))}'
     reason: '*{noun}* is {class-name(class(noun))} and takes *{new}*, not *{old}*.'
     lesson: noun-gender
@@ -108,7 +120,15 @@ rules:
       La problema è grande. → Il problema è grande. |
       Ho un casa. → Ho una casa. |
       I amici arrivano. → Gli amici arrivano.
-    right: La porto io. | Le uova e la mano. | Lo cucina lui.
+    right: >
+      La porto io. |
+      Le uova e la mano. |
+      Lo cucina lui. |
+      Ci vediamo all'una sabato. |
+      Ce n'è uno domenica. |
+      Se ti piace la regalo a te. |
+      È un faccia a faccia. |
+      Si dice il problema o la problema?
 
   elided-article:
     pattern: '[{article = il/lo/la} {noun: vowel-initial singular-noun !verb-like}]'
@@ -128,12 +148,14 @@ rules:
 
   number-and-noun:
     pattern: '(^/ho/hai/ha/abbiamo/hanno/sono/vorrei/prendo/compro/per/da/con/tra/fra) @number [{noun: plural class !verb-like}]'
-    unless: '@number (signore/signora/signorina/taglia/colore/numero/mattina/sera/sabato/domenica)'
+    unless:
+      - '@number (signore/signora/signorina/taglia/colore/numero/mattina/sera/sabato/domenica)'
+      - per @number {word} (inclusa/incluso/compresa/compreso)
     replacement: '{plural(noun)}'
     reason: 'After *{number}* the noun is plural: *{new}*, not *{old}*.'
     lesson: plurals
     wrong: Ho due gatto. → Ho due gatti. | Ho 20 anno. → Ho 20 anni.
-    right: Alle tre lavoro. | Vorrei due caffè.
+    right: Alle tre lavoro. | Vorrei due caffè. | Una camera per due colazione inclusa.
 
   adjective-and-noun:
     pattern:
@@ -144,11 +166,16 @@ rules:
       - '{class !singular-noun} {quality} (e/,) {word}'
       - (sera/mattina/notte/domenica/sabato/settimana/volta/giorno/estate) è
       - sono {article} {word} (stanco/stanca/contento/contenta)
+      - (lingua è italiano/parola è)
     replacement: '{quality(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: Le case bello. → Le case belle. | La pizza è buono. → La pizza è buona.
-    right: Ho una borsa rosso scuro. | La sera è stanco.
+    right: >
+      Ho una borsa rosso scuro. |
+      La sera è stanco. |
+      La mia lingua è italiano. |
+      La parola è bello.
 
   article-before-possessive:
     pattern:
@@ -165,9 +192,13 @@ rules:
 
   articulated-preposition:
     pattern: '[{preposition: preposition-stem} {article: article-ending}] {class}'
-    unless: (in/là/lì/più/qui/vado/vai/tira/tiro/tirare/porta/porto/metti/metto/mettere/messo/tirato) su
+    unless:
+      - (in/là/lì/più/qui/{phrasal-verb}) su
+      - ^ su ... !
+      # Dà typed without its accent.
+      - (mi/ti/gli/le/ci/vi/non/lui/lei) da
     replacement: '{preposition-stem(preposition)}{article-ending(article)}'
     reason: '*{preposition}* and *{article}* join into *{new}*.'
     lesson: articulated-prepositions
     wrong: Vado a il mercato. → Vado al mercato.
-    right: Vengo con il treno. | Metto su il caffè.
+    right: Vengo con il treno. | Metto su il caffè. | Portiamo su le valigie. | Su le mani!

@@ -41,21 +41,23 @@ rules:
     pattern:
       - '^ {subject = lui/lei} (non) [ha {participle: participle-stem}]'
       - '[{subject = abbiamo/avete/hanno} {participle: participle-stem}]'
+    unless: (partito politico/stato civile)
     replacement: '{essere(subject)} {participle-stem(participle)}{participle-ending(subject)}'
     reason: '*{participle}* takes *essere* and agrees with the subject: *{new}*.'
     lesson: past-with-essere
     wrong: >
       Lei ha andato a Roma. → Lei è andata a Roma. |
       Abbiamo andato al mare. → Siamo andati al mare.
-    right: Lei ha mangiato.
+    right: Lei ha mangiato. | Non hanno partito politico.
 
   auxiliary-essere:
     pattern: '[ho/hai] {participle: participle-stem}'
+    unless: (partito politico/stato civile)
     replacement: '{essere(old)}'
     reason: '*{participle}* forms its past with *essere*: *{new}*, not *{old}*.'
     lesson: past-with-essere
     wrong: Ho andato a casa. → Sono andato a casa.
-    right: Ho camminato molto.
+    right: Ho camminato molto. | Non ho partito politico.
 
   liking-several-things:
     pattern: '(mi/ti/gli/le/ci/vi) [piace] (molto) (i/gli/le) {noun: class !singular-noun !time-plural}'
@@ -89,8 +91,10 @@ rules:
       - tu ... !
       - tu {word} (pure/e/che/,)
       - (lui/lei/tu/voi/noi) (non) (so/credo/penso)
+      # These are also commands.
+      - tu (parla/mangia/lavora/studia)
     replacement: '{lexicon.present(verb, person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: present-are
     wrong: Io parla italiano. → Io parlo italiano.
-    right: Io è da ieri che aspetto. | Lui credo sia qui.
+    right: Io è da ieri che aspetto. | Lui credo sia qui. | Tu parla piano.

@@ -1,3 +1,8 @@
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - ^ ... (맞아요/맞나요/틀려요) ?
+
 # With `decomposed`, a syllable is tested as its jamo; U+11A8 to U+11C2 are the final consonants.
 sets:
   noun: '@pack.noun 한국 미국 한국어 영어 서울 공부 운동 요리 수업 시험 엄마 아빠 컴퓨터 전화 라면 주스 저 이것 그것'
@@ -9,6 +14,8 @@ sets:
   place: 집 학교 도서관 식당 회사 공원 카페 방 교실
   request: 주세요
   action-noun: 공부 운동 요리 청소 전화 숙제 일
+  # Verbs that follow 와, "come".
+  auxiliary: { matching: ^(봤|봐|본$|보세|있|줘|주세) }
 
 tables:
   after-consonant: 를>을 는>은 가>이 와>과
@@ -30,7 +37,7 @@ rules:
     reason: '*{noun}* ends in a consonant, so it takes *을*, not *를*.'
     lesson: object-particle
     wrong: 책를 읽어요. → 책을 읽어요.
-    right: 커피를 마셔요.
+    right: 커피를 마셔요. | 책를 맞아요?
 
   object-particle-after-vowel:
     pattern: '[{noun: open-noun}을]'
@@ -46,12 +53,14 @@ rules:
       - '[{noun: closed-noun long-noun}{particle = 는/와}]'
       - '[{noun = 책/집/밥/돈/옷}{particle = 는/와}]'
       - '[{noun = 책/밥/돈/옷/학생/선생님/사람/이름/동생/가족/시간/가방/음식/부모님}{particle = 가}]'
-    unless: '{noun}와 $'
+    unless:
+      - '{noun}와 $'
+      - '{noun}와 {auxiliary}'
     replacement: '{noun}{after-consonant(particle)}'
     reason: '*{noun}* ends in a consonant, so it takes *{after-consonant(particle)}*, not *{particle}*.'
     lesson: topic-particle
     wrong: 선생님는 바빠요. → 선생님은 바빠요.
-    right: 먹는 것을 좋아해요. | 그는 여행가예요.
+    right: 먹는 것을 좋아해요. | 그는 여행가예요. | 한국와 봤어?
 
   particle-after-vowel:
     pattern: '[{noun: open-noun}{particle = 은/이}]'
@@ -70,12 +79,13 @@ rules:
     right: 고양이예요. | 친구예요.
 
   who-as-subject:
-    pattern: ['^ [누구는] {word} ?', '^ [누구는] (왔어요/와요/있어요/했어요) $', '[누구가]']
+    pattern: ['^ [누구는] (왔어요/와요/있어요/했어요) $', '[누구가]']
+    unless: 누구가 (무슨/뭐예요)
     replacement: 누가
     reason: '"Who" as a subject is *누가*, not *{old}*.'
     lesson: question-words
     wrong: 누구는 왔어요? → 누가 왔어요?
-    right: 누구는 가고 누구는 안 가요.
+    right: 누구는 가고 누구는 안 가요. | 누구는 몰라? | 누구가 무슨 뜻이에요?
 
   place-of-action:
     pattern: '[{place}에] ({noun}(을/를)) {verb = 공부해요/공부했어요/공부합니다/운동해요/운동했어요/먹어요/먹었어요/마셔요/읽어요/놀아요}'
@@ -103,12 +113,15 @@ rules:
 
   number-before-counter:
     pattern: '[{counting-form}] {counter = 개/명/살/시/잔/마리/권/병}(을/를/이/가/에/이에요/예요/만/)'
-    unless: [(중/다/하나/둘) (하나/둘) (개/병/살/시), '(하나/둘/셋/넷) (살 {word}/병(에/이)/잔 {word !request})']
+    unless:
+      - (중/다/하나/둘) (하나/둘) (개/병/살/시)
+      - (하나/둘/셋/넷) (살 {word}/병(에/이)/잔 {word !request})
+      - (우리/저희/너희) (둘/셋/넷)
     replacement: '{counting-form(old)}'
     reason: '*{old}* shortens to *{new}* before the counter *{counter}*.'
     lesson: native-numbers
     wrong: 사과 둘 개 주세요. → 사과 두 개 주세요.
-    right: 사과 하나 주세요. | 하나 살 거예요.
+    right: 사과 하나 주세요. | 하나 살 거예요. | 우리 둘 개 키워요. | 너희 둘 살이 빠졌네.
 
   b-irregular:
     pattern: '[{stem: b-irregular}{ending = 요/서}]'
@@ -128,9 +141,12 @@ rules:
 
   negating-hada:
     pattern: '[안 {noun: action-noun}{verb = 해요/했어요/합니다/했습니다/해}]'
-    unless: '{place} 안'
+    unless:
+      - '{place} 안'
+      # 안 can mean "the inside".
+      - '{word} 안 청소(해요/했어요/합니다/했습니다/해)'
     replacement: '{noun} 안 {verb}'
     reason: '*안* goes between *{noun}* and *{verb}*.'
     lesson: negation
     wrong: 안 공부해요. → 공부 안 해요.
-    right: 안 좋아해요.
+    right: 안 좋아해요. | 냉장고 안 청소했어요.

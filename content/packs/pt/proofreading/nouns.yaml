@@ -1,3 +1,9 @@
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - « ... »
+  - (se diz/diz-se/se escreve/escreve-se/o correto é/o certo é/que significa) ... $
+
 sets:
   masculine-noun:
     words: >
@@ -17,7 +23,7 @@ sets:
   # Nouns whose article tells the sex of the person meant.
   person-noun: amigo amiga menino menina professor professora médico filho filha tio tia primo prima vizinho namorada homem mulher
   ambiguous-determiner: a nos esta estas nossa
-  infinitive-shaped: { matching: '[aeiô]r(em)?$' }
+  infinitive-shaped: { matching: '([aeiô]r(em|mos)?|[áê]-l[oa]s?)$' }
   time-noun: dia noite manhã tarde semana mês ano sábado domingo vez hora
 
 tables:
@@ -99,6 +105,8 @@ rules:
       - ^ a (caminho/trabalho/prazo/tempo)
       - da (dinheiro/tempo/conselho/conselhos/jeito/prejuízo/aulas/leite)
       - '{determiner} (tamanho/número) {word !pack.text}'
+      # Dá typed without its accent.
+      - (isso/não/me/te/ele/ela/você) da
     replacement: '{determiner(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so it takes *{new}*, not *{old}*.'
     lesson: noun-gender
@@ -106,7 +114,7 @@ rules:
       Tenho dois casas. → Tenho duas casas. |
       A problema é grande. → O problema é grande. |
       Meu mãe canta. → Minha mãe canta.
-    right: Viajo a trabalho. | Cheguei a tempo. | Ele nos conta tudo.
+    right: Viajo a trabalho. | Cheguei a tempo. | Ele nos conta tudo. | Se diz um casa ou uma casa?
 
   adjective-and-noun:
     pattern:
@@ -116,11 +124,13 @@ rules:
     unless:
       - (no/na/nos/nas/do/da/dos/das) {class}
       - '{class !singular-noun} {adjective} (e/,) {word}'
+      - (preto/branco/vermelho/amarelo) e (preto/branco/vermelho/amarelo/azul/verde)
+      - palavra é
     replacement: '{adjective(old, class(noun))}'
     reason: '*{noun}* is {class-name(class(noun))}, so its adjective is *{new}*, not *{old}*.'
     lesson: adjective-agreement
     wrong: A casa é bonito. → A casa é bonita.
-    right: Cerveja é bom. | Na praia é bom.
+    right: Cerveja é bom. | Na praia é bom. | Tenho uma foto preto e branco. | A palavra é bonito.
 
   contraction:
     pattern: '[{preposition = em/de/a/por} {article = o/a/os/as}] ({class}/{name}/meu/minha/seu/sua/$)'
@@ -133,4 +143,4 @@ rules:
     reason: '*{preposition}* and *{article}* join into *{new}*.'
     lesson: contractions
     wrong: Moro em o Brasil. → Moro no Brasil. | Gosto de a praia. → Gosto da praia.
-    right: Saí antes de o filme começar. | Gosto de o ver.
+    right: Saí antes de o filme começar. | Gosto de o ver. | Saí antes de o professor chamá-lo.

@@ -43,11 +43,12 @@ rules:
     pattern:
       - '[sou/estou/somos] @number anos (@clause-end/de idade)'
       - ^ (ele/ela/você) [é] @number anos @clause-end
+    unless: estou @number anos ,
     replacement: '{ter(old)}'
     reason: 'Age is something you have in Portuguese: *{new}*, not *{old}*.'
     lesson: ter-and-numbers
     wrong: Sou 20 anos. → Tenho 20 anos.
-    right: Sou dois anos mais velho. | Estou com 20 anos.
+    right: Sou dois anos mais velho. | Estou com 20 anos. | Estou dois anos, depois volto.
 
   gostar-de:
     pattern: '(^/,/mas) (eu/você/ele/ela/nós/eles/) (não/também/) [(gosto/gosta/gostamos/gostam) (muito)] ({next: class !time-noun}/{next: infinitive})'
@@ -79,9 +80,24 @@ rules:
     pattern:
       - '^ {pronoun: person} (não/também/) [{present}]'
       - ^ a {pronoun = gente} (não) [{present}]
-    unless: ['^ gente', 'é (que/quem)', '{word} (tem/é) ... que {word} {word}', 'pode ser']
+    unless:
+      - ^ gente
+      - é (que/quem)
+      - '{word} (tem/é) ... que {word} {word}'
+      - pode ser
+      # The pronoun is a topic or a mentioned word.
+      - é (melhor/a {word} vez/(um) (pronome/plural/singular))
+      - sou eu
+      - (ele/ela/você/eles/elas/vocês) (não) (quero/tenho certeza (de)) que
+      - tem (hora/horas/dia/dias) que
     replacement: '{present(old, person(pronoun))}'
     reason: With *{pronoun}* the verb is *{new}*, not *{old}*.
     lesson: present-ar
     wrong: Eu fala inglês. → Eu falo inglês. | A gente vamos. → A gente vai.
-    right: Eu é que sei. | Gente, vamos!
+    right: >
+      Eu é que sei. |
+      Gente, vamos! |
+      Eu é a primeira vez. |
+      Ele sou eu. |
+      Ela tenho certeza que vem. |
+      Nós é plural.

@@ -1,3 +1,9 @@
+# A quotation or a question about usage may cite a wrong form on purpose.
+unless:
+  - '" ... "'
+  - hangisi doğru ... $
+  - ^ ... (doğru mu/hangisi doğru/ne demek)
+
 sets:
   noun: '@pack.noun kalem kuş ağaç sınıf park market otel'
   # Loanwords with a back vowel and front suffixes, and stems that a suffix turns into another word.
@@ -28,7 +34,7 @@ tables:
   dative: beni>bana seni>sana onu>ona bizi>bize sizi>size
   question-ending: sun>musun sunuz>musunuz um>muyum uz>muyuz
   aorist: >
-    geler>gelir gelerim>gelirim alar>alır alarım>alırım bilerim>bilirim bular>bulur bularım>bulurum
+    geler>gelir gelerim>gelirim alar>alır alarım>alırım bilerim>bilirim
     görer>görür görerim>görürüm kalar>kalır kalarım>kalırım olar>olur olarım>olurum verer>verir
     vererim>veririm durar>durur vurar>vurur öler>ölür varar>varır
 
@@ -68,11 +74,21 @@ rules:
       - '{word} (altı/yedi/kaç) (çocuklar/arkadaşlar/kızlar)'
       - (kardeşler/arkadaşlar) ($/,)
       - '{genitive} altı'
+      # The plural ending can mean "they are".
+      - ^ onlar ... {singular} $
+      - kardeşler (ve/ama/biliyor)
+      - ({noun}/yaş/yer) altı
+      - üç aylar
     replacement: '{singular(noun)}'
     reason: 'After *{number}* the noun stays singular: *{number} {new}*.'
     lesson: numbers
     wrong: İki kitaplar aldım. → İki kitap aldım.
-    right: Onlar üç kardeşler.
+    right: >
+      Onlar üç kardeşler. |
+      Onlar iki öğrenciler. |
+      Kaç kardeşler biliyor musun? |
+      On sekiz yaş altı öğrenciler giremez. |
+      Üç aylar başladı.
 
   verb-last:
     pattern: '^ (ben) [{verb = istiyorum/içiyorum} ({count = bir}) {object: food}] $'
@@ -129,7 +145,7 @@ rules:
     reason: 'The last consonant of the stem softens before a vowel: *{new}*, not *{old}*.'
     lesson: consonant-softening
     wrong: Kitapı okudum. → Kitabı okudum.
-    right: Sütü içtim.
+    right: Sütü içtim. | Hangisi doğru, kitapı mı kitabı mı?
 
   definite-object:
     pattern: '^ (ben) {demonstrative = bu/şu} [{noun = kitap/çay/kahve/elma/araba/ev/çorba/çanta/şehir}] (okudum/okuyorum/içtim/yedim/aldım/gördüm/seviyorum/sevdim/beğendim/istiyorum) $'
@@ -141,9 +157,8 @@ rules:
 
   irregular-aorist:
     pattern: '[{aorist}] $'
-    unless: (una/çamura/sosa/kana) bular(ım)
     replacement: '{aorist(old)}'
     reason: 'This short verb has an irregular aorist vowel: *{new}*, not *{old}*.'
     lesson: aorist
     wrong: Her gün geler. → Her gün gelir.
-    right: Her gün gider.
+    right: Her gün gider. | Tavuğu yumurtaya bularım.
