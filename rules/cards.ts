@@ -91,8 +91,10 @@ export function buildDeck(pack: Pack, cards: readonly MistakeCard[], today: Loca
   const latestValidDate = addDays(today, LAST_INTERVAL_DAYS + MAX_TRAVEL_DAY_SHIFT);
   const isDue = (card: MistakeCard): boolean =>
     card.dueDate <= today || card.dueDate > latestValidDate;
+  const canBeAsked = (card: MistakeCard): boolean =>
+    'original' in card.source || findCardExercise(pack, card) !== undefined;
   const activeCards = cards
-    .filter((card) => !card.isRetired && findCardExercise(pack, card))
+    .filter((card) => !card.isRetired && canBeAsked(card))
     .sort((first, second) => compareText(first.dueDate, second.dueDate));
   return { due: activeCards.filter(isDue), upcoming: activeCards.filter((card) => !isDue(card)) };
 }

@@ -58,15 +58,15 @@ export class Collection<T> {
   /** Loads pages from the end until `minRecordCount` records, or all of them, are loaded. */
   load(minRecordCount = Infinity): Promise<T[]> {
     return this.database.transact(async () => {
-      const pageSchema = z.array(this.recordSchema);
       const positions = (this.unloadedPositions ??= this.listStoredPositions());
-      let recordCount = this.getRecords().length;
-      for (const position of [...positions].reverse()) {
-        if (recordCount >= minRecordCount) break;
-        const records = await this.database.read(this.getKey(position), pageSchema);
-        positions.pop();
-        if (records) this.pages = [{ position, records }, ...this.pages];
-        recordCount += records?.length ?? 0;
+      // A full load reads all pages at once. A partial one cannot know how many it needs.
+      const batchSize = minRecordCount === Infinity ? positions.length : 1;
+      while (positions.length > 0 && this.getRecords().length < minRecordCount) {
+        const pages = await Promise.all(
+          positions.slice(-batchSize).map((position) => this.readPage(position)),
+        );
+        positions.splice(-batchSize);
+        this.pages = [...pages.filter((page) => page.records.length > 0), ...this.pages];
       }
       return this.getRecords();
     });
@@ -131,6 +131,11 @@ export class Collection<T> {
     }
     replaceRecord(removeId, () => []);
     return pages;
+  }
+
+  private async readPage(position: number): Promise<Page<T>> {
+    const records = await this.database.read(this.getKey(position), z.array(this.recordSchema));
+    return { position, records: records ?? [] };
   }
 
   private listStoredPositions(): number[] {

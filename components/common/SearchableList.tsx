@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
@@ -14,17 +13,10 @@ interface Props<T> {
   searchLabel: string;
   index: SearchIndex<T>;
   items: readonly T[];
-  getKey: (item: T) => string;
   renderItem: (item: T) => ReactElement;
 }
 
-export function SearchableList<T>({
-  searchLabel,
-  index,
-  items,
-  getKey,
-  renderItem,
-}: Props<T>): ReactNode {
+export function SearchableList<T>({ searchLabel, index, items, renderItem }: Props<T>): ReactNode {
   const { query, matches } = useSearch(index, items);
   return (
     <>
@@ -39,9 +31,11 @@ export function SearchableList<T>({
           returnKeyType="search"
         />
       </View>
-      <FlashList
+      {/* FlashList throws when a row reports its layout after a keystroke has shortened the data. */}
+      <FlatList
         data={matches}
-        keyExtractor={getKey}
+        // Keys by position let a keystroke update the rows instead of remounting them.
+        keyExtractor={(_item, position) => String(position)}
         renderItem={({ item }) => renderItem(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
@@ -53,8 +47,7 @@ export function SearchableList<T>({
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        // Otherwise a new first item would be added above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={3}
       />
     </>
   );

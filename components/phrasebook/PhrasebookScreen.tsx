@@ -95,7 +95,7 @@ function Phrasebook({ store }: { store: PhraseStore }): ReactNode {
             searchLabel="Search phrases"
             index={searchIndex}
             items={phrases}
-            getKey={(entry) => entry.id}
+
             renderItem={(entry) => (
               <PhraseRow entry={entry} onEdit={setEditedEntry} onDelete={deleteWithUndo} />
             )}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { ChipGroup } from '@/components/common/ChipGroup';
@@ -71,7 +70,7 @@ export function PracticeScreen(): ReactNode {
   );
   return (
     <Screen title="Practice" subtitle={language.englishName} hasOwnScrolling>
-      <FlashList
+      <FlatList
         data={listScenariosUpTo(pack, level)}
         keyExtractor={(scenario) => scenario.id}
         renderItem={({ item }) => (
@@ -82,7 +81,7 @@ export function PracticeScreen(): ReactNode {
           />
         )}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={3}
       />
     </Screen>
   );

@@ -47,7 +47,7 @@ export function PastWordsScreen(): ReactNode {
         searchLabel="Search past words"
         index={createSearchIndex((entry: DailyWord) => getSearchText(pack, entry))}
         items={entries}
-        getKey={(entry) => entry.date}
+
         renderItem={({ date, word, meaning }) => (
           <Row
             title={<TargetText text={word} isBold style={styles.word} />}

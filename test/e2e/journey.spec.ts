@@ -17,7 +17,7 @@ import {
   REPLY_TRANSLATION,
   sendAndWaitForReply,
   startScenario,
-} from './chat/support';
+} from './support/chat';
 import { expect, test } from './support/fixtures';
 import { installVoices } from './support/speech';
 
