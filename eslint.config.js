@@ -49,6 +49,8 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-empty': 'error',
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-restricted-imports': ['error', { patterns: [PARENT_IMPORT] }],
       '@typescript-eslint/no-explicit-any': 'error',
       'import/order': [

@@ -25,14 +25,22 @@ function listAnswerTiles({ id, answers }: Exercise, tiles: string[]): string[] {
 }
 
 /** Enters an answer without checking it, using tiles wherever the exercise has them. */
-export async function enterAnswer(page: Page, exercise: Exercise, outcome: 'right' | 'wrong' = 'right'): Promise<void> {
+export async function enterAnswer(
+  page: Page,
+  exercise: Exercise,
+  outcome: 'right' | 'wrong' = 'right',
+): Promise<void> {
   const options = exercise.options ?? exercise.tiles;
   if (!options) {
-    return page.getByRole('textbox', { name: /^Your answer/ }).fill(outcome === 'right' ? (exercise.answers[0] ?? '') : 'xyz');
+    return page
+      .getByRole('textbox', { name: /^Your answer/ })
+      .fill(outcome === 'right' ? (exercise.answers[0] ?? '') : 'xyz');
   }
   if (exercise.type === 'choice') {
     // The pack lists the right option first.
-    return page.getByRole('radio', { name: options[outcome === 'right' ? 0 : 1], exact: true }).click();
+    return page
+      .getByRole('radio', { name: options[outcome === 'right' ? 0 : 1], exact: true })
+      .click();
   }
   const bank = page.getByRole('group', { name: 'Tiles' });
   for (const tile of outcome === 'right' ? listAnswerTiles(exercise, options) : options.slice(-1)) {
@@ -40,7 +48,11 @@ export async function enterAnswer(page: Page, exercise: Exercise, outcome: 'righ
   }
 }
 
-export async function checkAnswer(page: Page, exercise: Exercise, outcome: 'right' | 'wrong' = 'right'): Promise<void> {
+export async function checkAnswer(
+  page: Page,
+  exercise: Exercise,
+  outcome: 'right' | 'wrong' = 'right',
+): Promise<void> {
   await enterAnswer(page, exercise, outcome);
   await getButton(page, 'Check').click();
   await getVisibleText(page, outcome === 'right' ? 'Correct' : /^Not quite/).waitFor();

@@ -50,8 +50,11 @@ buildSync(prepareFunctionsBundle('functions/index.ts', FUNCTIONS_OUTPUT_DIRECTOR
 checkSources(FUNCTIONS_OUTPUT_DIRECTORY);
 
 if (!process.argv.includes('--functions-only')) {
+  // The Hermes compiler has no build for Linux on Arm.
+  const bytecodeArgs =
+    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   // Metro's cache would keep the EXPO_PUBLIC_ values of an earlier build.
-  runExpo(['export', '--platform', 'all', '--source-maps', '--clear']);
+  runExpo(['export', '--platform', 'all', '--source-maps', '--clear', ...bytecodeArgs]);
   checkSources(APP_OUTPUT_DIRECTORY);
   checkWebEntrySize();
 }

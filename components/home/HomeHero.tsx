@@ -65,7 +65,7 @@ export function HomeHero(): ReactNode {
           onPress={() => router.navigate('/languages')}
           style={styles.switcher}
         >
-          <Flower size={26} color={palette.onHeader} />
+          <Flower size={26} />
           <Label variant="heading" color="onHeader" style={styles.shrinking}>
             {englishName}
           </Label>

@@ -15,7 +15,6 @@ import { SPACING } from '@/constants/theme';
 import { LANGUAGES } from '@/content/languages';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useChooseLanguage } from '@/hooks/use-course';
-import { usePalette } from '@/hooks/use-palette';
 import { useOwnership } from '@/hooks/use-purchases';
 import { getOwnershipState } from '@/rules/access';
 import type { Language } from '@/types/language';
@@ -55,11 +54,10 @@ function LanguageCard({
 }
 
 export function WelcomeScreen(): ReactNode {
-  const palette = usePalette();
   const [chooseLanguage] = useAsyncAction(useChooseLanguage());
   const hero = (
     <VStack gap="sm" style={styles.hero}>
-      <Flower size={64} color={palette.onHeader} />
+      <Flower size={64} />
       <Label role="heading" variant="display" color="onHeader">
         Verbena
       </Label>

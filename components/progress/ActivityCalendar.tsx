@@ -20,7 +20,6 @@ import {
   type LocalDate,
 } from '@/utils/dates';
 
-
 const DAYS_PER_WEEK = 7;
 const STATUS_NAMES = { active: 'studied', shielded: 'covered by a shield' };
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Rect } from 'react-native-svg';
 
 import { Card } from '@/components/common/Card';
 import { Label } from '@/components/common/Label';
@@ -15,12 +14,8 @@ import { listDailyXp, type DailyXp } from '@/rules/activity';
 import { formatDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/format';
 
-
 const DAY_COUNT = 30;
 const LAST_INDEX = DAY_COUNT - 1;
-const CHART_HEIGHT = 120;
-const MIN_BAR_HEIGHT = 3;
-const BAR_GAP = 3;
 
 const describeDay = ({ date, xp }: DailyXp): string =>
   `${formatDate(date, 'ddd D MMM')}: ${formatNumber(xp)} XP`;
@@ -30,7 +25,7 @@ export function XpChart(): ReactNode {
   const today = useToday();
   const days = listDailyXp(useActivityDays(), useLanguage().code, today, DAY_COUNT);
   const [selectedIndex, setSelectedIndex] = useState(LAST_INDEX);
-  const [slotWidth, setSlotWidth] = useState(BAR_GAP);
+  const [chartWidth, setChartWidth] = useState(1);
   const maxXp = Math.max(1, ...days.map((day) => day.xp));
   const totalXp = days.reduce((sum, day) => sum + day.xp, 0);
   const summary =
@@ -42,7 +37,7 @@ export function XpChart(): ReactNode {
   const selectTappedDay = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ x }) =>
-      setSelectedIndex(Math.max(0, Math.min(LAST_INDEX, Math.floor(x / slotWidth)))),
+      setSelectedIndex(Math.max(0, Math.min(LAST_INDEX, Math.floor((DAY_COUNT * x) / chartWidth)))),
     );
 
   return (
@@ -60,27 +55,19 @@ export function XpChart(): ReactNode {
           accessible
           role="img"
           aria-label={`XP in the last ${DAY_COUNT} days. ${summary}.`}
-          onLayout={({ nativeEvent }) =>
-            setSlotWidth(Math.max(BAR_GAP, nativeEvent.layout.width / DAY_COUNT))
-          }
+          onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
+          style={styles.chart}
         >
-          <Svg width="100%" height={CHART_HEIGHT}>
-            {days.map(({ date, xp }, index) => {
-              const height = Math.max(MIN_BAR_HEIGHT, (CHART_HEIGHT * xp) / maxXp);
-              const restingColor = xp > 0 ? palette.chartBar : palette.border;
-              return (
-                <Rect
-                  key={date}
-                  x={index * slotWidth + BAR_GAP / 2}
-                  y={CHART_HEIGHT - height}
-                  width={slotWidth - BAR_GAP}
-                  height={height}
-                  rx={2}
-                  fill={index === selectedIndex ? palette.onPrimarySoft : restingColor}
-                />
-              );
-            })}
-          </Svg>
+          {days.map(({ date, xp }, index) => {
+            const restingColor = xp > 0 ? palette.chartBar : palette.border;
+            const backgroundColor = index === selectedIndex ? palette.onPrimarySoft : restingColor;
+            return (
+              <View
+                key={date}
+                style={[styles.bar, { height: `${(100 * xp) / maxXp}%`, backgroundColor }]}
+              />
+            );
+          })}
         </View>
       </GestureDetector>
       <HStack wraps style={styles.axis}>
@@ -98,5 +85,7 @@ export function XpChart(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: 120 },
+  bar: { flex: 1, minHeight: 3, borderRadius: 2 },
   axis: { justifyContent: 'space-between' },
 });

@@ -11,7 +11,6 @@ import {
 } from '@/test/e2e/support/chat';
 import { installVoices } from '@/test/e2e/support/speech';
 
-
 async function longPressBubble(page: Page, bubble: Locator) {
   await bubble.hover();
   await page.mouse.down();

@@ -15,7 +15,6 @@ import {
 } from '@/test/e2e/support/chat';
 import { installVoices } from '@/test/e2e/support/speech';
 
-
 test('a scenario card shows its setting, partner and goals', async ({ page, launchApp }) => {
   await launchApp({ profile: {}, path: '/practice' });
 

@@ -14,7 +14,6 @@ import {
 } from '@/test/e2e/support/chat';
 import { installVoices } from '@/test/e2e/support/speech';
 
-
 const NO_VOICE_TITLE = 'No voice installed for this language';
 
 test.describe('with a Spanish voice', () => {

@@ -6,7 +6,6 @@ import { expect, test } from '@/test/e2e/support/fixtures';
 import { NOW } from '@/test/e2e/support/progress';
 import { enableReminder, readLastNotifierCall } from '@/test/e2e/support/word';
 
-
 async function deleteAllProgress(page: Page) {
   await getButton(page, /^Delete all progress/).click();
   await getButton(page, 'Delete everything').click();

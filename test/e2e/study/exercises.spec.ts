@@ -6,7 +6,6 @@ import { expect, test } from '@/test/e2e/support/fixtures';
 import { getAnswerField, getVerdict, SMALL_PHONE_VIEWPORT } from '@/test/e2e/support/study';
 import type { ExerciseType } from '@/types/pack';
 
-
 /** From Home, solves the first lesson up to its first exercise of `type`, and returns that one. */
 async function openExercise(page: Page, languageCode: string, type: ExerciseType) {
   const { exercises } = readPack(languageCode).lessons[0];

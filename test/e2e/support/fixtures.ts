@@ -42,7 +42,9 @@ function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
   context.on('console', (message) => {
     // Chromium logs failed requests, and Playwright's own scripts being blocked in the note's frame.
-    const isBrowserNotice = /^(Failed to load resource|Blocked script execution)/.test(message.text());
+    const isBrowserNotice = /^(Failed to load resource|Blocked script execution)/.test(
+      message.text(),
+    );
     if (message.type() === 'error' && !isBrowserNotice) errors.push(message.text());
   });
 }
@@ -93,15 +95,38 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 
   launchApp: async ({ page: defaultPage, backend }, provide) => {
-    await provide(async ({ page = defaultPage, profile, languageCode = 'es', path = '/', now, devSettings } = {}) => {
-      const entries = new Map([[DEV_SETTINGS_KEY, JSON.stringify({ functionsPort: backend.ports.functions, ...devSettings })]]);
-      if (profile) await writeSampleProfile(createMemoryStore(entries), readPack(languageCode), profile, now ?? new Date());
-      // A static file gives access to the origin's storage without starting the app.
-      await page.goto('/metadata.json');
-      await page.evaluate((items) => items.forEach(([key, value]) => localStorage.setItem(key, value)), [...entries]);
-      if (now) await page.clock.install({ time: now });
-      await page.goto(path);
-    });
+    await provide(
+      async ({
+        page = defaultPage,
+        profile,
+        languageCode = 'es',
+        path = '/',
+        now,
+        devSettings,
+      } = {}) => {
+        const entries = new Map([
+          [
+            DEV_SETTINGS_KEY,
+            JSON.stringify({ functionsPort: backend.ports.functions, ...devSettings }),
+          ],
+        ]);
+        if (profile)
+          await writeSampleProfile(
+            createMemoryStore(entries),
+            readPack(languageCode),
+            profile,
+            now ?? new Date(),
+          );
+        // A static file gives access to the origin's storage without starting the app.
+        await page.goto('/metadata.json');
+        await page.evaluate(
+          (items) => items.forEach(([key, value]) => localStorage.setItem(key, value)),
+          [...entries],
+        );
+        if (now) await page.clock.install({ time: now });
+        await page.goto(path);
+      },
+    );
   },
 });
 
