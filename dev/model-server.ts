@@ -9,13 +9,13 @@ import { listenOnLoopback } from './launcher/loopback-server';
 /** About four characters make one token. */
 const TOKEN_PATTERN = /[^]{1,4}/gu;
 
-export interface ModelRequest {
+interface ModelRequest {
   authorization?: string;
   messages: { role: string; content: string }[];
   [field: string]: unknown;
 }
 
-export interface ModelAnswer {
+interface ModelAnswer {
   /** An object is sent as JSON. */
   content?: string | object;
   /** Fails the request with this status and an error body that echoes the prompt, as providers' do. */

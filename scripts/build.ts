@@ -7,13 +7,12 @@ import { z } from 'zod';
 import { prepareFunctionsBundle } from './bundle-functions';
 import { runExpo } from './expo-cli';
 import { ROOT_DIRECTORY } from './paths';
+import { findUnshippedSource } from './unshipped-sources';
 import { MAX_WEB_ENTRY_GZIP_BYTES, measureWebEntry } from './web-entry-size';
 
 const APP_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const FUNCTIONS_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions/lib');
 
-/** Metro's sources start at the project root ("/dev/…"); esbuild's are relative ("../../dev/…"). */
-const UNSHIPPED_SOURCE = /^(\/|(\.\.\/)+)(dev|test)\//;
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 function listFiles(directory: string, pattern: RegExp): string[] {
@@ -27,7 +26,7 @@ function listFiles(directory: string, pattern: RegExp): string[] {
 function checkSources(outputDirectory: string): void {
   for (const file of listFiles(outputDirectory, /\.(js|hbc)\.map$/)) {
     const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
-    const unshippedSource = sources.find((source) => UNSHIPPED_SOURCE.test(source));
+    const unshippedSource = findUnshippedSource(sources);
     if (unshippedSource) throw new Error(`${file} holds the source ${unshippedSource}`);
   }
   console.log(

@@ -67,7 +67,7 @@ export function pauseModelReply(
 
 export const getMessageField = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 export const getLearnerMessages = (page: Page) => page.getByTestId('learner-message');
-export const getPartnerMessages = (page: Page) => page.getByTestId('partner-message');
+const getPartnerMessages = (page: Page) => page.getByTestId('partner-message');
 export const getStreamingReply = (page: Page) => page.getByTestId('streaming-reply');
 export const getCorrection = (page: Page) => page.getByRole('group', { name: 'Correction' });
 export const getDialog = (page: Page, name: string) => page.getByRole('dialog', { name });
