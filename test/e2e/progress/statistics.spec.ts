@@ -75,7 +75,7 @@ test.describe('with a history', () => {
   });
 
   test('tapping a bar shows that day’s XP', async ({ page }) => {
-    await page.getByRole('img', { name: CHART_NAME }).locator('rect').nth(26).click();
+    await page.getByRole('img', { name: CHART_NAME }).locator('div').nth(26).click();
 
     await expect(getVisibleText(page, 'Sun 8 Mar: 120 XP')).toBeVisible();
   });
