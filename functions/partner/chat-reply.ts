@@ -55,7 +55,7 @@ export async function createChatReply(
   if (reply === '') throw createCallError('model-failed');
   return {
     reply,
-    correction: chooseCorrection(course, latestMessage, answer.correction),
+    correction: chooseCorrection(course, latestMessage, answer.correction, findings),
     // The reading of a cut reply would run on past its end.
     reading: reply === fullReply ? checkReading(answer.reading, course.language) : undefined,
     suggestions: checkSuggestions(answer.suggestions, course),

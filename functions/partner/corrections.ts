@@ -6,6 +6,7 @@ import { findLesson } from '@/rules/pack-lookup';
 import { splitWords } from '@/rules/text-diff';
 import { correctionSchema, type Correction } from '@/types/contract';
 import type { LanguageCode } from '@/types/language';
+import type { Finding } from '@/types/proofreading';
 import { cleanInput } from '@/utils/text';
 
 import type { PartnerReply } from './Partner';
@@ -67,8 +68,11 @@ function checkProposal(
 }
 
 /** The proofreader's own correction: the run of sentences from its first finding to its last. */
-function correctWithProofreader(course: ServerCourse, message: string): Correction | undefined {
-  const { findings } = course.proofread(message);
+function correctWithProofreader(
+  course: ServerCourse,
+  message: string,
+  findings: Finding[],
+): Correction | undefined {
   const firstFinding = findings[0];
   const lastFinding = findings.at(-1);
   if (!firstFinding || !lastFinding) return undefined;
@@ -83,11 +87,17 @@ function correctWithProofreader(course: ServerCourse, message: string): Correcti
   return applyProofreader(course, { original, corrected: original, reason: '' });
 }
 
-/** The partner's proposal if it passes every check, or else what the proofreader finds. */
+/**
+ * The partner's proposal if it passes every check, or else what the proofreader finds. A caller that
+ * has already proofread `message` passes its `findings`.
+ */
 export function chooseCorrection(
   course: ServerCourse,
   message: string,
   proposal: PartnerReply['correction'],
+  findings: Finding[] = course.proofread(message).findings,
 ): Correction | undefined {
-  return checkProposal(course, message, proposal) ?? correctWithProofreader(course, message);
+  return (
+    checkProposal(course, message, proposal) ?? correctWithProofreader(course, message, findings)
+  );
 }
