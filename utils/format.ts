@@ -19,5 +19,5 @@ export function formatPrice(cents: number): string {
 export function describeExcessLength(text: string, maxLength: number): string | null {
   const excess = countCodePoints(text) - maxLength;
   if (excess <= 0) return null;
-  return `That's ${formatCount(excess, 'character')} too long. The limit is ${maxLength}.`;
+  return `That’s ${formatCount(excess, 'character')} too long. The limit is ${maxLength}.`;
 }

@@ -3,8 +3,8 @@ import { Component, type ReactNode } from 'react';
 
 import { logFailure } from '@/utils/logger';
 
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+import { AppCrashScreen } from './AppCrashScreen';
+import { MessageScreen } from './MessageScreen';
 
 interface Props {
   children: ReactNode;
@@ -27,14 +27,12 @@ export class CrashBoundary extends Component<Props, { hasCrashed: boolean }> {
 
   override render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
-    const fallback = (
-      <EmptyState
-        icon="flower-outline"
-        title="Something went wrong"
-        message="Your saved progress is safe."
-        action={{ label: 'Try again', onPress: () => this.setState({ hasCrashed: false }) }}
-      />
-    );
-    return this.props.isInsideNavigator ? <Screen title="Verbena">{fallback}</Screen> : fallback;
+    const content = {
+      title: 'Something went wrong',
+      message: 'Your saved progress is safe.',
+      action: { label: 'Try again', onPress: () => this.setState({ hasCrashed: false }) },
+    };
+    if (!this.props.isInsideNavigator) return <AppCrashScreen {...content} />;
+    return <MessageScreen screenTitle="Verbena" icon="flower-outline" {...content} />;
   }
 }

@@ -46,7 +46,7 @@ function LoadFailure({ retry }: { retry: () => void }): ReactNode {
 export function LoadingScreen({ title, retry }: { title: string; retry?: () => void }): ReactNode {
   const palette = usePalette();
   return (
-    <Screen title={title}>
+    <Screen title={title} hasOwnScrolling={!retry}>
       {retry ? (
         <LoadFailure retry={retry} />
       ) : (

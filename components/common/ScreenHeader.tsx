@@ -1,3 +1,4 @@
+import { router, useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,11 +19,25 @@ export interface ScreenHeaderProps {
 /** The header is pinned, so its text scales less than the content's. */
 const MAX_FONT_SCALE = 1.4;
 
+/** Home has this header only when it cannot open. Nothing is beneath it, so it offers another language. */
+function NavigationButton(): ReactNode {
+  if (useRoute().name === 'index')
+    return (
+      <IconAction
+        icon="translate"
+        label="Languages"
+        color="text"
+        onPress={() => router.navigate('/languages')}
+      />
+    );
+  return <IconAction icon="arrow-left" label="Back" color="text" onPress={goBack} />;
+}
+
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   return (
     <HStack gap="xs" style={styles.header}>
-      <IconAction icon="arrow-left" label="Back" color="text" onPress={goBack} />
+      <NavigationButton />
       <VStack fills>
         <Label
           role="heading"

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/common/Badge';
 import { IconDisc } from '@/components/common/IconDisc';
 import type { Hue } from '@/constants/theme';
 import { LANGUAGES } from '@/content/languages';
+import { usePalette } from '@/hooks/use-palette';
 import { useOwnership } from '@/hooks/use-purchases';
 import { getOwnershipState } from '@/rules/access';
 import type { Language } from '@/types/language';
@@ -12,13 +14,23 @@ import { formatPrice } from '@/utils/format';
 
 const EMBLEM_HUES: Hue[] = ['orange', 'blue', 'rose', 'amber', 'green', 'pink', 'indigo', 'teal'];
 
-export function LanguageEmblem({
-  language,
-  size,
-}: {
+interface EmblemProps {
   language: Language;
   size?: number;
-}): ReactNode {
+  /** Shows a spinner in the emblem's place. */
+  isLoading?: boolean;
+}
+
+export function LanguageEmblem({ language, size = 40, isLoading }: EmblemProps): ReactNode {
+  const palette = usePalette();
+  if (isLoading)
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        color={palette.primary}
+        style={{ width: size, height: size }}
+      />
+    );
   return (
     <IconDisc
       letter={language.emblem}

@@ -21,7 +21,7 @@ function LanguageRow({ language }: { language: Language }): ReactNode {
   const [activeCode] = usePreference('activeLanguageCode');
   const hasFullAccess = isUnlocked(language, useOwnership());
   const chooseLanguage = useChooseLanguage();
-  const [switchLanguage] = useAsyncAction(async () => {
+  const [switchLanguage, isSwitching] = useAsyncAction(async () => {
     await chooseLanguage(language.code);
     goHome();
   });
@@ -32,7 +32,7 @@ function LanguageRow({ language }: { language: Language }): ReactNode {
   ];
   return (
     <Row
-      leading={<LanguageEmblem language={language} />}
+      leading={<LanguageEmblem language={language} isLoading={isSwitching} />}
       title={language.englishName}
       subtitle={notes.filter(Boolean).join(' · ')}
       trailing={<OwnershipBadge language={language} />}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
@@ -23,18 +23,18 @@ import { formatPrice } from '@/utils/format';
 import { LanguageEmblem, OwnershipBadge } from './LanguageLabels';
 import { RestoreRow } from './RestoreRow';
 
-function LanguageCard({
-  language,
-  onPress,
-}: {
+interface LanguageCardProps {
   language: Language;
+  isLoading: boolean;
   onPress: () => void;
-}): ReactNode {
+}
+
+function LanguageCard({ language, isLoading, onPress }: LanguageCardProps): ReactNode {
   const isLocked = getOwnershipState(language, useOwnership()) === 'locked';
   return (
     <Card onPress={onPress} style={styles.card}>
       <HStack gap="sm">
-        <LanguageEmblem language={language} size={36} />
+        <LanguageEmblem language={language} size={36} isLoading={isLoading} />
         <VStack fills>
           <Label variant="strong">{language.englishName}</Label>
           <Label variant="small" color="mutedText">
@@ -54,7 +54,12 @@ function LanguageCard({
 }
 
 export function WelcomeScreen(): ReactNode {
-  const [chooseLanguage] = useAsyncAction(useChooseLanguage());
+  const chooseLanguage = useChooseLanguage();
+  const [chosenLanguage, setChosenLanguage] = useState<Language | null>(null);
+  const [startCourse, isStarting] = useAsyncAction((language: Language) => {
+    setChosenLanguage(language);
+    return chooseLanguage(language.code);
+  });
   const hero = (
     <VStack gap="sm" style={styles.hero}>
       <Flower size={64} />
@@ -78,7 +83,8 @@ export function WelcomeScreen(): ReactNode {
             <LanguageCard
               key={language.code}
               language={language}
-              onPress={() => chooseLanguage(language.code)}
+              isLoading={isStarting && language === chosenLanguage}
+              onPress={() => startCourse(language)}
             />
           ))}
         </TileGrid>

@@ -8,7 +8,7 @@ import type { SampleProfile } from '@/dev/profiles/sample-profiles';
 import { writeSampleProfile } from '@/dev/profiles/write-sample-profile';
 import { readPack } from '@/scripts/read-pack';
 
-interface LaunchOptions {
+export interface LaunchOptions {
   /** Without a profile, the app starts as a fresh install. */
   profile?: SampleProfile;
   languageCode?: string;

@@ -20,7 +20,7 @@ test('hashText matches the FNV-1a test vector, on which exported checksums depen
 
 test.each([
   [500, null],
-  [501, "That's 1 character too long. The limit is 500."],
+  [501, 'That’s 1 character too long. The limit is 500.'],
 ])('the length limit counts %i emoji as code points', (count, expected) => {
   expect(describeExcessLength('😀'.repeat(count), 500)).toBe(expected);
 });
