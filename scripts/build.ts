@@ -1,27 +1,22 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 import { z } from 'zod';
 
+import {
+  APP_OUTPUT_DIRECTORY,
+  FUNCTIONS_OUTPUT_DIRECTORY,
+  listFiles,
+  MAX_WEB_ENTRY_GZIP_BYTES,
+  measureWebEntry,
+} from './build-output';
 import { prepareFunctionsBundle } from './bundle-functions';
 import { runExpo } from './expo-cli';
 import { ROOT_DIRECTORY } from './paths';
 import { findUnshippedSource } from './unshipped-sources';
-import { MAX_WEB_ENTRY_GZIP_BYTES, measureWebEntry } from './web-entry-size';
-
-const APP_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
-const FUNCTIONS_OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions/lib');
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
-
-function listFiles(directory: string, pattern: RegExp): string[] {
-  const files = readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((file) =>
-    pattern.test(path.basename(file)),
-  );
-  if (files.length === 0) throw new Error(`No file in ${directory} matches ${pattern}`);
-  return files.map((file) => path.join(directory, file));
-}
 
 function checkSources(outputDirectory: string): void {
   for (const file of listFiles(outputDirectory, /\.(js|hbc)\.map$/)) {
@@ -35,7 +30,7 @@ function checkSources(outputDirectory: string): void {
 }
 
 function checkWebEntrySize(): void {
-  const byteCount = measureWebEntry(APP_OUTPUT_DIRECTORY);
+  const byteCount = measureWebEntry();
   if (byteCount > MAX_WEB_ENTRY_GZIP_BYTES) {
     throw new Error(
       `The web entry is ${byteCount} bytes gzipped; the limit is ${MAX_WEB_ENTRY_GZIP_BYTES}`,

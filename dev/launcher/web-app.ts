@@ -7,7 +7,7 @@ import { ROOT_DIRECTORY } from '@/scripts/paths';
 
 import { listenOnLoopback, type LoopbackServer } from './loopback-server';
 
-export const WEB_BUILD_DIRECTORY = path.resolve(
+const WEB_BUILD_DIRECTORY = path.resolve(
   ROOT_DIRECTORY,
   process.env.APP_BUILD_DIRECTORY ?? 'dev/dist',
 );

@@ -12,6 +12,8 @@ export interface SampleProfile {
   phraseCount?: number;
   /** The number of messages in each conversation, most recent first. */
   conversationSizes?: number[];
+  /** Every fourth reply then corrects the message before it. */
+  hasCorrections?: boolean;
   /** Uses the test identity, which the emulator knows as the owner of every language. */
   ownsEveryLanguage?: boolean;
 }
@@ -41,6 +43,7 @@ export const SAMPLE_PROFILES = {
     dueCardCount: 5,
     phraseCount: 50,
     conversationSizes: repeatSize(20, 7),
+    hasCorrections: true,
   },
   threeMonths: {
     label: 'Three-month learner',
@@ -52,6 +55,7 @@ export const SAMPLE_PROFILES = {
     dueCardCount: 14,
     phraseCount: 240,
     conversationSizes: repeatSize(20, 45),
+    hasCorrections: true,
   },
   fiveYears: {
     label: 'Five-year learner',
@@ -63,5 +67,6 @@ export const SAMPLE_PROFILES = {
     dueCardCount: 60,
     phraseCount: 5000,
     conversationSizes: [2000, ...repeatSize(32, 1500)],
+    hasCorrections: true,
   },
 } satisfies Record<string, SampleProfile & { label: string }>;

@@ -4,6 +4,7 @@ import { isAtOrBelow } from '@/rules/level';
 import { listSentences } from '@/rules/pack-lookup';
 import { shuffleWithSeed } from '@/rules/seeded-random';
 import { EMPTY_STREAK } from '@/rules/streak';
+import type { Correction } from '@/types/contract';
 import type { Pack } from '@/types/pack';
 import type { ActivityDay, LanguageProgress, MistakeCard, Streak } from '@/types/progress';
 import { DEFAULT_SETTINGS } from '@/types/settings';
@@ -71,6 +72,10 @@ function createSampleProgress(
   return { ...progress, announcedLevel: progress.cefrLevel };
 }
 
+export function createSampleCorrection(corrected: string): Correction {
+  return { original: corrected.slice(0, -3), corrected, reason: 'The last word needs its ending.' };
+}
+
 /** Cards for the pack's exercises, then for chat corrections once those run out. */
 function createCards(
   pack: Pack,
@@ -80,11 +85,7 @@ function createCards(
   const exerciseSources = pack.lessons.flatMap((lesson) =>
     lesson.exercises.map(({ id }) => ({ exerciseId: id, lessonId: lesson.id })),
   );
-  const correctionSources = listSentences(pack).map(({ text }) => ({
-    original: text.slice(0, -3),
-    corrected: text,
-    reason: 'The last word needs its ending.',
-  }));
+  const correctionSources = listSentences(pack).map(({ text }) => createSampleCorrection(text));
   return [...exerciseSources, ...correctionSources].slice(0, cardCount).map((source, index) => ({
     source,
     userAnswer: '?',

@@ -6,9 +6,12 @@ import { openStorage, type AppStorage } from '@/storage/open-storage';
 import { writeProfileSnapshot } from '@/storage/profile-snapshot';
 import type { ChatMessage, Conversation } from '@/types/chat';
 import type { Pack } from '@/types/pack';
+import { hashText } from '@/utils/text';
 
 import type { SampleProfile } from './sample-profiles';
-import { createSampleSnapshot, takeCyclically } from './sample-snapshot';
+import { createSampleCorrection, createSampleSnapshot, takeCyclically } from './sample-snapshot';
+
+const MESSAGES_PER_CORRECTION = 8;
 
 /** Ids as long as real ones, so that stored sizes are realistic. */
 function createIdSequence(): () => string {
@@ -16,11 +19,20 @@ function createIdSequence(): () => string {
   return () => `00000000-0000-4000-9000-${String((count += 1)).padStart(12, '0')}`;
 }
 
+function addCorrections(messages: ChatMessage[], { lessons }: Pack): ChatMessage[] {
+  return messages.map((message, index) => {
+    const previous = messages[index - 1];
+    if (index % MESSAGES_PER_CORRECTION > 1 || previous?.role !== 'learner') return message;
+    const lessonId = lessons[hashText(message.id) % lessons.length]?.id;
+    return { ...message, correction: { ...createSampleCorrection(previous.text), lessonId } };
+  });
+}
+
 /** The conversation at `index` has the id `<language code>-sample-<index>`. */
 async function writeConversations(
   { chats }: AppStorage,
   pack: Pack,
-  sizes: number[],
+  { conversationSizes: sizes = [], hasCorrections }: SampleProfile,
   now: Date,
 ): Promise<void> {
   const createId = createIdSequence();
@@ -40,7 +52,7 @@ async function writeConversations(
         createdAt,
       }),
     );
-    await chats.openMessages(id).fill(messages);
+    await chats.openMessages(id).fill(hasCorrections ? addCorrections(messages, pack) : messages);
     conversations.unshift({
       id,
       languageCode: pack.languageCode,
@@ -68,7 +80,7 @@ export async function writeSampleProfile(
   }
   const storage = await openStorage(store, () => undefined);
   await writeProfileSnapshot(storage, createSampleSnapshot(pack, profile, now), createIdSequence());
-  await writeConversations(storage, pack, profile.conversationSizes ?? [], now);
+  await writeConversations(storage, pack, profile, now);
   if (!profile.ownsEveryLanguage) return;
 
   const purchase = { state: 'owned', ownedAt: now.toISOString() } as const;
