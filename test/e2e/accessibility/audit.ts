@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { getVisibleText } from '@/dev/app-driver';
-import { expect, test } from '@/test/e2e/support/fixtures';
+import { expect } from '@/test/e2e/support/fixtures';
 
 export const THEMES = ['dark', 'light'] as const;
 
@@ -48,25 +48,48 @@ function measureControls(page: Page) {
     );
 }
 
-/** Waits for `expectedText`, then runs axe in both themes and checks each control's label and size. */
-export async function auditScreen(page: Page, expectedText: string | RegExp) {
-  await test.step(
-    `audit the screen that shows ${expectedText}`,
-    async () => {
-      await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-      for (const theme of THEMES) {
-        await applyTheme(page, theme);
-        expect.soft(await listAxeFindings(page), `axe findings, ${theme} theme`).toEqual([]);
-      }
+/** Texts that are truncated, or that run past the side of an ancestor that hides its overflow. */
+export function listClippedTexts(page: Page) {
+  return page
+    .locator('div[dir]')
+    .filter({ visible: true, hasText: /\S/ })
+    .evaluateAll((texts: HTMLElement[]) =>
+      texts
+        .filter((text) => {
+          if (text.closest('[role=log]')) return false;
+          const isTruncated =
+            getComputedStyle(text).overflowX !== 'visible' &&
+            (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4);
+          const range = document.createRange();
+          range.selectNodeContents(text);
+          const { left, right } = range.getBoundingClientRect();
+          let container = text.parentElement;
+          while (container.parentElement && getComputedStyle(container).overflowX === 'visible')
+            container = container.parentElement;
+          const bounds = container.getBoundingClientRect();
+          const canScroll = getComputedStyle(container).overflowX === 'auto';
+          return (
+            isTruncated || (!canScroll && (left < bounds.left - 1 || right > bounds.right + 1))
+          );
+        })
+        .map((text) => text.innerText),
+    );
+}
 
-      const controls = await measureControls(page);
-      const unlabelledControls = controls.filter(({ label }) => !/[\p{L}\p{N}]/u.test(label));
-      const undersizedControls = controls.filter(
-        ({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE,
-      );
-      expect.soft(unlabelledControls, 'controls without a label').toEqual([]);
-      expect.soft(undersizedControls, `controls under ${MIN_TARGET_SIZE} points`).toEqual([]);
-    },
-    { box: true },
+/** Waits for `expectedText`, then runs axe in both themes and checks the controls and texts. */
+export async function auditScreen(page: Page, expectedText: string | RegExp) {
+  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  for (const theme of THEMES) {
+    await applyTheme(page, theme);
+    expect.soft(await listAxeFindings(page), `axe findings, ${theme} theme`).toEqual([]);
+  }
+
+  const controls = await measureControls(page);
+  const unlabelledControls = controls.filter(({ label }) => !/[\p{L}\p{N}]/u.test(label));
+  const undersizedControls = controls.filter(
+    ({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE,
   );
+  expect.soft(unlabelledControls, 'controls without a label').toEqual([]);
+  expect.soft(undersizedControls, `controls under ${MIN_TARGET_SIZE} points`).toEqual([]);
+  expect.soft(await listClippedTexts(page), 'clipped texts').toEqual([]);
 }
