@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A rooftop café in Jabal al-Weibdeh, Amman, with time to talk about anything.
 partner: { name: Salma, role: friendly local }
 phrases:

@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A bench by the Alster lake in Hamburg, with time to talk about anything you like.
 partner: { name: Lena, role: friendly local }
 phrases:

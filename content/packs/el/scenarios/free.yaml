@@ -1,5 +1,5 @@
 level: A1
-title: Open conversation
+title: Free chat
 setting: A shady café table on a square in Pangrati, Athens, with time to talk about anything.
 partner: { name: Eleni, role: friendly neighbour }
 phrases:

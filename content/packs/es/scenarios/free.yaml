@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A shady bench in the main square of Querétaro. Talk about anything you like.
 partner: { name: Sofía, role: friendly local }
 phrases:

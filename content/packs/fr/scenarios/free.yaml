@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A sunny café terrace beside the Canal Saint-Martin in Paris, with time to chat about anything.
 partner: { name: Camille, role: friendly local }
 phrases:

@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A bench in Lodhi Garden, Delhi, on a sunny winter afternoon.
 partner: { name: Ananya, role: friendly local }
 phrases:

@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A table under the porticoes of Bologna, with time to talk about anything.
 partner: { name: Giulia, role: friendly local }
 phrases:

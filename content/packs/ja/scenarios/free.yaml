@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A bench by the pond in Inokashira Park, Tokyo, with time to chat about anything.
 partner: { name: Aoi, role: a friendly neighbour }
 phrases:

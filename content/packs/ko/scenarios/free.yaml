@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A bench in Yeouido Hangang Park, Seoul, on a mild evening, with time to talk about anything.
 partner: { name: Haneul, role: friendly local }
 phrases:

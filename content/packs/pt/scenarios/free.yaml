@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A coconut stand on Ipanema beach, Rio de Janeiro. Talk about anything you like.
 partner: { name: Camila, role: friendly local }
 phrases:

@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: A tea garden by the sea in Moda, Istanbul, on a quiet afternoon.
 partner: { name: Deniz, role: friendly local }
 phrases:

@@ -1,5 +1,5 @@
 level: A1
-title: Free conversation
+title: Free chat
 setting: An open-air teahouse in People's Park, Chengdu, on a slow afternoon.
 partner: { name: Xiaoyu, role: friendly local }
 phrases:
