@@ -74,7 +74,7 @@ units:
     lessons: [impersonal-expressions, negative-commands, nosotros-commands, subjunctive-purpose, subjunctive-time]
   se-and-states:
     level: B1
-    title: Se, results and states
+    title: “Se”, results and states
     lessons: [impersonal-se, accidental-se, reciprocal-verbs, estar-with-participles, adjectives-that-change-meaning]
   imagining:
     level: B2

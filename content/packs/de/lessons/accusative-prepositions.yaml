@@ -1,4 +1,4 @@
-title: Für, ohne and the accusative
+title: “Für”, “ohne” and the accusative
 note: |
   You know that *mit* and *zu* always take the dative. Five other prepositions always take the **accusative**, whatever the sentence means.
 

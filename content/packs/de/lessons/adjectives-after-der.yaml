@@ -1,4 +1,4 @@
-title: Adjective endings after der, die, das
+title: Adjective endings after “der”, “die”, “das”
 note: |
   An adjective after *sein* never changes: *Der Mantel ist neu*. But **unlike English**, an adjective in front of its noun needs an ending: *der neue Mantel*.
 

@@ -1,4 +1,4 @@
-title: Adjective endings after ein
+title: Adjective endings after “ein”
 note: |
   The word *ein* does not show whether a noun is masculine or neuter, so the adjective does that job. It borrows the *-r* of *der* or the *-s* of *das*.
 

@@ -1,4 +1,4 @@
-title: Mit, zu and the dative
+title: “Mit”, “zu” and the dative
 note: |
   The prepositions *aus* (out of, from), *bei* (at someone's place), *mit* (with), *nach* (after), *seit* (since), *von* (from) and *zu* (to) are always followed by a third case, the **dative**.
 

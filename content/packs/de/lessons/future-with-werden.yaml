@@ -1,4 +1,4 @@
-title: The future with werden
+title: The future with “werden”
 note: |
   For fixed plans, German is happy with the present tense: *Morgen fahre ich nach Bonn*. For predictions and promises, or when the future would otherwise be unclear, it often uses *werden* with an infinitive at the end: *Ich werde dich nie vergessen*.
 

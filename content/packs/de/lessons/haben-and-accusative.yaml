@@ -1,4 +1,4 @@
-title: Haben and the accusative
+title: “Haben” and the accusative
 note: |
   The verb *haben*, "to have", drops its *b* in two forms: *ich habe, du hast, er hat, wir haben, ihr habt, sie haben*.
 

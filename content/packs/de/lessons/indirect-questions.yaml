@@ -1,4 +1,4 @@
-title: Indirect questions and ob
+title: Indirect questions and “ob”
 note: |
   A question sounds softer inside another sentence, such as "Do you know ...?" It then becomes a subordinate clause, with a comma before it and its verb at the end.
 

@@ -1,4 +1,4 @@
-title: Joining sentences with und, aber, denn
+title: Joining sentences with “und”, “aber”, “denn”
 note: |
   Five small words join two sentences without changing the word order of either.
 

@@ -1,4 +1,4 @@
-title: Likes and wishes with gern and mögen
+title: Likes and wishes with “gern” and “mögen”
 note: |
   English uses "like" for three ideas that German keeps apart.
 

@@ -1,4 +1,4 @@
-title: Doch, mal, ja and other particles
+title: “Doch”, “mal”, “ja” and other particles
 note: |
   English shows attitude through intonation and tags such as "you know". Spoken German uses small, usually unstressed words called modal particles. They leave the facts alone and change the tone.
 

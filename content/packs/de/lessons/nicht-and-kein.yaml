@@ -1,4 +1,4 @@
-title: Saying no with nicht and kein
+title: Saying no with “nicht” and “kein”
 note: |
   German has two main negative words. Use *kein*, "no" or "not a", before a noun that would otherwise have *ein* or no article. It takes the endings of *ein* and also has a plural.
 

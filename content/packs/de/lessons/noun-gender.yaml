@@ -1,4 +1,4 @@
-title: Der, die and das
+title: “Der”, “die” and “das”
 note: |
   Every German noun is masculine, feminine or neuter, and its article shows which. All nouns begin with a capital letter.
 

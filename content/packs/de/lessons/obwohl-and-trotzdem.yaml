@@ -1,4 +1,4 @@
-title: Obwohl, trotzdem and deshalb
+title: “Obwohl”, “trotzdem” and “deshalb”
 note: |
   German can link the same two ideas with a conjunction or with an adverb. The meaning is similar, but the word order is not.
 

@@ -1,4 +1,4 @@
-title: Participles with and without ge-
+title: Participles with and without “ge-”
 note: |
   Not every past participle starts with *ge-*. Where it goes, and whether it appears at all, depends on the type of verb.
 

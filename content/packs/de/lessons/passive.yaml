@@ -1,4 +1,4 @@
-title: The passive with werden
+title: The passive with “werden”
 note: |
   The passive says what is done without having to say who does it. German forms it with *werden* and a past participle at the end.
 

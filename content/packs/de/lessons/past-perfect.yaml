@@ -1,4 +1,4 @@
-title: The past perfect with nachdem and bevor
+title: The past perfect with “nachdem” and “bevor”
 note: |
   To step further back from a story in the past, English says "had done". German builds the same tense by taking the perfect and putting its helping verb into the simple past.
 

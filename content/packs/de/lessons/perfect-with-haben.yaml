@@ -1,4 +1,4 @@
-title: The past with haben
+title: The past with “haben”
 note: |
   In conversation, Germans talk about the past in the **perfect** tense. Conjugate *haben* in second position and put a past participle at the end: *Ich habe einen Tisch gekauft*.
 

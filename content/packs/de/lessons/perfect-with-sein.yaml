@@ -1,4 +1,4 @@
-title: The past with sein
+title: The past with “sein”
 note: |
   Most verbs form the perfect with *haben*, but a small, busy group uses *sein*. These verbs describe **moving from one place to another** or **changing state**, and they have no direct object.
 

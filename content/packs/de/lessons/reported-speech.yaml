@@ -1,4 +1,4 @@
-title: Reported speech with Konjunktiv I
+title: Reported speech with “Konjunktiv I”
 note: |
   News reports mark other people's claims with a special form, *Konjunktiv I*. It means "so they say" without taking sides. You mostly need the *er* form, which is the infinitive minus its *-n*.
 

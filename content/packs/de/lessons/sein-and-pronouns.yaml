@@ -1,4 +1,4 @@
-title: Saying who you are with sein
+title: Saying who you are with “sein”
 note: |
   To say who someone is, what they are like or where they are from, German uses *sein*, "to be". Like its English cousin it is irregular, so learn each form with its pronoun.
 

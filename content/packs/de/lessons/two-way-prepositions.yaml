@@ -1,4 +1,4 @@
-title: Where and where to with in, an, auf
+title: Where and where to with “in”, “an”, “auf”
 note: |
   Nine prepositions take either case: *in, an* (at, on the side of), *auf* (on top of), *über* (above), *unter* (under), *vor* (in front of), *hinter* (behind), *neben* (next to) and *zwischen* (between).
 

@@ -1,4 +1,4 @@
-title: Imagining with wäre, hätte and würde
+title: Imagining with “wäre”, “hätte” and “würde”
 note: |
   The *Konjunktiv II* forms that make requests polite also describe what is not real: *Wenn ich Zeit hätte, würde ich mitkommen*, "If I had time, I would come along".
 

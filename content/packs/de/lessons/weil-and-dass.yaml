@@ -1,4 +1,4 @@
-title: Verb last after weil and dass
+title: Verb last after “weil” and “dass”
 note: |
   The words *weil*, "because", and *dass*, "that", start a subordinate clause. In such a clause the conjugated verb moves to the **very end**. A comma always separates it from the main clause.
 

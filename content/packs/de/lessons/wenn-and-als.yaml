@@ -1,4 +1,4 @@
-title: When and if with wenn and als
+title: When and if with “wenn” and “als”
 note: |
   English "when" has three German translations.
 

@@ -1,4 +1,4 @@
-title: Infinitives with zu and um ... zu
+title: Infinitives with “zu” and “um ... zu”
 note: |
   After most verbs, nouns and adjectives, a second verb needs *zu*, like English "to". The difference is its position: *zu* and the infinitive come **last**, after everything that belongs to them.
 

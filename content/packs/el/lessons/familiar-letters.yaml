@@ -1,7 +1,18 @@
 title: 'The alphabet: familiar shapes'
 teachesScript: true
 note: |
-  Greek has 24 letters. Eight look and sound much as you expect: *Α α* (a in "father"), *Ε ε* (e in "pet"), *Ι ι* (i in "ski"), *Ο ο* (o in "more"), *Κ κ* (k), *Μ μ* (m), *Τ τ* (t) and *Ζ ζ* (z).
+  Greek has 24 letters. Eight look and sound much as you expect.
+
+  | Letter | Sound | Our reading |
+  |---|---|---|
+  | *Α α* | a in "father" | a |
+  | *Ε ε* | e in "pet" | e |
+  | *Ι ι* | i in "ski" | i |
+  | *Ο ο* | o in "more" | o |
+  | *Κ κ* | k | k |
+  | *Μ μ* | m | m |
+  | *Τ τ* | t | t |
+  | *Ζ ζ* | z | z |
 
   Six more look familiar but can mislead you.
 

@@ -8,7 +8,7 @@ note: |
   | *Γ γ* | a soft, throaty g, or y in "yes" before e and i sounds | g |
   | *Δ δ* | th in "this" | d |
   | *Θ θ* | th in "think" | th |
-  | *Λ λ* | l | l |
+  | *Λ λ* | l in "lamp" | l |
   | *Ξ ξ* | x in "taxi" | x |
   | *Π π* | p | p |
   | *Σ σ ς* | s | s |
@@ -52,7 +52,7 @@ exercises:
     choice: Which word reads "gála" and means "milk"?
     answer: γάλα
     wrong: φέτα | σαλάτα
-    why: The word starts with the throaty *γ* and has *λ*, l, in the middle.
+    why: The word starts with the throaty *γ* and has *λ*, the l of "lamp", in the middle.
   which-spelling-filos-right:
     choice: Which spelling of "fílos" (friend) is right?
     answer: φίλος

@@ -1,4 +1,4 @@
-title: Accidents with se me
+title: Accidents with “se me”
 note: |
   When something happens by accident, Spanish makes the **thing** the subject and presents you as the person it happened to. *Se me cayó el vaso* is "I dropped the glass", or more literally "The glass fell on me".
 

@@ -1,4 +1,4 @@
-title: Bored or boring? Ser and estar again
+title: Bored or boring? “Ser” and “estar” again
 note: |
   With most adjectives, *ser* gives a characteristic and *estar* a state. With a few, the gap is so wide that English uses two different words.
 

@@ -1,4 +1,4 @@
-title: As if, with como si
+title: As if, with “como si”
 note: |
   *Como si*, "as if" or "as though", compares what really happens with something imaginary. Because the comparison is unreal, it always takes one of the two **past** subjunctives.
 

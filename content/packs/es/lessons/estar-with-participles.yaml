@@ -1,4 +1,4 @@
-title: Describing results with estar
+title: Describing results with “estar”
 note: |
   A past participle can work as an adjective. With *estar*, it describes the **state** that an action has left behind: someone closed the shop, so now *la tienda está cerrada*.
 

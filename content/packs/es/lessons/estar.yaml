@@ -1,4 +1,4 @@
-title: Places and feelings with estar
+title: Places and feelings with “estar”
 note: |
   Spanish has a second verb for "to be". Use *estar* to say **where** someone or something is, and **how** they are.
 

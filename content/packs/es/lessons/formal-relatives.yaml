@@ -1,4 +1,4 @@
-title: El que, el cual and cuyo
+title: “El que”, “el cual” and “cuyo”
 note: |
   After a preposition, *que* normally takes an article that agrees with the noun it refers to: *la empresa para la que trabajo*, "the company I work for". The preposition always comes first and can never be left at the end.
 

@@ -1,4 +1,4 @@
-title: Saying what you like with gustar
+title: Saying what you like with “gustar”
 note: |
   *Gustar* really means "to be pleasing". The thing you like is the subject, so the verb agrees with it. Use *gusta* for one thing or an activity, and *gustan* for several things: *Me gusta bailar*, *Me gustan los tacos*.
 

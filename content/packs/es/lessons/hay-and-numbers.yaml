@@ -1,4 +1,4 @@
-title: Counting what there is with hay
+title: Counting what there is with “hay”
 note: |
   *Hay*, pronounced like English "eye", means both "there is" and "there are". It never changes: *Hay un banco*, *Hay dos bancos*. For "there isn't any", say *no hay* with no article: *No hay leche*.
 

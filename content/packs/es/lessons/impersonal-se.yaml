@@ -1,4 +1,4 @@
-title: Signs and rules with se
+title: Signs and rules with “se”
 note: |
   When it does not matter who does something, English says "you", "people" or "is done". Spanish puts *se* before a third-person verb. You will see it on signs and in recipes, and hear it in questions such as *¿Cómo se dice?*
 

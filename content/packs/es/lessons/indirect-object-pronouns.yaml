@@ -1,4 +1,4 @@
-title: Giving and telling with le and les
+title: Giving and telling with “le” and “les”
 note: |
   An indirect object is the person **to** or **for** whom something is done. It appears with verbs of giving, sending, telling and asking.
 

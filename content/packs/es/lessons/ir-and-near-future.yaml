@@ -1,4 +1,4 @@
-title: Going places and making plans with ir
+title: Going places and making plans with “ir”
 note: |
   *Ir*, "to go", looks nothing like its own forms, so learn them by heart.
 

@@ -1,4 +1,4 @@
-title: Irregular participles like hecho and visto
+title: "Irregular participles: “hecho” and “visto”"
 note: |
   Just as English says "done" and "seen", a few common Spanish verbs have participles that do not end in *-ado* or *-ido*. They end in *-to* or *-cho*.
 

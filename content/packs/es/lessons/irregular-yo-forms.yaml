@@ -1,4 +1,4 @@
-title: Verbs with an irregular yo form
+title: Verbs with an irregular “yo” form
 note: |
   In the present, several everyday verbs are irregular only when you talk about yourself. The other persons follow the usual pattern: *hago*, but *haces, hace, hacemos, hacen*.
 

@@ -1,4 +1,4 @@
-title: Muy, mucho and other amounts
+title: “Muy”, “mucho” and other amounts
 note: |
   *Muy* means "very" and *mucho* means "a lot". Which you need depends on the word that it goes with.
 

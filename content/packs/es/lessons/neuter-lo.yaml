@@ -1,4 +1,4 @@
-title: Lo que and lo importante
+title: “Lo que” and “lo importante”
 note: |
   Besides *el* and *la*, Spanish has a neuter article, *lo*. It never goes with a noun. Instead it turns an adjective or a clause into an idea, where English says "the ... thing" or "what".
 

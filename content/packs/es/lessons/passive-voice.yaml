@@ -1,4 +1,4 @@
-title: The passive with ser
+title: The passive with “ser”
 note: |
   The passive puts the spotlight on what was affected by an action. Form it with *ser*, in any tense, and a past participle that **agrees** with the subject. The doer, if named, follows *por*.
 

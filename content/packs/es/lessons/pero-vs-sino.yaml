@@ -1,4 +1,4 @@
-title: Pero or sino?
+title: “Pero” or “sino”?
 note: |
   Spanish has two words for "but". *Pero* **adds** a contrasting fact, and both parts stay true. *Sino* **corrects**: it follows a negative and replaces the wrong item with the right one. If you can say "but rather" or "instead", you need *sino*.
 

@@ -1,4 +1,4 @@
-title: The personal a
+title: The personal “a”
 note: |
   When the object of a verb is a particular person, Spanish puts *a* in front of it. This *a* has no English translation. It simply shows who receives the action.
 

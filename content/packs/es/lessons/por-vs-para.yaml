@@ -1,4 +1,4 @@
-title: Por or para?
+title: “Por” or “para”?
 note: |
   Both words can translate "for". *Para* looks **ahead** to a goal. *Por* looks **back** to a cause, or at the route, the means or the exchange.
 

@@ -1,4 +1,4 @@
-title: Present tense of -ar verbs
+title: Present tense of “-ar” verbs
 note: |
   The dictionary form of a verb, the infinitive, ends in *-ar*, *-er* or *-ir*. Most end in *-ar*. To use one, drop *-ar* and add the ending for the person.
 

@@ -1,4 +1,4 @@
-title: Present tense of -er and -ir verbs
+title: Present tense of “-er” and “-ir” verbs
 note: |
   Verbs in *-er* and *-ir* work like *-ar* verbs, but their endings are built on the vowel *e*. Drop the last two letters and add the ending.
 

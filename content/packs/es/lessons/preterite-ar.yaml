@@ -1,4 +1,4 @@
-title: The preterite of -ar verbs
+title: The preterite of “-ar” verbs
 note: |
   The preterite tells what happened: an action that you see as finished. It often comes with *ayer* (yesterday), *anoche* (last night) or *el año pasado* (last year).
 

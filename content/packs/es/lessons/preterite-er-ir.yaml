@@ -1,4 +1,4 @@
-title: The preterite of -er and -ir verbs
+title: The preterite of “-er” and “-ir” verbs
 note: |
   In the preterite, verbs in *-er* and *-ir* share one set of endings.
 

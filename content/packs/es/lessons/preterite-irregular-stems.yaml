@@ -1,4 +1,4 @@
-title: Irregular preterites like tuve and hice
+title: Irregular preterites like “tuve” and “hice”
 note: |
   A group of very common verbs uses a new stem in the preterite. They all share the endings *-e, -iste, -o, -imos, -ieron*: *tuve, tuviste, tuvo, tuvimos, tuvieron*.
 

@@ -1,4 +1,4 @@
-title: Knew or found out? Sabía and supe
+title: Knew or found out? “Sabía” and “supe”
 note: |
   Verbs such as "know", "want" and "can" describe states, so in the past they are usually imperfect. Put them in the preterite and they become **events**: the moment the state began, or how things turned out. English often needs a different verb.
 

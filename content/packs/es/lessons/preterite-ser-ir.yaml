@@ -1,4 +1,4 @@
-title: Went and was with fui
+title: Went and was with “fui”
 note: |
   *Ir*, "to go", and *ser*, "to be", have exactly the same forms in the preterite. None of them has a written accent.
 

@@ -1,4 +1,4 @@
-title: Preterites like pidió and leyó
+title: Preterites like “pidió” and “leyó”
 note: |
   Some verbs are regular in the preterite except in the two **third-person** forms, the ones for "he, she, usted" and "they, ustedes".
 

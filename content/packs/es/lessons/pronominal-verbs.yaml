@@ -1,4 +1,4 @@
-title: Verbs that change with se
+title: Verbs that change with “se”
 note: |
   A reflexive pronoun does not always mean "oneself". With many verbs it shifts the meaning, often towards the moment when something changes.
 

@@ -1,4 +1,4 @@
-title: Real conditions with si
+title: Real conditions with “si”
 note: |
   When a condition may well come true, use *si*, "if", with the **present** tense. The other half of the sentence says what follows, and it has several options.
 

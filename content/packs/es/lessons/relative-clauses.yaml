@@ -1,4 +1,4 @@
-title: Joining sentences with que and donde
+title: Joining sentences with “que” and “donde”
 note: |
   A relative clause adds information about a noun, as in "the book that I bought". Where English chooses between "who", "which" and "that", Spanish nearly always uses *que*, for people and things alike.
 

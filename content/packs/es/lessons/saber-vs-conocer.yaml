@@ -1,4 +1,4 @@
-title: Saber or conocer?
+title: “Saber” or “conocer”?
 note: |
   English "know" covers two ideas that Spanish keeps apart. *Saber* is having information or a skill. *Conocer* is being familiar with a person, a place or a work.
 

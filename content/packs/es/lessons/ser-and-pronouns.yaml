@@ -1,4 +1,4 @@
-title: Saying who you are with ser
+title: Saying who you are with “ser”
 note: |
   To say who or what someone is, or where they are from, Spanish uses the verb *ser*, "to be". It has a different form for each person.
 

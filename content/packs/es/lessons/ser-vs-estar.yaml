@@ -1,4 +1,4 @@
-title: Ser or estar?
+title: “Ser” or “estar”?
 note: |
   English has one verb "to be"; Spanish makes you choose. *Ser* says **what** someone or something is. *Estar* says **how** or **where** it is.
 

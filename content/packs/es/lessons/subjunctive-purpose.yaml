@@ -1,4 +1,4 @@
-title: Para que and sin que
+title: “Para que” and “sin que”
 note: |
   You already use *para* with an infinitive to give a purpose: *Trabajo para vivir*. When the purpose is for **someone else** to do something, use *para que*, "so that", and the subjunctive. *Sin*, "without", works in the same way.
 

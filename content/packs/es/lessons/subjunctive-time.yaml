@@ -1,4 +1,4 @@
-title: Cuando with the subjunctive
+title: “Cuando” with the subjunctive
 note: |
   After a time word such as *cuando*, the mood depends on whether the event is part of your experience or **still to come**.
 

@@ -1,4 +1,4 @@
-title: Having, age and hunger with tener
+title: Having, age and hunger with “tener”
 note: |
   *Tener* means "to have": *Tengo un perro*, "I have a dog".
 

@@ -1,4 +1,4 @@
-title: Polite commands with usted
+title: Polite commands with “usted”
 note: |
   For a polite command, take the *yo* form of the present, drop the *-o* and add the "opposite" vowel: *-e* for *-ar* verbs and *-a* for the others. For a group, friends or strangers, add *-n*.
 

@@ -1,4 +1,4 @@
-title: More verbs that work like gustar
+title: More verbs that work like “gustar”
 note: |
   A whole family of verbs follows the pattern of *gustar*. The thing that causes the feeling is the subject, and the person who feels it is *me, te, le, nos* or *les*.
 

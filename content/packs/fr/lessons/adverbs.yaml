@@ -1,4 +1,4 @@
-title: Adverbs in -ment and where they go
+title: Adverbs in “-ment” and where they go
 note: |
   The French equivalent of "-ly" is *-ment*. It is usually added to the feminine adjective.
 

@@ -1,4 +1,4 @@
-title: Aller with au, à la and aux
+title: Going places with “aller” and “à”
 note: |
   The verb *aller*, "to go", ends in *-er* but is irregular.
 

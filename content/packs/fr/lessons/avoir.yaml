@@ -1,4 +1,4 @@
-title: Avoir for possessions, age and hunger
+title: “Avoir” for possessions, age and hunger
 note: |
   The verb *avoir* means "to have". It is irregular, and you will use it constantly.
 

@@ -1,4 +1,4 @@
-title: Having something done with faire
+title: Having something done with “faire”
 note: |
   *Faire* plus an infinitive says that you cause an action instead of doing it yourself. It covers both "have something done" and "make someone do something".
 

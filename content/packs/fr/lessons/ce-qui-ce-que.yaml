@@ -1,4 +1,4 @@
-title: "What in mid-sentence: ce qui, ce que"
+title: "What in mid-sentence: “ce qui”, “ce que”"
 note: |
   When "what" means "the thing that", French spells it out as *ce* plus a linking word. Choose the link exactly as you would after a noun.
 

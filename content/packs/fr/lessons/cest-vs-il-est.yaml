@@ -1,4 +1,4 @@
-title: C'est or il est?
+title: “C'est” or “il est”?
 note: |
   "He is", "she is" and "it is" can each be *c'est* or *il est*, *elle est*. What follows the verb decides.
 

@@ -1,4 +1,4 @@
-title: Emphasis with c'est qui and c'est que
+title: Emphasis with “c'est qui” and “c'est que”
 note: |
   English highlights a word by stressing it. French rebuilds the sentence, framing the important part with *c'est*.
 

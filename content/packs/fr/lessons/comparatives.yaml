@@ -1,4 +1,4 @@
-title: Comparing with plus, moins and aussi
+title: Comparing with “plus”, “moins” and “aussi”
 note: |
   To compare, put *plus*, *moins* or *aussi* before an adjective or adverb, and *que* after it.
 

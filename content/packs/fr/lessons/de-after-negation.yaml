@@ -1,4 +1,4 @@
-title: De after negatives and quantities
+title: “De” after negatives and quantities
 note: |
   When you say that there is none of something, *un*, *une*, *des*, *du*, *de la* and *de l'* all shrink to *de*, or *d'* before a vowel.
 

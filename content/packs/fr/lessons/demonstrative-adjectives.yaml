@@ -1,4 +1,4 @@
-title: "This and that: ce, cette, ces"
+title: "This and that: “ce”, “cette”, “ces”"
 note: |
   To point something out, put a form of *ce* before the noun. Like an article, it agrees in gender and number.
 

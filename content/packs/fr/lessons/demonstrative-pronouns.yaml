@@ -1,4 +1,4 @@
-title: "The one: celui, celle, ceux, celles"
+title: "The one: “celui” and its forms"
 note: |
   English says "this one" or "the one that" to avoid repeating a noun. French uses *celui*, which takes the gender of the noun that it replaces.
 

@@ -1,4 +1,4 @@
-title: "Elision: j', l', d' and c'"
+title: "Elision: dropping a vowel"
 note: |
   French avoids a clash of two vowels. A few short words lose their last vowel when the next word begins with a vowel sound, and an apostrophe takes its place. This is called elision.
 

@@ -1,4 +1,4 @@
-title: The present tense of -er verbs
+title: The present tense of “-er” verbs
 note: |
   About nine French verbs in ten end in *-er*, like *parler*, "to speak". Remove the *-er* and add the ending for the person.
 

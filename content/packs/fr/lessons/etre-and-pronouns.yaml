@@ -1,4 +1,4 @@
-title: Saying who you are with être
+title: Saying who you are with “être”
 note: |
   To say who or what someone is, French uses *être*, "to be". The verb changes with the person, and as in English you always say the pronoun.
 

@@ -1,4 +1,4 @@
-title: Purpose with pour and pour que
+title: Purpose with “pour” and “pour que”
 note: |
   To say what an action is for, ask whether one person or two are involved.
 

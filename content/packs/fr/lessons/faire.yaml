@@ -1,4 +1,4 @@
-title: Faire for chores, sport and weather
+title: “Faire” for chores, sport and weather
 note: |
   The irregular verb *faire* covers both "to do" and "to make".
 

@@ -1,4 +1,4 @@
-title: "While and by doing: en parlant"
+title: "While and by doing: “en parlant”"
 note: |
   To add a second action by the same person, use *en* and a verb form in *-ant*. Build it from the *nous* form of the present: *nous faisons* gives *en faisant*, and *nous mangeons* gives *en mangeant*. Only three are irregular: *en étant*, *en ayant* and *en sachant*.
 

@@ -1,4 +1,4 @@
-title: "The imparfait: how things used to be"
+title: "The “imparfait”: how things used to be"
 note: |
   The imparfait describes how things were and what people used to do. Take the *nous* form of the present, remove *-ons*, and add these endings.
 

@@ -1,4 +1,4 @@
-title: "Lui and leur: to him, to her, to them"
+title: "“Lui” and “leur”: to him, to her, to them"
 note: |
   Many verbs of giving and communicating reach a person through *à*: *parler à*, *donner à*, *écrire à*. That person is an indirect object, with pronouns of its own.
 

@@ -1,4 +1,4 @@
-title: Verbs like finir and partir
+title: Verbs like “finir” and “partir”
 note: |
   Most verbs in *-ir* belong to one of two families. The larger one follows *finir*, "to finish", and adds *-iss-* in the plural. The smaller one follows *partir*, "to leave", and drops the stem's last consonant in the singular.
 

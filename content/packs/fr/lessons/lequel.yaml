@@ -1,4 +1,4 @@
-title: Lequel after prepositions
+title: “Lequel” after prepositions
 note: |
   **Unlike English**, French cannot leave a preposition at the end of a clause, as in "the company I work for". The preposition goes first, followed by a form of *lequel* that agrees with the noun: *l'entreprise pour laquelle je travaille*.
 

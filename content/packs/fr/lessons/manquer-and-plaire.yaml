@@ -1,4 +1,4 @@
-title: "Missing and liking: manquer and plaire"
+title: "Missing and liking: “manquer” and “plaire”"
 note: |
   Two common verbs look at a feeling from the other end. The person or thing that causes the feeling is the subject, and the person who has it is an indirect object.
 

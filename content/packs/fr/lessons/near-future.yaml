@@ -1,4 +1,4 @@
-title: Plans with aller and an infinitive
+title: Plans with “aller” and an infinitive
 note: |
   To say what is going to happen, use the present of *aller* and an infinitive. It works like English "going to", and in conversation it is the usual way to talk about plans.
 

@@ -1,4 +1,4 @@
-title: Saying no with ne and pas
+title: Saying no with “ne” and “pas”
 note: |
   To make a sentence negative, put two words around the verb: *ne* before it and *pas* after it.
 

@@ -1,4 +1,4 @@
-title: Participle agreement with avoir
+title: Participle agreement with “avoir”
 note: |
   After *avoir*, a past participle never agrees with the subject. It does agree with the direct object, but only when that object comes before the verb.
 

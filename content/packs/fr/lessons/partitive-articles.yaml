@@ -1,4 +1,4 @@
-title: "Some bread: du, de la, de l'"
+title: "Some bread: the partitive article"
 note: |
   For an unspecified amount of something that you do not count, such as bread or water, French has a special article, the partitive.
 

@@ -1,4 +1,4 @@
-title: The passé composé with avoir
+title: The “passé composé” with “avoir”
 note: |
   The passé composé is the everyday tense for things that happened. It has two parts: the present of *avoir* and a past participle.
 

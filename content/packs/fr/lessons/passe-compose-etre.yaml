@@ -1,4 +1,4 @@
-title: The passé composé with être
+title: The “passé composé” with “être”
 note: |
   A small group of verbs forms the passé composé with *être* instead of *avoir*. Most are about arriving or leaving, and they pair up well.
 

@@ -1,4 +1,4 @@
-title: Passé composé or imparfait?
+title: “Passé composé” or “imparfait”?
 note: |
   A story needs both past tenses. The passé composé moves it forward, and the imparfait fills in the background.
 

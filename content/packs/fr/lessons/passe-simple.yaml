@@ -1,4 +1,4 @@
-title: Reading the passé simple
+title: Reading the “passé simple”
 note: |
   Novels, fairy tales and history books tell their events in the passé simple. It does the job of the passé composé in one word, while the imparfait still paints the background. You will meet it mostly in the third person.
 

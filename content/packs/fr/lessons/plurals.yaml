@@ -1,4 +1,4 @@
-title: Plural nouns with les and des
+title: Plural nouns with “les” and “des”
 note: |
   Most nouns add *-s* in the plural, as in English. In the plural, both genders share the same articles.
 

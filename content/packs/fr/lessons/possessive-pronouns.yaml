@@ -1,4 +1,4 @@
-title: "Mine and yours: le mien, le tien"
+title: "Mine and yours: “le mien”, “le tien”"
 note: |
   "Mine", "yours" and "theirs" are two words in French: an article and a possessive. Both agree with the thing that is owned.
 

@@ -1,4 +1,4 @@
-title: Prendre, mettre and their families
+title: “Prendre”, “mettre” and their families
 note: |
   Two everyday verbs in *-re* go their own way: *prendre*, "to take", and *mettre*, "to put" or "to put on".
 

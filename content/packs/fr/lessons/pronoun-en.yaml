@@ -1,4 +1,4 @@
-title: The pronoun en
+title: The pronoun “en”
 note: |
   *En* replaces a phrase that starts with *de*, *du*, *de la* or *des*. It can mean "some", "any", "of it", "of them" or "from there". A particular person normally keeps *de*: *Je parle de lui*.
 

@@ -1,4 +1,4 @@
-title: The pronoun y
+title: The pronoun “y”
 note: |
   *Y* stands for a place that has already been mentioned, introduced by *à*, *en*, *dans*, *sur* or *chez*. It also replaces *à* plus a thing, after verbs such as *penser à*.
 

@@ -1,4 +1,4 @@
-title: Joining sentences with qui and que
+title: Joining sentences with “qui” and “que”
 note: |
   *Qui* and *que* attach a description to a noun, like English "who", "which" and "that". Both can refer to people or things. The choice depends on their job in the description.
 

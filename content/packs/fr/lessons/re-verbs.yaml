@@ -1,4 +1,4 @@
-title: Verbs like attendre
+title: Verbs like “attendre”
 note: |
   Many verbs in *-dre* share one regular pattern, though *prendre* and verbs in *-indre* do not. Remove the final *-re* and add these endings, shown on *attendre*, "to wait".
 

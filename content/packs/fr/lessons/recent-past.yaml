@@ -1,4 +1,4 @@
-title: Venir and what has just happened
+title: “Venir” and what has just happened
 note: |
   The verb *venir* means "to come". Its stem changes in the singular and with *ils*.
 

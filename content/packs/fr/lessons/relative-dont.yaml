@@ -1,4 +1,4 @@
-title: "Dont: of which and whose"
+title: "“Dont”: of which and whose"
 note: |
   *Dont* links a description to a noun when the link contains *de*. It works for both people and things.
 

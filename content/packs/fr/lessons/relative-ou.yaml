@@ -1,4 +1,4 @@
-title: Où for places and times
+title: “Où” for places and times
 note: |
   Besides asking a question, *où* links a description to a noun. It stands for a place, like English "where", and also for a time, where English says "when" or "that".
 

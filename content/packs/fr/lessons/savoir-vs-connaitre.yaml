@@ -1,4 +1,4 @@
-title: "Two ways to know: savoir and connaître"
+title: "Two ways to know: “savoir” and “connaître”"
 note: |
   **Unlike English**, French has two verbs for "to know".
 

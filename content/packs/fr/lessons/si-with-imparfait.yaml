@@ -1,4 +1,4 @@
-title: Imagining with si and the imparfait
+title: Imagining with “si” and the “imparfait”
 note: |
   To imagine something that is untrue now, or unlikely to happen, put the condition in the imparfait and the result in the conditional.
 

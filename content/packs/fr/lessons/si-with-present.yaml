@@ -1,4 +1,4 @@
-title: Real conditions with si
+title: Real conditions with “si”
 note: |
   *Si* means "if". When the condition may really come true, it is in the present tense. The result can be a fact, a prediction or an instruction.
 

@@ -1,4 +1,4 @@
-title: Spelling changes in -er verbs
+title: Spelling changes in “-er” verbs
 note: |
   Some *-er* verbs keep the regular endings but adjust their stem so that the spelling matches the sound.
 

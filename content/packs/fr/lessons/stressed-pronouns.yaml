@@ -1,4 +1,4 @@
-title: Moi, toi and the stressed pronouns
+title: “Moi”, “toi” and the stressed pronouns
 note: |
   Pronouns such as *je* and *me* only work next to a verb. Everywhere else, French uses a stressed pronoun.
 

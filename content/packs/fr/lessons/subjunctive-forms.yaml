@@ -1,4 +1,4 @@
-title: The subjunctive after il faut que
+title: The subjunctive after “il faut que”
 note: |
   Most tenses you know so far present facts. The subjunctive presents an action as needed, wanted or uncertain. Its commonest trigger is *il faut que*, "it is necessary that", the everyday way to say that someone has to do something.
 

@@ -1,4 +1,4 @@
-title: The subjunctive after qui and que
+title: The subjunctive after “qui” and “que”
 note: |
   A description with *qui*, *que*, *où* or *dont* is normally in the indicative. It moves into the subjunctive when the thing described may not exist.
 

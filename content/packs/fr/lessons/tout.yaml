@@ -1,4 +1,4 @@
-title: "All, every and everything: tout"
+title: "All, every and everything: “tout”"
 note: |
   Before a noun, *tout* agrees and is followed by the article or possessive. In the singular it means "the whole", and in the plural "all" or "every".
 

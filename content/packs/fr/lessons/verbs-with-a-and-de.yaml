@@ -1,4 +1,4 @@
-title: Verbs followed by à or de
+title: Verbs followed by “à” or “de”
 note: |
   When one verb leads to another, the second is an infinitive. The first verb decides what links them: nothing, *à* or *de*.
 

@@ -1,4 +1,4 @@
-title: Verbs that take both avoir and être
+title: Verbs that take both “avoir” and “être”
 note: |
   Several verbs from the *être* group can also take a direct object. When they do, they switch to *avoir*, and the meaning shifts from moving yourself to moving something else.
 

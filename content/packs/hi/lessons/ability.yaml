@@ -1,4 +1,4 @@
-title: "Can and could: saknā"
+title: "Can and could: “saknā”"
 note: |
   To say that someone can do something, put the bare **stem** of the verb before *सकना*. The stem never changes, and *सकना* takes all the endings.
 

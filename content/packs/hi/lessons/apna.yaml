@@ -1,4 +1,4 @@
-title: "One's own: apnā"
+title: "One's own: “apnā”"
 note: |
   When the owner is also the **subject** of the sentence, Hindi replaces "my", "your", "his" and the rest with one word, *अपना*. It agrees with the thing owned, like any adjective in -ā.
 

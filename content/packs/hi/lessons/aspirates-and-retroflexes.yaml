@@ -7,11 +7,16 @@ note: |
 
   | Made at | Plain | With breath |
   |---|---|---|
-  | Back of the mouth | *क, ग* (ka, ga) | *ख, घ* (kha, gha) |
-  | Palate | *च, ज* (ca, ja) | *छ, झ* (cha, jha) |
-  | Roof, tongue curled | *ट, ड* (ṭa, ḍa) | *ठ, ढ* (ṭha, ḍha) |
-  | Teeth | *त, द* (ta, da) | *थ, ध* (tha, dha) |
-  | Lips | *प, ब* (pa, ba) | *फ, भ* (pha, bha) |
+  | Back of the mouth | *क* (ka) | *ख* (kha) |
+  | Back of the mouth | *ग* (ga) | *घ* (gha) |
+  | Palate | *च* (ca) | *छ* (cha) |
+  | Palate | *ज* (ja) | *झ* (jha) |
+  | Roof, tongue curled | *ट* (ṭa) | *ठ* (ṭha) |
+  | Roof, tongue curled | *ड* (ḍa) | *ढ* (ḍha) |
+  | Teeth | *त* (ta) | *थ* (tha) |
+  | Teeth | *द* (da) | *ध* (dha) |
+  | Lips | *प* (pa) | *फ* (pha) |
+  | Lips | *ब* (ba) | *भ* (bha) |
 
   Three more letters complete the everyday set: *श* (śa) and *ष* (ṣa) both sound like "sh", and *ण* (ṇa) is a curled-back n.
 

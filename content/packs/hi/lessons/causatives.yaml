@@ -10,7 +10,7 @@ note: |
   | *कटना*, be cut | *काटना* | *कटवाना* |
   | *धुलना*, be washed | *धोना* | *धुलवाना* |
 
-  As the last two rows show, some verbs change the vowel inside the stem instead of adding -ā. Before either ending, a long stem vowel usually becomes short, and a stem that ends in a vowel usually gains an l: *पीना* gives *पिलाना*. For *करना*, both *कराना* and *करवाना* mean "have done".
+  As the last two rows show, some verbs change the vowel inside the stem instead of adding -ā. Before either ending, a long stem vowel usually becomes short, and a stem that ends in a vowel usually gains *ल* (la): *पीना* gives *पिलाना*. For *करना*, both *कराना* and *करवाना* mean "have done".
 
   The person who does the job for you takes *से*: *मैंने दर्ज़ी से कुर्ता सिलवाया*, "I had a kurta made by the tailor". Someone who is fed, taught or shown takes *को*. Causatives all take *ने* in the past.
 

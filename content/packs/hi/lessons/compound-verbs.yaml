@@ -1,4 +1,4 @@
-title: "Compound verbs: jānā, lenā, denā"
+title: "Compound verbs: “jānā”, “lenā”, “denā”"
 note: |
   Hindi often follows a verb stem with a second verb that loses its own meaning. The pair presents the action as complete, rather like "up" in "eat up".
 

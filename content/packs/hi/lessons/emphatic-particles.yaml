@@ -1,4 +1,4 @@
-title: Emphasis with hī, bhī, to and tak
+title: Particles that add emphasis
 note: |
   English stresses a word with the voice. Hindi puts a small particle directly **after** it.
 

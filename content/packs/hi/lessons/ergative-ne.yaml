@@ -1,4 +1,4 @@
-title: The past with ne
+title: The past with “ne”
 note: |
   When a verb that can take an object is in the simple past, two things change. The doer is followed by *ने*, and the verb agrees with the **object** instead.
 

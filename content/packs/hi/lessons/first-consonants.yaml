@@ -5,14 +5,20 @@ note: |
 
   Every consonant comes with a built-in short **a**, like the first sound of "about".
 
-  | Letters | Sounds |
+  | Letter | Sound |
   |---|---|
-  | *क* and *ग* | ka and ga |
-  | *न* and *म* | na and ma |
-  | *प* and *ब* | pa and ba |
-  | *र* and *ल* | ra (tapped) and la |
-  | *य* and *व* | ya and va |
-  | *स* and *ह* | sa and ha |
+  | *क* | ka |
+  | *ग* | ga |
+  | *न* | na |
+  | *म* | ma |
+  | *प* | pa |
+  | *ब* | ba |
+  | *र* | ra (tapped) |
+  | *ल* | la |
+  | *य* | ya |
+  | *व* | va |
+  | *स* | sa |
+  | *ह* | ha |
 
   **Unlike English**, you do not write that vowel. Put *क* (ka) and *म* (ma) together and you have *कम* (kam), "less".
 

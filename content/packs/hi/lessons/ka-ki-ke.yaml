@@ -1,4 +1,4 @@
-title: Whose is it? Kā, kī and ke
+title: Whose is it? “Kā”, “kī” and “ke”
 note: |
   The postposition *का* (kā) works like the English apostrophe-s. The owner comes first and the thing owned comes last: *राम का घर* (rām kā ghar), "Ram's house".
 

@@ -1,4 +1,4 @@
-title: Marking objects with ko and se
+title: Marking objects with “ko” and “se”
 note: |
   You know *को* as "to". It marks the receiver of something: *राम को चाबी दीजिए*, "Give Ram the key". It also marks a direct object that is a **particular person**: *डॉक्टर को बुलाइए*, "Call the doctor". Ordinary things usually take no marker: *पानी लाइए*.
 

@@ -1,4 +1,4 @@
-title: Liking and needing with mujhe
+title: Liking and needing with “mujhe”
 note: |
   In Hindi you do not like a thing: it is pleasing **to you**. The person takes *को* (ko), "to", and the thing is the subject. *मुझे चाय पसंद है* (mujhe cāy pasand hai) is literally "to me tea pleasing is".
 

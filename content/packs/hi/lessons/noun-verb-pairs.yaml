@@ -1,4 +1,4 @@
-title: Verbs made with karnā and honā
+title: Verbs made with “karnā” and “honā”
 note: |
   Hindi makes hundreds of verbs from a noun or an adjective plus *करना*. Swap in *होना* and the thing simply happens, with no doer.
 

@@ -1,4 +1,4 @@
-title: The passive with jānā
+title: The passive with “jānā”
 note: |
   To form the passive, put the past form of the verb before *जाना*. Both agree with the thing affected, and *जाना* carries the tense.
 

@@ -1,4 +1,4 @@
-title: "The one who: jo and its partners"
+title: "The one who: “jo” and its partners"
 note: |
   Hindi relative clauses come in pairs. A word beginning with j opens one clause, and a matching pointer opens the other: *जो लड़का वहाँ खड़ा है, वह मेरा भाई है*. That is "which boy is standing there, he is my brother".
 

@@ -1,4 +1,4 @@
-title: The many uses of vālā
+title: The many uses of “vālā”
 note: |
   The word *वाला* turns almost anything into "the one connected with it". It changes like an adjective, to *वाले* and *वाली*, and a noun or infinitive before it goes into the oblique.
 

@@ -1,4 +1,4 @@
-title: Places with a, in and da
+title: Places with “a”, “in” and “da”
 note: |
   English chooses between "to" and "in" by whether you are moving. Italian chooses by the kind of place, and uses the same word for going there and being there: *vado a Roma, sono a Roma*.
 

@@ -76,7 +76,7 @@ exercises:
   on-chair:
     translate: The jacket is on the chair.
     answer: La giacca è (sulla/sopra la) sedia.
-    why: The preposition *su* plus *la* gives *sulla*, with a double l.
+    why: The preposition *su* plus *la* gives *sulla*, spelt with *ll*.
   at-airport:
     translate: We are at the airport.
     answer: (/Noi) siamo (all'aeroporto/in aeroporto).

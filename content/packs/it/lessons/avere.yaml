@@ -1,4 +1,4 @@
-title: Avere for having, age and hunger
+title: “Avere” for having, age and hunger
 note: |
   The verb *avere* means "to have". Its h is written but never pronounced.
 

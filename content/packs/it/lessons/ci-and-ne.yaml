@@ -1,4 +1,4 @@
-title: The little words ci and ne
+title: The little words “ci” and “ne”
 note: |
   Two short words save you from repeating a whole phrase. Like object pronouns, they go before the verb or join an infinitive.
 

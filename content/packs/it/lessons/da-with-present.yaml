@@ -1,4 +1,4 @@
-title: How long with da and the present
+title: How long with “da” and the present
 note: |
   English says "I have lived here for two years". Italian sees that you still live here, so it uses the present tense with *da*: *Abito qui da due anni*, literally "I live here since two years".
 

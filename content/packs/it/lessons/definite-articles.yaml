@@ -1,4 +1,4 @@
-title: Saying "the" with il, lo and la
+title: "The definite article: “il”, “lo” and “la”"
 note: |
   English has one word for "the". Italian chooses it by the noun's gender and by the sound that comes next, just as it does for "a".
 

@@ -1,4 +1,4 @@
-title: This and that with questo and quello
+title: This and that with “questo” and “quello”
 note: |
   For something near you, use *questo*, "this". It has the four usual endings: *questo, questa, questi, queste*.
 

@@ -1,4 +1,4 @@
-title: Saying who you are with essere
+title: Saying who you are with “essere”
 note: |
   To say who or what someone is, Italian uses *essere*, "to be".
 

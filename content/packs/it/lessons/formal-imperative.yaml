@@ -1,4 +1,4 @@
-title: Polite commands with Lei
+title: Polite commands with “Lei”
 note: |
   With someone you call *Lei*, commands have their own form. The vowels are the reverse of the friendly ones: *-are* verbs end in *-i*, and the others end in *-a*.
 

@@ -1,4 +1,4 @@
-title: How things were with the imperfetto
+title: How things were with the “imperfetto”
 note: |
   The *imperfetto* describes how things were and what people used to do, without saying when it started or stopped. Use it for past habits, age, weather, looks and feelings.
 

@@ -1,4 +1,4 @@
-title: What people do with si
+title: What people do with “si”
 note: |
   For rules, customs and things that people do in general, English says "you", "one" or "people". Italian uses *si* with a third-person verb: *Qui si mangia bene*, "you eat well here".
 

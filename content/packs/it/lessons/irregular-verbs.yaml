@@ -1,4 +1,4 @@
-title: Andare, fare, stare and venire
+title: Four everyday irregular verbs
 note: |
   Four of the most useful verbs are irregular: *andare* (to go), *fare* (to do or make), *stare* (to stay) and *venire* (to come). Several forms of the first three rhyme with *hai*, *ha* and *hanno*. The rows run from *io* to *loro*.
 

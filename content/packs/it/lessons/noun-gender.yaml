@@ -1,4 +1,4 @@
-title: Gender with un, uno and una
+title: Gender with “un”, “uno” and “una”
 note: |
   Every Italian noun is masculine or feminine, even when it names a thing. Most nouns in *-o* are masculine and most in *-a* are feminine. Nouns in *-e* can be either, so learn them with their article; those in *-zione* are feminine.
 

@@ -1,4 +1,4 @@
-title: The passato remoto in stories
+title: The “passato remoto” in stories
 note: |
   Novels, fairy tales and history books tell events in the *passato remoto*, a one-word past for things felt to be cut off from the present. It replaces the *passato prossimo*, while the *imperfetto* still gives the background. You will mostly meet the third person.
 

@@ -1,4 +1,4 @@
-title: Passato prossimo or imperfetto?
+title: “Passato prossimo” or “imperfetto”?
 note: |
   A story needs both past tenses. The *passato prossimo* tells what happened and moves the story on. The *imperfetto* paints the background: what was already going on, and what things were like.
 

@@ -1,4 +1,4 @@
-title: The passive with essere, venire, andare
+title: The passive with “essere”, “venire”, “andare”
 note: |
   The passive puts the focus on the thing that something is done to. As in English, it uses "to be" with a participle. The participle agrees with the subject, and "by" is *da*: *La mostra è stata organizzata dal comune*.
 

@@ -1,4 +1,4 @@
-title: The passato prossimo with avere
+title: The “passato prossimo” with “avere”
 note: |
   The everyday past tense is the *passato prossimo*. For most verbs it is the present of *avere* plus the past participle. *Ho mangiato* means both "I ate" and "I have eaten".
 

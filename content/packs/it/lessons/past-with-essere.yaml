@@ -1,4 +1,4 @@
-title: The passato prossimo with essere
+title: The “passato prossimo” with “essere”
 note: |
   Some verbs form the *passato prossimo* with *essere* instead of *avere*. Most describe coming, going, staying or changing state: *andare, venire, arrivare, partire, uscire, tornare, restare, nascere*. So do *essere*, *stare*, *piacere* and every reflexive verb.
 

@@ -1,4 +1,4 @@
-title: Saying what you like with piacere
+title: Saying what you like with “piacere”
 note: |
   The verb *piacere* means "to be pleasing", so the sentence works the opposite way from English. The thing that you like is the subject: *Mi piace il gelato* is "to me is pleasing the ice cream".
 

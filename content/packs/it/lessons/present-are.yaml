@@ -1,4 +1,4 @@
-title: The present tense of -are verbs
+title: The present tense of “-are” verbs
 note: |
   Most Italian verbs end in *-are* in the dictionary, like *parlare*, "to speak". For the present tense, remove *-are* and add the ending for the person.
 

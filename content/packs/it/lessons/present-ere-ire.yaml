@@ -1,4 +1,4 @@
-title: The present of -ere and -ire verbs
+title: The present of “-ere” and “-ire” verbs
 note: |
   The other two verb families end in *-ere* and *-ire*. They share the endings *-o*, *-i* and *-iamo* with *-are* verbs, but use *-e* for "he" or "she" and *-ono* for "they". The rows run from *io* to *loro*.
 

@@ -1,4 +1,4 @@
-title: Right now with stare and the gerund
+title: Right now with “stare” and the gerund
 note: |
   To stress that something is going on at this very moment, use the present of *stare* with the gerund: *Sto mangiando*, "I am eating". Only *stare* changes with the person. The gerund always ends in *-o*.
 

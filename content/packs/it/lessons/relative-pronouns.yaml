@@ -1,4 +1,4 @@
-title: Joining clauses with che and cui
+title: Joining clauses with “che” and “cui”
 note: |
   A relative pronoun adds information about a noun. English chooses between "who" and "which" by whether the noun is a person. Italian asks a different question: is there a preposition?
 

@@ -1,4 +1,4 @@
-title: Counting with c'è and ci sono
+title: Counting with “c'è” and “ci sono”
 note: |
   To say that something exists or is present, use *c'è* ("there is") for one thing and *ci sono* ("there are") for several. The negatives are *non c'è* and *non ci sono*.
 

@@ -10,7 +10,7 @@ note: |
   | *모르다* | *몰라요* | not know |
   | *부르다* | *불러요* | sing, call |
 
-  Look at the last two rows. Most stems that end in *르* do one thing more: they add a second *ㄹ* to the bottom of the previous block, which you hear as a long l.
+  Look at the last two rows. Most stems that end in *르* do one thing more: they add a second *ㄹ* to the bottom of the previous block, which you hear as a long "ll".
 
   The past is built on these forms as usual: *바빴어요*, *몰랐어요*. Endings that don't start with *아* or *어* leave the stem alone: *쓰고 싶어요*, *바쁠 거예요*.
 

@@ -5,12 +5,16 @@ note: |
 
   | Vowel | Sounds like |
   |---|---|
-  | *애* (ae), *에* (e) | e in "bed" |
-  | *얘* (yae), *예* (ye) | ye in "yes" |
+  | *애* (ae) | e in "bed" |
+  | *에* (e) | e in "bed" |
+  | *얘* (yae) | ye in "yes" |
+  | *예* (ye) | ye in "yes" |
   | *와* (wa) | wa in "wow" |
   | *워* (wo) | wo in "wonder" |
   | *위* (wi) | "we" |
-  | *왜* (wae), *웨* (we), *외* (oe) | we in "wet" |
+  | *왜* (wae) | we in "wet" |
+  | *웨* (we) | we in "wet" |
+  | *외* (oe) | we in "wet" |
   | *의* (ui) | eu sliding quickly into i |
 
   Korean has no letter for w. Instead, *ㅗ* (o) or *ㅜ* (u) is squeezed in before another vowel. Say o and a quickly together and you get wa.

@@ -8,7 +8,7 @@ note: |
   | *ㄱ ㅋ ㄲ* | k | *책* (chaek) |
   | *ㄴ* | n | *돈* (don) |
   | *ㄷ ㅅ ㅆ ㅈ ㅊ ㅌ ㅎ* | t | *옷* (ot) |
-  | *ㄹ* | l | *물* (mul) |
+  | *ㄹ* | l in "leaf" | *물* (mul) |
   | *ㅁ* | m | *밤* (bam) |
   | *ㅂ ㅍ* | p | *밥* (bap) |
   | *ㅇ* | ng | *방* (bang) |
@@ -46,7 +46,7 @@ exercises:
     choice: Which word is "mul", water?
     answer: 물
     wrong: 문 | 무
-    why: At the end of a syllable, *ㄹ* is said as l.
+    why: At the end of a syllable, *ㄹ* is said like the l in "leaf".
   ends-in-t:
     choice: Which word ends in a t sound?
     answer: 옷

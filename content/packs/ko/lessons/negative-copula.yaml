@@ -58,7 +58,7 @@ exercises:
     gap: 술___ 아니에요. = It is not alcohol. = sul___ anieyo.
     answer: 이 | 은
     wrong: 가 | 는
-    why: The final l of *술* (sul) is a consonant.
+    why: The final *ㄹ* of *술* (sul) is a consonant.
   answer-no:
     gap: ___, 가수가 아니에요. = No, I am not a singer. = ___, gasuga anieyo.
     answer: 아니요 | 아뇨 | 아니에요

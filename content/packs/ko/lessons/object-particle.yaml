@@ -80,7 +80,7 @@ exercises:
     translate: I drink water.
     answer: (저는/전/저/제가/나는/) 물(을) (마셔요/마십니다).
     wrong: 물를 | 물이
-    why: The noun *물* (mul) ends in the consonant l, so it takes *을* (eul).
+    why: The noun *물* (mul) ends in the consonant *ㄹ*, so it takes *을* (eul).
   watch-film:
     translate: I am watching a film.
     answer: (저는/전/저/제가/나는/) 영화(를) (봐요/봅니다/보고 있어요).

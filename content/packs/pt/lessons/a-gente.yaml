@@ -1,4 +1,4 @@
-title: A gente, the everyday we
+title: “A gente”, the everyday we
 note: |
   In conversation, Brazilians say *a gente* for "we" more often than *nós*. It literally means "the people", and because that is a singular noun, it takes the **same verb form as *ele* and *ela***.
 

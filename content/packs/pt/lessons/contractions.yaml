@@ -1,4 +1,4 @@
-title: Contractions with em and de
+title: Contractions with “em” and “de”
 note: |
   When *em* (in, on, at) or *de* (of, from) meets a word for "the", the two merge. **Unlike English** contractions such as "don't", these are compulsory, even in formal writing.
 

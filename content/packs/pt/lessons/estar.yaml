@@ -1,4 +1,4 @@
-title: How and where you are with estar
+title: How and where you are with “estar”
 note: |
   Portuguese has a second verb for "to be". Use *estar* for how someone is at the moment and for where a person or a movable thing is.
 

@@ -1,4 +1,4 @@
-title: Ficar, to stay, to be and to become
+title: "“Ficar”: to stay, to be and to become"
 note: |
   Alongside *ser* and *estar*, Brazilians lean on a third verb, *ficar*. It is a regular *-ar* verb, apart from the spelling of *fiquei*, and has three main jobs.
 

@@ -1,4 +1,4 @@
-title: The future subjunctive after se and quando
+title: Future subjunctive after “se” and “quando”
 note: |
   English uses the present in "when I **have** time, I'll call". Portuguese has a special tense for this, heard in the most casual speech. Use it after *se* (if), *quando*, *assim que* and *enquanto* when they point to the future.
 

@@ -1,4 +1,4 @@
-title: Liking and needing with de
+title: Liking and needing with “de”
 note: |
   *Gostar*, "to like", is a regular *-ar* verb with one special demand: it needs *de* before whatever you like.
 

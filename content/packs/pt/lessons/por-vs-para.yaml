@@ -1,4 +1,4 @@
-title: Por or para?
+title: “Por” or “para”?
 note: |
   Both words can translate "for". *Para* points ahead to a goal. *Por* looks at the cause, the route or what is given in exchange.
 

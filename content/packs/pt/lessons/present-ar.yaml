@@ -1,4 +1,4 @@
-title: The present tense of -ar verbs
+title: The present tense of “-ar” verbs
 note: |
   A dictionary lists verbs in the infinitive, and most infinitives end in *-ar*: *falar* (to speak), *morar* (to live somewhere), *trabalhar* (to work). To use one, take off *-ar* and add the ending for the person.
 

@@ -1,4 +1,4 @@
-title: The present tense of -er and -ir verbs
+title: The present tense of “-er” and “-ir” verbs
 note: |
   The other two verb families end in *-er*, like *comer* (to eat), and *-ir*, like *abrir* (to open). In the present they share every ending but one.
 

@@ -1,4 +1,4 @@
-title: Joining sentences with que, quem and onde
+title: Joining clauses with “que”, “quem” and “onde”
 note: |
   A relative clause adds information about a noun. One word, *que*, does most of the work, covering "who", "which" and "that".
 

@@ -1,4 +1,4 @@
-title: Saber or conhecer?
+title: “Saber” or “conhecer”?
 note: |
   English "know" is two verbs in Portuguese. *Saber* is for information and skills. *Conhecer* is for people, places and things that you are familiar with.
 

@@ -1,4 +1,4 @@
-title: Saying who you are with ser
+title: Saying who you are with “ser”
 note: |
   To say who someone is, what they do or where they are from, Portuguese uses *ser*, "to be". In Brazil four forms cover everyone.
 

@@ -1,4 +1,4 @@
-title: Ser or estar?
+title: “Ser” or “estar”?
 note: |
   English has one verb "to be", so each time you must choose. Use *ser* to say what something **is**: its identity, origin or character. Use *estar* to say what **state** it is in, or where it happens to be.
 

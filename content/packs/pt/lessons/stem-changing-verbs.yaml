@@ -1,4 +1,4 @@
-title: Verbs that change in the eu form
+title: Verbs that change in the “eu” form
 note: |
   Many common verbs are regular in the present except when you talk about yourself. In *-ir* verbs, an *e* in the stem often turns into *i*, and an *o* into *u*. Other verbs change a consonant.
 

@@ -1,4 +1,4 @@
-title: Having and counting with ter
+title: Having and counting with “ter”
 note: |
   *Ter* means "to have".
 

@@ -1,4 +1,4 @@
-title: 'Coming from: the ablative -den'
+title: "Coming from: the ablative “-den”"
 note: |
   The ablative means "from" or "out of". It is the locative with an *n* added, so it has the same four forms: *-den* and *-dan*, or *-ten* and *-tan* after a voiceless consonant.
 

@@ -1,4 +1,4 @@
-title: Comparing with daha and en
+title: Comparing with “daha” and “en”
 note: |
   Turkish adjectives do not change for comparison. Put *daha*, "more", or *en*, "most", in front of them. The thing you compare with takes the ablative, which here means "than".
 

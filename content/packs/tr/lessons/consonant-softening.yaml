@@ -1,4 +1,4 @@
-title: When p, ç, t and k soften
+title: When final consonants soften
 note: |
   Many words end in *p, ç, t* or *k*. When you add an ending that **begins with a vowel**, such as a possessive, that last consonant usually softens, and the spelling shows it.
 

@@ -1,4 +1,4 @@
-title: 'Going to: the dative -e'
+title: "Going to: the dative “-e”"
 note: |
   The dative shows where something is heading or who receives it, like English "to". It is *-e* after a front vowel and *-a* after a back vowel. After a vowel, add *y* first.
 

@@ -1,4 +1,4 @@
-title: De for "too", and the ending -ki
+title: The word “de” and the ending “-ki”
 note: |
   Two small elements look like the locative or build on it.
 

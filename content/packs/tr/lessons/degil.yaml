@@ -1,4 +1,4 @@
-title: Saying "not" with değil
+title: Saying what it is not with “değil”
 note: |
   To say that someone or something is not a certain thing, put *değil* after the noun or adjective. The personal ending moves onto *değil*, and the word before it stays bare: *yorgunum*, "I am tired", becomes *yorgun değilim*.
 

@@ -1,4 +1,4 @@
-title: Purpose and quotation with diye
+title: Purpose and quotation with “diye”
 note: |
   *Diye* comes from *demek* and literally means "saying". It follows a complete sentence and presents it as someone's words, thought or motive. Unlike the participle patterns, it leaves the verb before it fully conjugated.
 

@@ -1,4 +1,4 @@
-title: The future with -ecek
+title: The future with “-ecek”
 note: |
   For plans and predictions, add *-ecek* or *-acak* to the stem, with *y* after a vowel: *gelecek, alacak, bekleyecek*. The personal endings are those of "to be". Before the "I" and "we" endings, the *k* softens to *ğ*.
 

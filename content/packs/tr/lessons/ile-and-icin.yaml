@@ -1,4 +1,4 @@
-title: 'With and for: ile and için'
+title: "With and for: “ile” and “için”"
 note: |
   English prepositions come before a noun. Their Turkish equivalents come after it. *İle* means "with" or "by" and usually shrinks to an ending: *-le* or *-la*, with *y* after a vowel. So *trenle* is "by train" and *arabayla* is "by car".
 

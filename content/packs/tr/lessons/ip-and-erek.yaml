@@ -1,4 +1,4 @@
-title: 'Linking verbs: -ip, -erek, -meden'
+title: "Linking verbs: “-ip”, “-erek”, “-meden”"
 note: |
   When one person does two things, Turkish prefers to put tense and person on the last verb only. The earlier verb takes a linking ending.
 

@@ -1,4 +1,4 @@
-title: 'In, on and at: -de'
+title: "In, on and at: “-de”"
 note: |
   One ending, the locative, covers English "in", "on" and "at". It is *-de* after a front vowel and *-da* after a back vowel. After the voiceless consonants *ç, f, h, k, p, s, ş* and *t*, its *d* hardens to *t*.
 

@@ -1,4 +1,4 @@
-title: 'The book that I read: -diğim'
+title: "The book that I read: “-diğim”"
 note: |
   In "the book that I read", the book is not the doer. For clauses like this, Turkish adds *-dik* to the stem and then a **possessive** that shows who acts: *okuduğum kitap*, roughly "my-read book". The *k* softens to *ğ* before a vowel.
 

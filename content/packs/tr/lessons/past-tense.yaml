@@ -1,4 +1,4 @@
-title: The past with -di
+title: The past with “-di”
 note: |
   For something that happened, add *-di* to the stem. Its vowel follows four-way harmony, and its *d* becomes *t* after a voiceless consonant: *geldi, aldı, okudu, gördü, gitti, yaptı*. A short set of personal endings follows.
 

@@ -1,4 +1,4 @@
-title: The present with -iyor
+title: The present with “-iyor”
 note: |
   Dictionaries list verbs with *-mek* or *-mak*. Remove that to find the stem: *gelmek*, "to come", gives *gel-*. For the present, add *-iyor* (*-ıyor, -uyor, -üyor* by harmony) and a personal ending.
 

@@ -1,4 +1,4 @@
-title: Yes or no questions with mi
+title: Yes or no questions with “mi”
 note: |
   To ask a yes or no question, add the particle *mi*. It is written as a separate word, but it follows four-way harmony with the word before it.
 

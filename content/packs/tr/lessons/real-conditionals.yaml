@@ -1,4 +1,4 @@
-title: 'If: real conditions with -se'
+title: "If: real conditions with “-se”"
 note: |
   For a condition that may well come true, add *-se* or *-sa* to a verb that already has a tense, usually the aorist. The short personal endings of the past tense follow.
 

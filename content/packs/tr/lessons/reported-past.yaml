@@ -1,4 +1,4 @@
-title: The reported past with -miş
+title: The reported past with “-miş”
 note: |
   Turkish has two simple past tenses, and the choice shows how you know. Use *-di* for what you witnessed or state as established fact. Use *-miş* (*-mış, -muş, -müş*) for what you were told, worked out from evidence or noticed only afterwards.
 

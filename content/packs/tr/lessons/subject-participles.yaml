@@ -1,4 +1,4 @@
-title: 'The person who: -en'
+title: "The person who: “-en”"
 note: |
   Turkish has no relative pronoun like "who" or "which". Instead, it turns the verb into an adjective and puts the whole clause **before** the noun. When the noun is the one doing the action, add *-en* or *-an* to the stem, with *y* after a vowel.
 

@@ -1,4 +1,4 @@
-title: 'There is, there isn''t: var and yok'
+title: "There is, there isn't: “var” and “yok”"
 note: |
   *Var* means "there is" or "there are". Its opposite is a word of its own, *yok*. Both stand at the end of the sentence, and the usual order is **place, thing, var or yok**.
 

@@ -1,4 +1,4 @@
-title: 'Verbs as nouns: -mek and -me'
+title: "Verbs as nouns: “-mek” and “-me”"
 note: |
   A Turkish verb can act as a noun, like English "swimming". As a subject it keeps *-mek*: *Yüzmek güzel*. Before the accusative or dative it shortens to *-me*, and the main verb chooses the case.
 

@@ -1,4 +1,4 @@
-title: 'When and while: -ince and -ken'
+title: "When and while: “-ince” and “-ken”"
 note: |
   English starts a time clause with "when" or "while". Turkish ends it with a suffix and places it before the main clause.
 
