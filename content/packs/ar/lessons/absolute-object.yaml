@@ -37,38 +37,38 @@ examples:
 exercises:
   explained-clearly:
     choice: شرح المعلم الدرس ___ واضحًا. = The teacher explained the lesson clearly. = sharaḥa l-muʿallim ad-dars ___ wāḍiḥan.
-    answer: شرحًا
-    wrong: الشرح | مشروحًا
+    answer: شَرْحًا
+    wrong: الشَّرْح | مَشْرُوحًا
     why: The verb is echoed by its verbal noun, indefinite and accusative.
   she-slept-deeply:
     choice: نامت البنت نومًا ___. = The girl slept deeply. = nāmat al-bint nawman ___.
-    answer: عميقًا
-    wrong: عميقة | عميق
+    answer: عَمِيقًا
+    wrong: عَمِيقَة | عَمِيق
     why: The adjective agrees with masculine *نومًا*, not with the girl.
   city-changed:
     choice: تغيرت المدينة ___ سريعًا. = The city changed rapidly. = taghayyarat al-madīna ___ sarīʿan.
-    answer: تغيرًا
-    wrong: متغيرًا | تغيرت
+    answer: تَغَيُّرًا
+    wrong: مُتَغَيِّرًا | تَغَيَّرَتْ
     why: The form V verb takes its own verbal noun, taghayyur.
   differs-completely:
     choice: هذا الكتاب يختلف كل ___. = This book is completely different. = hādhā l-kitāb yakhtalif kulla ___.
-    answer: الاختلاف
-    wrong: اختلافًا | المختلف
+    answer: الِاخْتِلَاف
+    wrong: اِخْتِلَافًا | الْمُخْتَلِف
     why: After *كل*, the verbal noun is definite and genitive.
   refused-completely:
     gap: رفض المدير العقد ___ تامًا. = The manager rejected the contract completely. = rafaḍa l-mudīr al-ʿaqd ___ tāmman.
-    answer: رفضًا
-    wrong: الرفض | مرفوضًا
+    answer: رَفْضًا
+    wrong: الرَّفْض | مَرْفُوضًا
     why: The verbal noun of *رفض* follows the ordinary object and takes -an.
   helped-greatly:
     gap: ساعدني صديقي مساعدة ___. = My friend helped me greatly. (use kabīr) = sāʿadanī ṣadīqī musāʿada ___.
-    answer: كبيرة
-    wrong: كبيرًا | الكبيرة
+    answer: كَبِيرَة
+    wrong: كَبِيرًا | الْكَبِيرَة
     why: The verbal noun *مساعدة* is feminine, so its adjective is too.
   cooperated-fully:
     gap: تعاون الموظفون ___ تامًا. = The employees cooperated fully. = taʿāwana l-muwaẓẓafūn ___ tāmman.
-    answer: تعاونًا
-    wrong: تعاونوا | متعاونين
+    answer: تَعَاوُنًا
+    wrong: تَعَاوَنُوا | مُتَعَاوِنِين
     why: The verbal noun stays singular however many people act.
   understood-completely:
     order: I understood the question completely.

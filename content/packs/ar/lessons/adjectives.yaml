@@ -1,4 +1,4 @@
-title: "\"The big house\" or \"the house is big\""
+title: “The big house” or “the house is big”
 note: |
   An adjective that is part of a phrase copies its noun's gender **and its article**. If the noun has *الـ* (al-), so does the adjective. Arabic says "the house the big".
 

@@ -54,8 +54,8 @@ exercises:
     why: The adjective copies the indefinite accusative of *كتابًا*.
   plural-object:
     gap: قابل المديرُ ___. = The manager met the employees. (men) = qābala l-mudīru ___.
-    answer: الموظفين
-    wrong: الموظفون | الموظفُ
+    answer: الْمُوَظَّفِينَ
+    wrong: الْمُوَظَّفُونَ | الْمُوَظَّفُ
     why: The employees are the object, so the plural ends in -īn.
   to-the-airport:
     gap: ذهبنا إلى ___. = We went to the airport. = dhahabnā ilā ___.

@@ -31,13 +31,13 @@ examples:
 exercises:
   arrived-late:
     choice: وصل المدير ___. = The manager arrived late. = waṣala l-mudīr ___.
-    answer: متأخرًا
-    wrong: متأخر | المتأخر
+    answer: مُتَأَخِّرًا
+    wrong: مُتَأَخِّر | الْمُتَأَخِّر
     why: His state on arriving is indefinite and accusative.
   left-hurrying:
     choice: خرج الموظفون ___. = The employees left in a hurry. = kharaja l-muwaẓẓafūn ___.
-    answer: مسرعين
-    wrong: مسرعون | مسرعًا
+    answer: مُسْرِعِين
+    wrong: مُسْرِعُون | مُسْرِعًا
     why: The ḥāl is plural like the employees, and accusative, so it ends in -īn.
   girl-crying:
     choice: دخلت البنت ___ تبكي. = The girl came in crying. = dakhalat al-bint ___ tabkī.
@@ -46,13 +46,13 @@ exercises:
     why: The pronoun after *و* matches the girl.
   when-i-was-little:
     choice: تعلمتُ العربية وأنا ___. = I learned Arabic when I was little. = taʿallamtu l-ʿarabiyya wa-anā ___.
-    answer: صغير
-    wrong: صغيرًا | الصغير
+    answer: صَغِير
+    wrong: صَغِيرًا | الصَّغِير
     why: After *وأنا* comes an ordinary verbless sentence, so there is no -an.
   mother-smiling:
     gap: فتحت أمي الباب ___. = My mother opened the door smiling. (use a participle) = fataḥat ummī l-bāb ___.
-    answer: مبتسمةً | باسمةً | وهي مبتسمة
-    wrong: مبتسمًا | المبتسمة
+    answer: مُبْتَسِمَةً | باسمةً | وهي مبتسمة
+    wrong: مُبْتَسِمًا | الْمُبْتَسِمَةَ
     why: The ḥāl is feminine like the mother, but stays indefinite.
   had-already-begun:
     gap: وصلنا ___ بدأ الفيلم. = We arrived when the film had already begun. = waṣalnā ___ badaʾa l-fīlm.

@@ -3,15 +3,15 @@ teachesScript: true
 note: |
   The last seven letters are sounds that English lacks. Four are **heavy** partners of s, d, t and dh. Say the plain sound with your tongue pulled back, and the vowel beside it turns darker. Readings mark them with a dot below.
 
-  | Letter | Sound | Start, middle, end |
-  |---|---|---|
-  | *ص* | ṣ, heavy s | *صـ ـصـ ـص* |
-  | *ض* | ḍ, heavy d | *ضـ ـضـ ـض* |
-  | *ط* | ṭ, heavy t | *طـ ـطـ ـط* |
-  | *ظ* | ẓ, heavy dh | *ظـ ـظـ ـظ* |
-  | *ع* | ʿ, a voiced squeeze of the throat | *عـ ـعـ ـع* |
-  | *غ* | gh, like a French r | *غـ ـغـ ـغ* |
-  | *ق* | q, a k made far back | *قـ ـقـ ـق* |
+  | Letter | Sound | Start | Middle | End |
+  |---|---|---|---|---|
+  | *ص* | ṣ, heavy s | *صـ* | *ـصـ* | *ـص* |
+  | *ض* | ḍ, heavy d | *ضـ* | *ـضـ* | *ـض* |
+  | *ط* | ṭ, heavy t | *طـ* | *ـطـ* | *ـط* |
+  | *ظ* | ẓ, heavy dh | *ظـ* | *ـظـ* | *ـظ* |
+  | *ع* | ʿ, a voiced squeeze of the throat | *عـ* | *ـعـ* | *ـع* |
+  | *غ* | gh, like a French r | *غـ* | *ـغـ* | *ـغ* |
+  | *ق* | q, a k made far back | *قـ* | *ـقـ* | *ـق* |
 
   **Watch out:** these sounds change the meaning. *قَلْب* (qalb) is "heart", but *كَلْب* (kalb) is "dog". And the small sign ʿ in a reading is a full consonant, so do not skip it.
 tip: Arabic is nicknamed "the language of ḍād", after the letter *ض*, whose sound the early grammarians believed no other language had.
@@ -36,7 +36,7 @@ exercises:
     wrong: س | ض
     why: The wide loop with no dot is ṣ. A dot above turns it into ḍ.
   letter-q:
-    choice: Which letter is q?
+    choice: Which letter is q, as in “Qatar”?
     answer: ق
     wrong: ف | ك
     why: The letter *ق* (q) has two dots, while *ف* (f) has one.
@@ -66,7 +66,7 @@ exercises:
     wrong: د | ص
     why: The dot under ḍ in the reading calls for the heavy letter *ض*, not plain *د* (d).
   letters-of-qalam:
-    order: Put the letters q, l, m in order.
+    order: Spell “qalam” (q, l, m). The first letter goes on the right.
     answer: ق ل م
     wrong: ف
     why: Joined up, they spell *قَلَم* (qalam), "pen". Count two dots for q.

@@ -1,6 +1,6 @@
 title: Verbs with a weak ending
 note: |
-  A **defective verb** has *و* or *ي* as its last root letter, so it usually ends in a long vowel: *مشى، يمشي* (mashā, yamshī), "walk".
+  A **defective verb** has *و* or *ي* as its last root letter, so it usually ends in a long vowel: *مشى* (mashā), *يمشي* (yamshī), "walk".
 
   In the past, that vowel turns into ay (or aw, if it is written *ا*) before a consonant. It drops out before -at and the plural ending.
 
@@ -11,7 +11,7 @@ note: |
   | she | *مشت* (mashat) | *دعت* (daʿat) |
   | they | *مشوا* (mashaw) | *دعوا* (daʿaw) |
 
-  *اشترى*, "buy", and *رأى*, "see", follow *مشى* in the past. A smaller group goes like *نَسِيَ، ينسى* (nasiya, yansā), "forget": *نسيتُ* (nasītu), *نَسِيَتْ* (nasiyat), *نسوا* (nasū).
+  *اشترى*, "buy", and *رأى*, "see", follow *مشى* in the past. A smaller group goes like *نَسِيَ* (nasiya), *ينسى* (yansā), "forget": *نسيتُ* (nasītu), *نَسِيَتْ* (nasiyat), *نسوا* (nasū).
 
   In the present, the weak letter drops before -ūna: *يمشون*.
 
@@ -42,8 +42,8 @@ exercises:
     why: The weak letter drops out before the "she" ending -at.
   did-not-buy:
     choice: لم ___ شيئًا. = I didn't buy anything. = lam ___ shayʾan.
-    answer: أشترِ
-    wrong: أشتري | اشتريت
+    answer: أَشْتَرِ
+    wrong: أَشْتَرِي | اِشْتَرَيْتُ
     why: After *لم*, the final ī shortens and the *ي* is not written.
   i-invited:
     choice: ___ أصدقائي إلى البيت. = I invited my friends to the house. = ___ aṣdiqāʾī ilā l-bayt.
@@ -53,7 +53,7 @@ exercises:
   i-forgot:
     gap: ___ اسمه. = I forgot his name. = ___ smahu.
     answer: نَسِيتُ | (أنا/لقد) نَسِيتُ
-    wrong: نسي | نسوا
+    wrong: نَسِيَ | نَسُوا
     why: Verbs like *نَسِيَ* have a long ī before -tu.
   children-walk:
     gap: الأطفال ___ إلى المدرسة كل يوم. = The children walk to school every day. = al-aṭfāl ___ ilā l-madrasa kull yawm.
@@ -63,7 +63,7 @@ exercises:
   did-you-see:
     gap: هل ___ المدير اليوم؟ = Did you see the manager today? (to a man; use raʾā) = hal ___ l-mudīr al-yawm?
     answer: رَأَيْتَ
-    wrong: رأت | رأى
+    wrong: رَأَتْ | رَأَى
     why: Like *مشى*, the verb *رأى* has ay before -ta.
   guests-forgot:
     order: The guests forgot the gift.
@@ -73,7 +73,7 @@ exercises:
   did-not-forget:
     order: I did not forget your question. (to a man)
     answer: لم أنسَ سؤالك.
-    wrong: أنسى
+    wrong: أنسَى
     why: The jussive shortens the final ā, leaving *أنسَ*.
   we-bought-house:
     translate: We bought a house.
@@ -88,5 +88,5 @@ exercises:
   dont-forget-key:
     translate: Don't forget the key. (to a man)
     answer: لا تنسَ المفتاح.
-    wrong: تنسى | لم
+    wrong: تنسَى | لم
     why: A negative command uses the jussive, so the *ى* is dropped.

@@ -1,4 +1,4 @@
-title: "\"The\" with sun and moon letters"
+title: “The” with sun and moon letters
 note: |
   "The" is *الـ* (al-), written as part of the next word. It is the same for every gender and number: *البيت* (al-bayt), "the house"; *المدينة* (al-madīna), "the city".
 
@@ -32,12 +32,12 @@ examples:
   - <الطَّالِب|the student|subject> <في البيت|in the house|place>. = The student is at home. = aṭ-ṭālib fī l-bayt.
 exercises:
   silent-l:
-    choice: In which word is the l of al- silent?
+    choice: In which word is the *ل* of “al-” silent?
     answer: الشَّمْس
     wrong: الْقَمَر | الْبَيْت
     why: The letter *ش* (sh) is a sun letter, so the word is said ash-shams.
   sounded-l:
-    choice: In which word do you hear the l of al-?
+    choice: In which word do you hear the *ل* of “al-”?
     answer: الْبَاب
     wrong: السَّيَّارَة | الطَّالِب
     why: The letter *ب* (b) is made with the lips. It is a moon letter, so you say al-bāb.

@@ -1,14 +1,14 @@
-title: Nouns that refuse tanwīn
+title: Nouns that refuse “tanwīn”
 note: |
   Some words, called **diptotes**, never take the n of -un, -an and -in. When indefinite they have only two endings: -u for the nominative, and **-a for both accusative and genitive**. So they never get the extra alif.
 
   | Group | Examples |
   |---|---|
-  | plurals shaped like madāris or mafātīḥ | *مدارس، مساجد، مفاتيح* |
-  | comparatives and basic colours | *أكبر، أفضل، أحمر* |
-  | words with the added ending -āʾ | *صحراء، حمراء، أصدقاء* |
-  | most place names and women's names | *مصر، بغداد، مريم* |
-  | some men's names | *أحمد، عمر، يوسف* |
+  | plurals shaped like madāris or mafātīḥ | *مدارس*, *مساجد*, *مفاتيح* |
+  | comparatives and basic colours | *أكبر*, *أفضل*, *أحمر* |
+  | words with the added ending -āʾ | *صحراء*, *حمراء*, *أصدقاء* |
+  | most place names and women's names | *مصر*, *بغداد*, *مريم* |
+  | some men's names | *أحمد*, *عمر*, *يوسف* |
 
   Compare *رأيتُ بيوتًا* with *رأيتُ مساجدَ*, and *في بيوتٍ* with *في مساجدَ*. An ordinary adjective beside a diptote keeps its normal ending: *في مساجدَ قديمةٍ*.
 
@@ -56,8 +56,8 @@ exercises:
     why: The colour is accusative like the shirt, but cannot take -an.
   exam-was-easier:
     gap: كان الامتحانُ ___ من الدرسِ. = The exam was easier than the lesson. = kāna l-imtiḥānu ___ mina d-darsi.
-    answer: أسهلَ
-    wrong: أسهلًا | سهلًا
+    answer: أَسْهَلَ
+    wrong: أَسْهَلًا | سَهْلًا
     why: A comparative takes no alif, even after *كان*.
   with-friends:
     gap: خرجتُ مع ___ من الجامعةِ. = I went out with friends from the university. = kharajtu maʿa ___ mina l-jāmiʿati.

@@ -1,4 +1,4 @@
-title: Except and only with illā
+title: Except and only with “illā”
 note: |
   *إلا* (illā) means "except". After a complete, positive statement, the exception is **accusative**: *حضر الطلاب إلا طالبًا*, "The students came, except one."
 
@@ -40,8 +40,8 @@ exercises:
     why: The teachers are the subject of *يحضر*, so they stay nominative.
   after-siwa:
     choice: ليس عندي سوى ___. = I have only two days. = laysa ʿindī siwā ___.
-    answer: يومين
-    wrong: يومان | يومًا
+    answer: يَوْمَيْن
+    wrong: يَوْمَان | يَوْمًا
     why: Whatever follows *سوى* is genitive, so the dual ends in -ayn.
   only-arabic:
     choice: Which means "He speaks only Arabic"?
@@ -81,7 +81,7 @@ exercises:
   bought-only-book:
     translate: I bought only a book. (use lam and illā)
     answer: (/أنا) لم أشترِ إلا كتابًا (/واحدًا).
-    wrong: كتابٌ | اشتريت
+    wrong: كتابٌ | اشتريتُ
     why: The book is still the object, so it is accusative.
   everyone-except-layla:
     translate: Everyone attended except Layla.

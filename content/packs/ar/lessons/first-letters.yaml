@@ -3,14 +3,14 @@ teachesScript: true
 note: |
   Arabic runs **from right to left**. It has 28 letters and no capitals. Letters join up even in print, and most lose their tail when another letter follows.
 
-  | Letter | Sound | Start, middle, end |
-  |---|---|---|
-  | *ب* | b | *بـ ـبـ ـب* |
-  | *ت* | t | *تـ ـتـ ـت* |
-  | *ن* | n | *نـ ـنـ ـن* |
-  | *ك* | k | *كـ ـكـ ـك* |
-  | *ل* | l | *لـ ـلـ ـل* |
-  | *م* | m | *مـ ـمـ ـم* |
+  | Letter | Sound | Start | Middle | End |
+  |---|---|---|---|---|
+  | *ب* | b | *بـ* | *ـبـ* | *ـب* |
+  | *ت* | t | *تـ* | *ـتـ* | *ـت* |
+  | *ن* | n | *نـ* | *ـنـ* | *ـن* |
+  | *ك* | k | *كـ* | *ـكـ* | *ـك* |
+  | *ل* | l | *لـ* | *ـلـ* | *ـل* |
+  | *م* | m | *مـ* | *ـمـ* | *ـم* |
 
   **Unlike English**, short vowels are small marks, said after the letter that carries them. A stroke above is a: *بَ* (ba). A stroke below is i: *بِ* (bi). A curl above is u: *بُ* (bu). A small circle means no vowel: *بْ* (b). A last letter with no mark has no vowel either. So *بِنْت* reads bint, "girl".
 
@@ -30,12 +30,12 @@ examples:
   - <مَنْ|who|question> <كَتَبَ|wrote|verb> <لَكَ|to you|recipient>؟ = Who wrote to you? = man kataba laka?
 exercises:
   letter-b:
-    choice: Which letter is b?
+    choice: Which letter is b, as in “bed”?
     answer: ب
     wrong: ت | ن
     why: The letter *ب* (b) has one dot below. Think "b for below".
   letter-l:
-    choice: Which letter is l?
+    choice: Which letter is l, as in “lamp”?
     answer: ل
     wrong: ك | م
     why: The letter *ل* (l) is a tall stroke with a hook that drops below the line.
@@ -65,7 +65,7 @@ exercises:
     wrong: ل | م
     why: At the end of a word, *ك* (k) has a flat base and a small sign inside it.
   letters-of-kataba:
-    order: Put the letters k, t, b in order.
+    order: Spell “kataba” (k, t, b). The first letter goes on the right.
     answer: ك ت ب
     wrong: ن
     why: The first letter sits on the right. Joined up, these three spell *كَتَبَ* (kataba).

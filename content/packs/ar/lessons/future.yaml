@@ -1,4 +1,4 @@
-title: The future with sa- and lan
+title: The future with “sa-” and “lan”
 note: |
   To talk about the future, attach *سـ* (sa-) to the front of a present-tense verb. Nothing else changes. The separate word *سوف* (sawfa) means the same and sounds a little more formal.
 
@@ -45,8 +45,8 @@ exercises:
     why: After *لن* there is no sa-, and the plural loses its n.
   weather-will-be:
     choice: سيكون الطقس ___. = The weather will be beautiful. = sa-yakūn aṭ-ṭaqs ___.
-    answer: جميلًا
-    wrong: جميل | جميلة
+    answer: جَمِيلًا
+    wrong: جَمِيل | جَمِيلَة
     why: Like *كان*, the verb *يكون* gives its description -an.
   sister-will-study:
     gap: أختي ___ في مصر. = My sister will study in Egypt. = ukhtī ___ fī Miṣr.

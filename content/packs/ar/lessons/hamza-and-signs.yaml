@@ -1,4 +1,4 @@
-title: Hamza, doubling and special endings
+title: “Hamza”, doubling and special endings
 teachesScript: true
 note: |
   You now know all 28 letters. A few extra signs complete the script.
@@ -67,7 +67,7 @@ exercises:
     wrong: ي | ة
     why: Without dots, *ى* is ā. With two dots below it would be ī.
   letters-of-maa:
-    order: Put the letters m, ā, ʾ in order.
+    order: Spell “māʾ” (m, ā, ʾ). The first letter goes on the right.
     answer: م ا ء
     wrong: ع
     why: They spell *مَاء* (māʾ). Hamza is smaller than *ع* (ʿ) and has no tail.

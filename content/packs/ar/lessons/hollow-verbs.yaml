@@ -4,12 +4,12 @@ note: |
 
   One rule explains the changes. The long vowel **shortens whenever the last root letter has no vowel of its own**. That happens before past endings such as -tu and -nā, and in jussives and commands with no ending.
 
-  | He did, he does | I did | He did not |
-  |---|---|---|
-  | *قال، يقول* (say) | *قُلْتُ* | *لم يَقُلْ* |
-  | *زار، يزور* (visit) | *زُرْتُ* | *لم يَزُرْ* |
-  | *عاش، يعيش* (live) | *عِشْتُ* | *لم يَعِشْ* |
-  | *نام، ينام* (sleep) | *نِمْتُ* | *لم يَنَمْ* |
+  | He did | He does | I did | He did not |
+  |---|---|---|---|
+  | *قال* (say) | *يقول* | *قُلْتُ* | *لم يَقُلْ* |
+  | *زار* (visit) | *يزور* | *زُرْتُ* | *لم يَزُرْ* |
+  | *عاش* (live) | *يعيش* | *عِشْتُ* | *لم يَعِشْ* |
+  | *نام* (sleep) | *ينام* | *نِمْتُ* | *لم يَنَمْ* |
 
   In three-letter verbs like these, the short past vowel is u if the present has ū, and i otherwise. Before an ending that starts with a vowel, the long vowel stays: *قالت*, *قالوا*, *لم يقولوا*.
 
@@ -77,15 +77,15 @@ exercises:
   what-did-you-say:
     translate: What did you say? (to a man)
     answer: ماذا قُلْتَ؟ | ماذا قُلْتَ أنتَ؟ | ما الذي قُلْتَهُ؟
-    wrong: قالت | تقول
+    wrong: قَالَتْ | تَقُول
     why: Before -ta, *قال* shortens to qul-.
   we-visited-cairo:
     translate: We visited Cairo.
     answer: (/نحن) زُرْنَا القاهرة.
-    wrong: زارنا | نزور
+    wrong: زَارَنَا | نَزُور
     why: "\"We\" needs the short stem. With the long one, -nā would mean \"us\"."
   slept-in-hotel:
     translate: I slept in the hotel.
     answer: (/أنا) نِمْتُ في الفندق.
-    wrong: نامت | أنم
+    wrong: نَامَتْ | أَنَمْ
     why: The present *ينام* has no ū, so the short vowel is i.

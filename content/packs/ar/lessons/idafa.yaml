@@ -1,4 +1,4 @@
-title: Linking two nouns with iḍāfa
+title: Linking two nouns with “iḍāfa”
 note: |
   Arabic has no apostrophe-s, and needs no word for "of". It sets two nouns side by side, **the thing first and its owner second**. This pair is called an iḍāfa.
 

@@ -46,8 +46,8 @@ exercises:
     why: The subject after *أنّ* is accusative, so the plural ends in -īn.
   nominative-description:
     choice: أعرف أن الفندق ___. = I know that the hotel is far. = aʿrif anna l-funduq ___.
-    answer: بعيد
-    wrong: بعيدًا | بعيدة
+    answer: بَعِيد
+    wrong: بَعِيدًا | بَعِيدَة
     why: The description after *أنّ* stays nominative, so it has no alif.
   but-it:
     gap: الكتاب طويل ___ سهل. = The book is long, but it is easy. = al-kitāb ṭawīl ___ sahl.

@@ -1,4 +1,4 @@
-title: Was, had and used to with kāna
+title: Was, had and used to with “kāna”
 note: |
   The present needs no "is", but the past does need "was": *كان* (kāna). Its long ā shortens to u before an ending that starts with a consonant.
 
@@ -39,8 +39,8 @@ exercises:
     why: The trip is feminine, and the "she" form keeps the long ā.
   weather-cold:
     choice: كان الطقس ___. = The weather was cold. = kāna ṭ-ṭaqs ___.
-    answer: باردًا
-    wrong: بارد | باردة
+    answer: بَارِدًا
+    wrong: بَارِد | بَارِدَة
     why: The description after *كان* takes -an.
   i-had-dog:
     choice: ___ عندي كلب. = I had a dog. = ___ ʿindī kalb.
@@ -80,7 +80,7 @@ exercises:
   i-was-ill:
     translate: I was ill.
     answer: (/أنا) كُنْتُ (مريضًا/مريضة).
-    wrong: مريض | كان
+    wrong: مريض | كَانَ
     why: "\"I was\" is *كنتُ*, and a man's description ends in -an."
   we-had-house:
     translate: We had a big house.

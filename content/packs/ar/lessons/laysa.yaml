@@ -1,4 +1,4 @@
-title: Saying "is not" with laysa
+title: Saying “is not” with “laysa”
 note: |
   Arabic has no word for "is", but it does have one for "is not": *ليس* (laysa). Its ending changes with the person.
 
@@ -43,8 +43,8 @@ exercises:
     why: The university is feminine, so the form is *ليست*.
   lesson-not-difficult:
     choice: الدرس ليس ___. = The lesson is not difficult. = ad-dars laysa ___.
-    answer: صعبًا
-    wrong: صعب | الصعب
+    answer: صَعْبًا
+    wrong: صَعْب | الصَّعْب
     why: The description after *ليس* takes -an.
   verb-takes-la:
     choice: سامي ___ يشرب القهوة. = Sami doesn't drink coffee. = Sāmī ___ yashrab al-qahwa.
@@ -89,5 +89,5 @@ exercises:
   i-not-from-egypt:
     translate: I am not from Egypt.
     answer: (/أنا) لَسْتُ من مصر.
-    wrong: ليس | لا
+    wrong: لَيْسَ | لَا
     why: The word *لستُ* already includes "I", and the phrase with *من* does not change.

@@ -3,16 +3,16 @@ teachesScript: true
 note: |
   Many letters come in families that share one shape and differ only in their dots. Learn the shape once, then count the dots.
 
-  | Letter | Sound | Start, middle, end |
-  |---|---|---|
-  | *ث* | th, as in "thin" | *ثـ ـثـ ـث* |
-  | *ج* | j | *جـ ـجـ ـج* |
-  | *ح* | ḥ, a strong, breathy h | *حـ ـحـ ـح* |
-  | *خ* | kh, as in Scottish "loch" | *خـ ـخـ ـخ* |
-  | *س* | s | *سـ ـسـ ـس* |
-  | *ش* | sh | *شـ ـشـ ـش* |
-  | *ف* | f | *فـ ـفـ ـف* |
-  | *ه* | h, as in "hat" | *هـ ـهـ ـه* |
+  | Letter | Sound | Start | Middle | End |
+  |---|---|---|---|---|
+  | *ث* | th, as in "thin" | *ثـ* | *ـثـ* | *ـث* |
+  | *ج* | j | *جـ* | *ـجـ* | *ـج* |
+  | *ح* | ḥ, a strong, breathy h | *حـ* | *ـحـ* | *ـح* |
+  | *خ* | kh, as in Scottish "loch" | *خـ* | *ـخـ* | *ـخ* |
+  | *س* | s | *سـ* | *ـسـ* | *ـس* |
+  | *ش* | sh | *شـ* | *ـشـ* | *ـش* |
+  | *ف* | f | *فـ* | *ـفـ* | *ـف* |
+  | *ه* | h, as in "hat" | *هـ* | *ـهـ* | *ـه* |
 
   **Unlike English**, th and sh are single letters, so *شَمْس* (shams), "sun", has only three.
 
@@ -36,12 +36,12 @@ examples:
   - <فِي لُبْنَان|in Lebanon|place> <ثَلْج|snow|subject>. = There is snow in Lebanon. = fī Lubnān thalj.
 exercises:
   letter-j:
-    choice: Which letter is j?
+    choice: Which letter is j, as in “jam”?
     answer: ج
     wrong: ح | خ
     why: In this family, the dot inside or below the curve marks j.
   letter-th:
-    choice: Which letter is th, as in "thin"?
+    choice: Which letter is th, as in “thin”?
     answer: ث
     wrong: ت | ش
     why: The letter *ث* (th) has the dish shape of b and t, with three dots above.
@@ -71,7 +71,7 @@ exercises:
     wrong: هْ | خْ
     why: The strong, breathy ḥ is *ح*, the member of its family with no dot.
   letters-of-thalj:
-    order: Put the letters th, l, j in order.
+    order: Spell “thalj” (th, l, j). The first letter goes on the right.
     answer: ث ل ج
     wrong: خ
     why: Joined up, they spell *ثَلْج* (thalj), "snow". The final j keeps its full curve.

@@ -34,12 +34,12 @@ examples:
   - <نُور|Nur|subject> <مِنْ بَيْرُوت|from Beirut|place>. = Nur is from Beirut. = Nūr min Bayrūt.
 exercises:
   letter-z:
-    choice: Which letter is z?
+    choice: Which letter is z, as in “zoo”?
     answer: ز
     wrong: ر | ذ
     why: The letter *ز* (z) is *ر* (r) with a dot. Both drop below the line.
   letter-d:
-    choice: Which letter is d?
+    choice: Which letter is d, as in “door”?
     answer: د
     wrong: ذ | و
     why: The letter *د* (d) sits on the line and has no dot.
@@ -69,7 +69,7 @@ exercises:
     wrong: د | ز
     why: A dot turns *د* (d) into *ذ* (dh), the sound that begins "this".
   letters-of-walad:
-    order: Put the letters w, l, d in order.
+    order: Spell “walad” (w, l, d). The first letter goes on the right.
     answer: و ل د
     wrong: ر
     why: At the start of *وَلَد* (walad), the letter *و* is the consonant w.

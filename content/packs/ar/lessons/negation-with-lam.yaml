@@ -1,4 +1,4 @@
-title: Saying "did not" with lam
+title: Saying “did not” with “lam”
 note: |
   The usual way to say "did not" in standard Arabic is *لم* (lam) with a **present-tense** form. The word *لم* carries the past, just as "did" does in "I did not go".
 
@@ -61,8 +61,8 @@ exercises:
     why: After *لم*, the verb *يكون* loses its long ū.
   not-paid-yet:
     gap: لم ندفع ___. = We haven't paid yet. = lam nadfaʿ ___.
-    answer: بعد | حتى الآن
-    wrong: قبل | غدًا
+    answer: بَعْد | حتى الآن
+    wrong: قَبْل | غَدًا
     why: At the end of a sentence with *لم*, the word *بعد* means "yet".
   did-not-hear:
     order: I didn't hear anything.

@@ -1,4 +1,4 @@
-title: Plural things count as "she"
+title: Plural things count as “she”
 note: |
   Arabic keeps plural agreement for people. A plural of **things or animals** is treated as **feminine singular**, whatever the gender of one of them. "The books are new" is *الكتب جديدة* (al-kutub jadīda), with the same adjective you would use for one car.
 

@@ -32,13 +32,13 @@ examples:
 exercises:
   twenty-students:
     choice: في الغرفة عشرون ___. = There are twenty students in the room. = fī l-ghurfa ʿishrūn ___.
-    answer: طالبًا
-    wrong: طلاب | طالب
+    answer: طَالِبًا
+    wrong: طُلَّاب | طَالِب
     why: From 11 to 99, the noun is singular with -an.
   hundred-dinars:
     choice: معي مئة ___. = I have a hundred dinars with me. = maʿī miʾat ___.
-    answer: دينار
-    wrong: دينارًا | دنانير
+    answer: دِينَار
+    wrong: دِينَارًا | دَنَانِير
     why: After *مئة* the noun is singular and genitive, so it has no alif.
   fifteen-minutes:
     choice: سنخرج بعد ___ دقيقة. = We will go out in fifteen minutes. = sa-nakhruj baʿda ___ daqīqa.
@@ -52,13 +52,13 @@ exercises:
     why: The amount is the object, so -ūn becomes -īn.
   twelve-months:
     gap: في السنة اثنا عشر ___. = There are twelve months in a year. = fī s-sana ithnā ʿashara ___.
-    answer: شهرًا
-    wrong: شهور | شهر
+    answer: شَهْرًا
+    wrong: شُهُور | شَهْر
     why: Twelve is above ten, so *شهر* is singular and accusative.
   how-many-books:
     gap: كم ___ قرأتَ؟ = How many books did you read? = kam ___ qaraʾta?
-    answer: كتابًا | من الكتب
-    wrong: كتب | الكتاب
+    answer: كِتَابًا | من الكتب
+    wrong: كُتُب | الْكِتَاب
     why: "\"How many\" takes a singular noun with -an."
   thousand-employees:
     gap: في الشركة ___ موظف. = There are a thousand employees in the company. = fī sh-sharika ___ muwaẓẓaf.

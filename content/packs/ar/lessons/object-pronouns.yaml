@@ -88,5 +88,5 @@ exercises:
   not-hear-you:
     translate: I don't hear you. (to a man)
     answer: (/أنا) لا أَسْمَعُكَ (/أنتَ).
-    wrong: أسمع | أنتَ
+    wrong: أَسْمَع | أنتَ
     why: Attach -ka to *أسمع* and put *لا* in front.

@@ -1,4 +1,4 @@
-title: Wanting, liking and the ending -an
+title: Wanting, liking and the ending “-an”
 note: |
   The object follows the verb: *أشرب القهوة* (ashrab al-qahwa), "I drink coffee." Two very useful verbs have u in their prefix: *أريد* (urīd), "I want", and *أحب* (uḥibb), "I like" or "I love".
 

@@ -64,8 +64,8 @@ exercises:
     why: A hollow verb has long ā in the present passive.
   meeting-postponed:
     gap: تم ___ الاجتماع. = The meeting was postponed. = tamma ___ al-ijtimāʿ.
-    answer: تأجيل | إرجاء
-    wrong: أُجِّلَ | التأجيل
+    answer: تَأْجِيل | إرجاء
+    wrong: أُجِّلَ | التَّأْجِيل
     why: After *تم* comes a verbal noun, here as the first part of an iḍāfa.
   room-not-used:
     order: This room is not used.
@@ -85,7 +85,7 @@ exercises:
   where-born:
     translate: Where were you born? (to a man)
     answer: أين وُلِدْتَ؟
-    wrong: كنتَ | وُلِدَ
+    wrong: كُنْتَ | وُلِدَ
     why: All of "were you born" is the one passive verb *وُلِدْتَ*.
   book-translated:
     translate: The book was translated into Arabic.

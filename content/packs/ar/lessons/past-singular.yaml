@@ -77,7 +77,7 @@ exercises:
   went-to-restaurant:
     translate: I went to the restaurant.
     answer: (/أنا/لقد) ذَهَبْتُ (إلى المطعم/للمطعم).
-    wrong: أذهب | في
+    wrong: أَذْهَب | في
     why: The ending -tu gives both "I" and the past, and movement takes *إلى*.
   when-arrive:
     translate: When did you arrive? (to a man)
@@ -87,5 +87,5 @@ exercises:
   she-drank:
     translate: She drank the coffee.
     answer: (/هي) شَرِبَت القهوة.
-    wrong: شَرِبْتُ | تشرب
+    wrong: شَرِبْتُ | تَشْرَبُ
     why: Adding t to *شَرِبَ* turns "he drank" into "she drank".

@@ -1,4 +1,4 @@
-title: Pronouns and sentences with no "be"
+title: Pronouns and sentences with no “be”
 note: |
   **Unlike English**, Arabic needs no word for "am", "is" or "are". Put the person first and the description second: *أنا طالب* (anā ṭālib), literally "I student", is a full sentence. There is no word for "a" either.
 

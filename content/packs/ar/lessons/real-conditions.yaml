@@ -1,4 +1,4 @@
-title: If and when with idhā
+title: If and when with “idhā”
 note: |
   For something that may really happen, "if" is *إذا* (idhā). **Unlike English**, the verb after it is normally in the **past tense**, even though you mean the future: *إذا درستَ*, "if you study". For "if not", use *إذا لم* with the jussive.
 
@@ -33,8 +33,8 @@ examples:
 exercises:
   if-i-travel:
     choice: إذا ___ إلى مصر فسأزور المتحف. = If I travel to Egypt, I will visit the museum. = idhā ___ ilā Miṣr fa-sa-azūr al-matḥaf.
-    answer: سافرتُ
-    wrong: سأسافر | أن أسافر
+    answer: سَافَرْتُ
+    wrong: سَأُسَافِرُ | أَنْ أُسَافِرَ
     why: The verb after *إذا* is past in form, though future in meaning.
   command-result:
     choice: إذا وجدتَ المفتاح ___ الباب. = If you find the key, open the door. = idhā wajadta l-miftāḥ ___ al-bāb.
@@ -48,8 +48,8 @@ exercises:
     why: The condition is past in form, so its negative is *لم*.
   if-you-are-ill:
     choice: إذا ___ مريضًا فلا تخرج. = If you are ill, don't go out. = idhā ___ marīḍan fa-lā takhruj.
-    answer: كنتَ
-    wrong: أنتَ | ستكون
+    answer: كُنْتَ
+    wrong: أَنْتَ | سَتَكُونُ
     why: The condition needs a verb, so "you are" becomes *كنتَ*.
   then-will-not:
     gap: إذا كان الطقس باردًا ___ نخرج. = If the weather is cold, we won't go out. (in careful Arabic) = idhā kāna ṭ-ṭaqs bāridan ___ nakhruj.
@@ -69,7 +69,7 @@ exercises:
   if-late-call:
     order: If you are late, call me. (start with "if")
     answer: إذا تأخرتَ فاتصل بي.
-    wrong: ستتأخر
+    wrong: ستتأخرُ
     why: The past verb follows *إذا*, and *فـ* opens the command.
   if-closed-return:
     order: If the restaurant is closed, we will come back. (start with "if")
@@ -79,7 +79,7 @@ exercises:
   if-you-go:
     translate: If you go, I will go. (to a man; in careful Arabic)
     answer: (إذا/إن) (ذهبتَ/ذهبتَ أنتَ)، (فسأذهب/فسوف أذهب/ذهبتُ) (/أنا). | (/أنا) (سأذهب/سوف أذهب) (إذا/إن) ذهبتَ (/أنتَ). | إن تذهبْ، أذهبْ.
-    wrong: ستذهب | فلن
+    wrong: ستذهبُ | فلن
     why: The condition is in the past, and the result stacks fa- and sa- on *أذهب*.
   if-i-find-book:
     translate: If I find the book, I will help you. (to a man; in careful Arabic)

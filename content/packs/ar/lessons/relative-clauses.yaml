@@ -29,8 +29,8 @@ examples:
 exercises:
   woman-who:
     choice: المرأة ___ تعمل هنا من تونس. = The woman who works here is from Tunisia. = al-marʾa ___ taʿmal hunā min Tūnis.
-    answer: التي
-    wrong: الذي | مَن
+    answer: الَّتِي
+    wrong: الَّذِي | مَنْ
     why: A definite feminine noun takes *التي*.
   students-who:
     choice: أين الطلاب ___ وصلوا أمس؟ = Where are the students who arrived yesterday? = ayna ṭ-ṭullāb ___ waṣalū ams?
@@ -44,8 +44,8 @@ exercises:
     why: Plural things count as feminine singular.
   indefinite-friend:
     choice: لي صديق ___ في المغرب. = I have a friend who lives in Morocco. = lī ṣadīq ___ fī l-Maghrib.
-    answer: يسكن
-    wrong: الذي يسكن | مَن يسكن
+    answer: يَسْكُن
+    wrong: الَّذِي يَسْكُن | مَنْ يَسْكُن
     why: "\"A friend\" is indefinite, so the clause follows with no link word."
   man-who:
     gap: أعرف الرجل ___ دخل الآن. = I know the man who just came in. = aʿrif ar-rajul ___ dakhala l-ān.

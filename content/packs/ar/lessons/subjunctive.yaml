@@ -1,10 +1,10 @@
-title: Want to, can and must with an
+title: Want to, can and must with “an”
 note: |
   **Unlike English**, Arabic has no "to go" form. It says "I want that I go": *أريد أن أذهب* (urīd an adhhab). Both verbs show the person, and *أنْ* (an) links them.
 
   The verb after *أن* is in the **subjunctive**. In very formal speech its final -u becomes -a. In writing, the change you see is that the endings -īna and -ūna lose their n:
 
-  | Person | Present | After an |
+  | Person | Present | After “an” |
   |---|---|---|
   | I | *أذهب* | *أن أذهب* |
   | you (a woman) | *تذهبين* | *أن تذهبي* |

@@ -1,4 +1,4 @@
-title: Unreal conditions with law
+title: Unreal conditions with “law”
 note: |
   For something that is not so, or did not happen, "if" is *لو* (law). Both verbs are in the past tense, and the result usually begins with *لَـ* (la-), which does the work of "would".
 
@@ -76,7 +76,7 @@ exercises:
   had-known:
     translate: If I had known, I would have gone.
     answer: لو (عرفتُ/علمتُ/كنت أعرف/كنت أعلم/كنت عرفت/كنت قد عرفت)، (لذهبتُ/ذهبتُ/لكنت ذهبت/لكنت قد ذهبت).
-    wrong: إذا | فسأذهب
+    wrong: إذا | فسأذهبُ
     why: Both verbs are simple pasts. *لو* and la- supply "had" and "would have".
   he-were-here:
     translate: If he were here, he would help us.

@@ -42,8 +42,8 @@ exercises:
     why: The verbal noun begins an iḍāfa with its object, so it has no article.
   no-smoking:
     choice: ___ ممنوع. = Smoking is forbidden. = ___ mamnūʿ.
-    answer: التدخين
-    wrong: دخّن | يدخّن
+    answer: التَّدْخِين
+    wrong: دَخَّنَ | يُدَخِّن
     why: The form II verb *دخّن* follows the pattern of *تدريس*.
   after-arriving:
     choice: سنأكل بعد ___. = We will eat after arriving. = sa-naʾkul baʿda ___.
