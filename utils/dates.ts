@@ -11,6 +11,10 @@ export type LocalDate = string;
 export type LocalTime = string;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const TIME_FORMAT = 'HH:mm';
+
+/** Not 1970-01-01, where 00:00 is timestamp 0, which the iOS time picker treats as unset. */
+const TIME_BASE_DATE = '2020-01-15';
 
 /** Time zones span 26 hours, so travel moves the local date back by two days at most. */
 export const MAX_TRAVEL_DAY_SHIFT = 2;
@@ -20,7 +24,7 @@ export function toLocalDate(instant: Date | string): LocalDate {
 }
 
 export function toLocalTime(instant: Date): LocalTime {
-  return dayjs(instant).format('HH:mm');
+  return dayjs(instant).format(TIME_FORMAT);
 }
 
 // Day arithmetic runs in UTC, where no day is shortened by daylight saving.
@@ -67,7 +71,17 @@ export function parseTime(time: LocalTime): { hour: number; minute: number } {
 }
 
 export function formatTime(hour: number, minute: number): LocalTime {
-  return dayjs.utc(0).hour(hour).minute(minute).format('HH:mm');
+  return dayjs.utc(0).hour(hour).minute(minute).format(TIME_FORMAT);
+}
+
+/** `time` on a fixed date in UTC, where daylight saving cannot shift it. */
+export function toUtcInstant(time: LocalTime): Date {
+  return dayjs.utc(`${TIME_BASE_DATE}T${time}`).toDate();
+}
+
+/** The inverse of `toUtcInstant`. */
+export function toUtcTime(instant: Date): LocalTime {
+  return dayjs.utc(instant).format(TIME_FORMAT);
 }
 
 export function countMonthsBetween(from: LocalDate, to: LocalDate): number {

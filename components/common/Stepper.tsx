@@ -22,7 +22,7 @@ export function Stepper({ label, unit, value, min, max, step = 1, onChange }: Pr
         icon="chevron-left"
         label={`Previous ${unit}`}
         isDisabled={value <= min}
-        onPress={() => onChange(value - step)}
+        onPress={() => onChange(Math.max(value - step, min))}
       />
       <VStack fills>
         <Label aria-live="polite" variant="strong" isCentered>
@@ -33,7 +33,7 @@ export function Stepper({ label, unit, value, min, max, step = 1, onChange }: Pr
         icon="chevron-right"
         label={`Next ${unit}`}
         isDisabled={value >= max}
-        onPress={() => onChange(value + step)}
+        onPress={() => onChange(Math.min(value + step, max))}
       />
     </HStack>
   );

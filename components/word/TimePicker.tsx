@@ -1,29 +1,25 @@
-import { useState, type ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
-import { ChipGroup } from '@/components/common/ChipGroup';
-import { Label } from '@/components/common/Label';
 import { PillButton } from '@/components/common/PillButton';
-import { DividedCard } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
-import { Stepper } from '@/components/common/Stepper';
-import { formatTime, parseTime, type LocalTime } from '@/utils/dates';
+import { DARK_PALETTE } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useToast } from '@/hooks/use-toast';
+import { toUtcInstant, toUtcTime } from '@/utils/dates';
+import { logFailure } from '@/utils/logger';
 
-const MINUTE_STEP = 5;
-const PRESET_TIMES = [
-  { value: '09:00', label: 'Morning' },
-  { value: '13:00', label: 'Midday' },
-  { value: '19:00', label: 'Evening' },
-];
+import type { TimePickerProps } from './time-picker-props';
 
-interface Props {
-  initialTime: LocalTime;
-  onPick: (time: LocalTime) => void;
-  onClose: () => void;
+/** The platform's time picker, open while it is mounted. It follows the 12 or 24-hour setting. */
+export function TimePicker(props: TimePickerProps): ReactNode {
+  return Platform.OS === 'android' ? <AndroidTimeDialog {...props} /> : <IosTimeSheet {...props} />;
 }
 
-export function TimePicker({ initialTime, onPick, onClose }: Props): ReactNode {
+function IosTimeSheet({ initialTime, onPick, onClose }: TimePickerProps): ReactNode {
+  const palette = usePalette();
   const [time, setTime] = useState(initialTime);
-  const { hour, minute } = parseTime(time);
 
   function confirmTime(): void {
     onPick(time);
@@ -36,34 +32,55 @@ export function TimePicker({ initialTime, onPick, onClose }: Props): ReactNode {
       footer={<PillButton label="Set" onPress={confirmTime} />}
       onClose={onClose}
     >
-      <Label variant="display" isCentered>
-        {time}
-      </Label>
-      <ChipGroup
-        label="Time of day"
-        options={PRESET_TIMES}
-        selectedValue={time}
-        onSelect={setTime}
+      <DateTimePicker
+        testID="time-wheel"
+        mode="time"
+        display="spinner"
+        timeZoneName="UTC"
+        value={toUtcInstant(time)}
+        themeVariant={palette === DARK_PALETTE ? 'dark' : 'light'}
+        onValueChange={(_, instant) => setTime(toUtcTime(instant))}
+        style={styles.wheel}
       />
-      <DividedCard>
-        <Stepper
-          label={`Hour: ${hour}`}
-          unit="hour"
-          value={hour}
-          min={0}
-          max={23}
-          onChange={(newHour) => setTime(formatTime(newHour, minute))}
-        />
-        <Stepper
-          label={`Minute: ${minute}`}
-          unit={`${MINUTE_STEP} minutes`}
-          value={minute}
-          min={0}
-          max={60 - MINUTE_STEP}
-          step={MINUTE_STEP}
-          onChange={(newMinute) => setTime(formatTime(hour, newMinute))}
-        />
-      </DividedCard>
     </Sheet>
   );
 }
+
+/**
+ * Uses the imperative API. The library's component calls `open` again whenever a callback prop
+ * changes, which resets the dialog's selection to `initialTime`.
+ */
+function AndroidTimeDialog({ initialTime, onPick, onClose }: TimePickerProps): ReactNode {
+  const showToast = useToast();
+
+  const handleConfirm = useEffectEvent((instant: Date) => {
+    onPick(toUtcTime(instant));
+    onClose();
+  });
+  const handleDismiss = useEffectEvent(onClose);
+  const handleError = useEffectEvent((error: Error) => {
+    logFailure('Opening the time picker', error);
+    showToast({ message: 'The clock didn’t open. Please try again.' });
+    onClose();
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      timeZoneName: 'UTC',
+      value: toUtcInstant(initialTime),
+      onValueChange: (_, instant) => handleConfirm(instant),
+      onDismiss: () => handleDismiss(),
+      onError: (error) => handleError(error),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('time').catch((error: unknown) =>
+        logFailure('Dismissing the time picker', error),
+      );
+    };
+  }, [initialTime]);
+
+  return null;
+}
+
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });
