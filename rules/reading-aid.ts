@@ -7,15 +7,14 @@ const SPOKEN_FORMS: Record<string, string> = {
   は: 'わ',
   へ: 'え',
   を: 'お',
-  には: 'にわ',
   じつは: 'じつわ',
   または: 'またわ',
   こんにちは: 'こんにちわ',
   こんばんは: 'こんばんわ',
 };
 
-/** The particle は with no space before it: after katakana, and in ては and では. */
-const ATTACHED_PARTICLE = /([ァ-ヺーてで])は(?=$|あり|な[いか]|いけ)/;
+/** The particle は with no space before it: after katakana, and in ては, では and には. */
+const ATTACHED_PARTICLE = /([ァ-ヺーてでに])は(?=$|あり|な[いか]|い[かきけ])/;
 
 /** Hepburn spellings that wanakana lacks. It looks katakana up by their hiragana. */
 const LOANWORD_SYLLABLES = {
@@ -33,6 +32,9 @@ const LOANWORD_SYLLABLES = {
 /** Verbs whose final う is a syllable of its own, not the second half of a long vowel. */
 const VERBS_ENDING_IN_U = ['おもう', 'さそう', 'かよう', 'まよう', 'ひろう', 'やとう', 'すう'];
 
+/** A morpheme boundary between two vowels that look like one long vowel: o-okuri, mizu-umi. */
+const MORPHEME_BOUNDARY = /(?<=^お)(?=おくり|おしえ|うかがい|うけ|うち)|(?<=みず)(?=うみ)/;
+
 const MACRON = '\u0304';
 
 const removeSpaces = (text: string): string => text.replace(/\s/g, '');
@@ -41,14 +43,17 @@ function romanizeWord(word: string): string {
   const spokenKana = SPOKEN_FORMS[word] ?? word.replace(ATTACHED_PARTICLE, '$1わ');
   const romaji = toRomaji(spokenKana, { customRomajiMapping: LOANWORD_SYLLABLES });
   if (VERBS_ENDING_IN_U.includes(word)) return romaji;
-  // Without ー, a doubled a, i or e usually spans two morphemes, so it keeps both letters.
-  const longVowels = word.includes('ー') ? /aa|ii|uu|ee|o[ou]/g : /uu|o[ou]/g;
+  // A doubled a, i or e usually spans two morphemes, except with ー and in kinship terms (おかあさん).
+  const longVowels = /ー|[あえ]さん/.test(word) ? /aa|ii|uu|ee|o[ou]/g : /uu|o[ou]/g;
   return romaji.replace(longVowels, (vowels) => vowels.charAt(0) + MACRON).normalize('NFC');
 }
 
 function romanizeKana(reading: string): string {
+  const romanizedWords = reading.replace(/[ぁ-ゖァ-ヺー]+/g, (word) =>
+    word.split(MORPHEME_BOUNDARY).map(romanizeWord).join(''),
+  );
   // The second pass converts the punctuation between the words.
-  const romaji = toRomaji(reading.replace(/[ぁ-ゖァ-ヺー]+/g, romanizeWord));
+  const romaji = toRomaji(romanizedWords);
   return romaji.replace(/([.,!?])(?=\p{L})/gu, '$1 ');
 }
 

@@ -20,7 +20,9 @@ function createMarkdownRenderer(language: Language): Marked {
       em({ tokens }) {
         // A word joiner keeps a suffix such as "-es" on one line with its hyphen.
         const html = this.parser.parseInline(tokens).replace(/^-/, '-\u2060');
-        return `<em lang="${language.voiceTags[0]}" dir="auto">${html}</em>`;
+        // A right-to-left phrase is an inline block, after which a full stop could wrap alone.
+        const wordJoiner = language.isRightToLeft ? '\u2060' : '';
+        return `<em lang="${language.voiceTags[0]}" dir="auto">${html}</em>${wordJoiner}`;
       },
     },
   });

@@ -15,6 +15,7 @@ const lessonSchema = z.strictObject({
   tip: textSchema.optional(),
   teachesScript: z.stringbool().default(false),
   vocabulary: z.array(textSchema).default([]),
+  readings: z.record(textSchema, textSchema).default({}),
   examples: z.array(textSchema).min(2).max(3),
   exercises: z.record(slugSchema, z.unknown()),
 });
@@ -22,6 +23,8 @@ const lessonSchema = z.strictObject({
 export interface CompiledLesson {
   lesson: Lesson;
   teachesScript: boolean;
+  /** Readings of options and tiles that are not vocabulary, keyed by their text. */
+  extraReadings: Record<string, string>;
 }
 
 function checkExerciseMix(entries: unknown[]): void {
@@ -73,5 +76,5 @@ export function compileLesson(
         ) ?? [],
     ),
   };
-  return { lesson, teachesScript: entry.teachesScript };
+  return { lesson, teachesScript: entry.teachesScript, extraReadings: entry.readings };
 }

@@ -58,7 +58,7 @@ function findOptionReadings(
   const entries = options.flatMap((option) => {
     // A kanji's reading depends on its word, so Japanese readings are never composed.
     const reading = code === 'ja' ? readings.get(option) : composeReading(option, readings, code);
-    const isKana = /^[\p{scx=Hiragana}\p{scx=Katakana}\s]+$/u.test(option);
+    const isKana = /^[\p{scx=Hiragana}\p{scx=Katakana}\s？！]+$/u.test(option);
     const shownReading = isKana ? option : reading;
     return shownReading ? [[option, shownReading] as const] : [];
   });
@@ -76,9 +76,12 @@ export function prepareOptionsForDisplay(compiled: CompiledLesson[], words: Word
   );
   const readings: Readings = new Map(words.map((word) => [word.word.toLowerCase(), word.reading]));
 
-  return compiled.map(({ lesson, teachesScript }) => {
+  return compiled.map(({ lesson, teachesScript, extraReadings }) => {
     const code = lesson.languageCode;
     for (const entry of lesson.vocabulary) readings.set(entry.text.toLowerCase(), entry.reading);
+    for (const [text, reading] of Object.entries(extraReadings)) {
+      readings.set(text.toLowerCase(), reading);
+    }
     const exercises = lesson.exercises.map((original): Exercise => {
       const { type, prompt, options, tiles } = original;
       const exercise = { ...original };

@@ -21,11 +21,30 @@ test.each([
   ['ケンは', 'kenwa'],
   ['はたらいては', 'hataraitewa'],
   ['わけではありません', 'wakedewaarimasen'],
+  ['には', 'niwa'],
+  ['わけにはいきません', 'wakeniwaikimasen'],
   ['きって', 'kitte'],
   ['カフェ', 'kafe'],
   ['とうきょう', 'tōkyō'],
   ['コーヒー', 'kōhī'],
-  ['そう おもう', 'sō omou'],
+  ['おおきい', 'ōkii'],
+  ['おおく', 'ōku'],
+  ['おばあさん', 'obāsan'],
+  ['おねえさん', 'onēsan'],
 ])('"%s" is romanized as it is spoken: "%s"', (reading, expected) => {
+  expect(listReadingLines(reading, reading, 'ja')).toEqual([expected]);
+});
+
+test.each([
+  ['おおくり', 'ookuri'],
+  ['おおくりしましょう', 'ookurishimashō'],
+  ['おおしえ', 'ooshie'],
+  ['おうかがい', 'oukagai'],
+  ['おうけとり', 'ouketori'],
+  ['おうち', 'ouchi'],
+  ['みずうみ', 'mizuumi'],
+  ['そう おもう', 'sō omou'],
+  ['さそう', 'sasou'],
+])('"%s" keeps both vowels at a morpheme boundary: "%s"', (reading, expected) => {
   expect(listReadingLines(reading, reading, 'ja')).toEqual([expected]);
 });

@@ -1,12 +1,12 @@
 title: "Looks like and I hear: そう"
 note: |
-  The ending *そうです* has two meanings, and only the form before it tells them apart. After a **stem**, it gives your impression: "looks" or "is about to". After a complete **plain form**, it passes on what you have heard.
+  The ending *そうです* has two meanings, and only the form before it tells them apart. After a **stem**, it gives your impression: "looks" or "is about to". After a complete **plain form**, it passes on what you have heard. Compare the two with *降る* (ふる), *おいしい* and *元気だ* (げんきだ).
 
-  | Word | It looks that way | I hear that |
-  |---|---|---|
-  | *降る* (ふる) | *降りそうです* (ふりそうです) | *降るそうです* (ふるそうです) |
-  | *おいしい* | *おいしそうです* | *おいしいそうです* |
-  | *元気だ* (げんきだ) | *元気そうです* (げんきそうです) | *元気だそうです* (げんきだそうです) |
+  | It looks that way | I hear that |
+  |---|---|
+  | *降りそうです* (ふりそうです) | *降るそうです* (ふるそうです) |
+  | *おいしそうです* | *おいしいそうです* |
+  | *元気そうです* (げんきそうです) | *元気だそうです* (げんきだそうです) |
 
   For impressions, *いい* becomes *よさそう* and *ない* becomes *なさそう*. The result is a na-adjective, so it can describe a noun: *おいしそうなケーキ*. For hearsay, name your source with *によると*, "according to".
 

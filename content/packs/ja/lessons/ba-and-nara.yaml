@@ -21,6 +21,10 @@ vocabulary:
   - 行けば = if you go = いけば
   - 安ければ = if it is cheap = やすければ
   - 行けます = can go = いけます
+readings:
+  急げば: いそげば
+  急ぐば: いそぐば
+  急ぎば: いそぎば
 examples:
   - <急げば|if you hurry|detail>、<間に合います|will be in time|verb>。 = If you hurry, you'll make it. = いそげば、 まにあいます。
   - <ラーメンなら|if it's ramen|topic>、<あの店が|that shop|subject><おすすめ|recommendation|complement><です|is|verb>。 = If it's ramen you want, I recommend that place. = ラーメン なら、 あの みせ が おすすめ です。

@@ -40,6 +40,16 @@ vocabulary:
   - 待たせました = made someone wait = またせました
   - 遊ばせました = let someone play = あそばせました
   - 遊びました = played = あそびました
+readings:
+  食べさせました: たべさせました
+  食べられました: たべられました
+  食べさせられました: たべさせられました
+  歌わされました: うたわされました
+  歌わせました: うたわせました
+  歌われました: うたわれました
+  考えさせて: かんがえさせて
+  考えて: かんがえて
+  考えられて: かんがえられて
 examples:
   - <両親は|as for my parents|topic><私を|me|object><留学させてくれました|kindly let study abroad|verb>。 = My parents let me study abroad. = りょうしん は わたし を りゅうがく させて くれました。
   - <病院で|at the hospital|place><二時間も|as long as two hours|time><待たされました|was made to wait|verb>。 = I was kept waiting for two whole hours at the hospital. = びょういん で にじかん も またされました。

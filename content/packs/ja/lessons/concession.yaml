@@ -2,13 +2,13 @@ title: Although, even if and despite
 note: |
   English "although" is neutral. Japanese has several equivalents, and each shows a different attitude.
 
-  | Pattern | Nuance | After a noun |
-  |---|---|---|
-  | te-form plus *も* | even if, no matter how | *雨でも* (あめでも) |
-  | *のに* | surprise or frustration | *雨なのに* (あめなのに) |
-  | *くせに* | blame for a person | *子供のくせに* (こどものくせに) |
-  | *ものの* | admittedly, but (written) | *雨であるものの* (あめであるものの) |
-  | *にもかかわらず* | despite (formal) | *雨にもかかわらず* (あめにもかかわらず) |
+  | Pattern and nuance | After a noun |
+  |---|---|
+  | te-form plus *も*: even if, no matter how | *雨でも* (あめでも) |
+  | *のに*: surprise or frustration | *雨なのに* (あめなのに) |
+  | *くせに*: blame for a person | *子供のくせに* (こどものくせに) |
+  | *ものの*: admittedly, but (written) | *雨であるものの* (あめであるものの) |
+  | *にもかかわらず*: despite (formal) | *雨にもかかわらず* (あめにもかかわらず) |
 
   Only the first can describe a mere possibility. It often pairs with *たとえ*, "even supposing", or with *いくら*, "however much". The others follow the plain form of a verb and state facts. Left hanging at the end of a sentence, *のに* expresses regret.
 
@@ -30,6 +30,10 @@ vocabulary:
   - 失敗 = failure = しっぱい
   - 高くて = expensive (te-form) = たかくて
   - 太らない = don't gain weight = ふとらない
+readings:
+  降っても: ふって も
+  降るのに: ふる のに
+  降るくせに: ふる くせに
 examples:
   - <薬を|medicine|object><飲んだ|took|verb><のに|and yet|connector>、<熱が|the fever|subject><下がらない|doesn't go down|verb>。 = Even though I took the medicine, my fever won't go down. = くすり を のんだ のに、 ねつ が さがらない。
   - <悪天候にもかかわらず|despite bad weather|detail>、<大勢の人が|many people|subject><集まった|gathered|verb>。 = Despite the bad weather, a large crowd gathered. = あくてんこう に も かかわらず、 おおぜい の ひと が あつまった。

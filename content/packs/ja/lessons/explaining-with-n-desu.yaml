@@ -19,6 +19,10 @@ vocabulary:
   - 財布 = wallet = さいふ
   - なくした = lost = なくした
   - 来なかった = didn't come = こなかった
+readings:
+  痛いな: いたいな
+  痛くて: いたくて
+  買って: かって
 examples:
   - <どうして|why|question><遅れた|were late|verb><んですか|is it that?|expression>。 = How come you were late? = どうして おくれた ん です か。
   - <切符を|a ticket|object><買いたい|want to buy|verb><んですが|it is that, but|expression>。 = I'd like to buy a ticket. Could you help? = きっぷ を かいたい ん です が。

@@ -4,9 +4,9 @@ note: |
 
   | Japanese | English |
   |---|---|
-  | *私は友達に花をあげました* (わたしはともだちにはなをあげました) | I gave my friend flowers. |
-  | *友達が私に花をくれました* (ともだちがわたしにはなをくれました) | My friend gave me flowers. |
-  | *私は友達に花をもらいました* (わたしはともだちにはなをもらいました) | I got flowers from my friend. |
+  | *私は友達に花をあげました* (わたし は ともだち に はな を あげました) | I gave my friend flowers. |
+  | *友達が私に花をくれました* (ともだち が わたし に はな を くれました) | My friend gave me flowers. |
+  | *私は友達に花をもらいました* (わたし は ともだち に はな を もらいました) | I got flowers from my friend. |
 
   With both verbs of giving, the receiver takes *に*. With *もらう*, "receive", the receiver is the subject, and the giver takes *に* or *から*. A company or a school normally takes *から*. Because *くれる* already points at you, "to me" is usually left out.
 

@@ -28,6 +28,10 @@ vocabulary:
   - 終わる = to end = おわる
   - 政府 = government = せいふ
   - 理由 = reason = りゆう
+readings:
+  言うべきではない: いう べき では ない
+  言わないべきだ: いわない べき だ
+  言うはずがない: いう はず が ない
 examples:
   - <荷物は|as for the parcel|topic><今日|today|time><届く|arrive|verb><はずです|it is expected|expression>。 = The parcel should arrive today. = にもつ は きょう とどく はず です。
   - <もっと早く|earlier|time><相談する|consult|verb><べきでした|ought to have|expression>。 = I should have asked for advice sooner. = もっと はやく そうだん する べき でした。

@@ -1,16 +1,16 @@
-title: Hiragana from a to no
+title: "Hiragana: the first 25 signs"
 note: |
   Japanese is written with three scripts together. **Hiragana** spells grammar and many everyday words, **katakana** spells borrowed words, and **kanji** carry meanings. Start with hiragana, because any word can be written in it.
 
   **Unlike English** letters, each sign stands for a whole beat: a vowel, or a consonant plus a vowel. The five vowels are short and steady, as in "father", "machine", "flute", "pet" and "more".
 
-  | Row | Signs | Sounds |
-  |---|---|---|
-  | vowels | あ い う え お | a i u e o |
-  | k | か き く け こ | ka ki ku ke ko |
-  | s | さ し す せ そ | sa shi su se so |
-  | t | た ち つ て と | ta chi tsu te to |
-  | n | な に ぬ ね の | na ni nu ne no |
+  | a | i | u | e | o |
+  |:-:|:-:|:-:|:-:|:-:|
+  | *あ* a | *い* i | *う* u | *え* e | *お* o |
+  | *か* ka | *き* ki | *く* ku | *け* ke | *こ* ko |
+  | *さ* sa | *し* shi | *す* su | *せ* se | *そ* so |
+  | *た* ta | *ち* chi | *つ* tsu | *て* te | *と* to |
+  | *な* na | *に* ni | *ぬ* nu | *ね* ne | *の* no |
 
   Give each sign the same length: *ねこ* (neko) is "cat" and *さかな* (sakana) is "fish". You need no Japanese keyboard, since you can answer by tapping tiles.
 
@@ -27,7 +27,7 @@ vocabulary:
   - あさ = morning = あさ
   - にく = meat = にく
 examples:
-  - <ここ|here|place>、<いたい|painful|complement>。 = It hurts here. = ここ、 いたい。
+  - <そのくつ|those shoes|topic>、<すてき|lovely|complement>！ = Those shoes are lovely! = その くつ、 すてき！
   - <このさかな|this fish|topic>、<おいしい|tasty|complement>！ = This fish is tasty! = この さかな、 おいしい！
 exercises:
   sign-a:

@@ -1,14 +1,15 @@
-title: Hiragana from ha to n
+title: "Hiragana: the other 21 signs"
 note: |
   These 21 signs complete the 46 basic hiragana. The vowels keep the same order, but the y and w rows have gaps.
 
-  | Row | Signs | Sounds |
-  |---|---|---|
-  | h | は ひ ふ へ ほ | ha hi fu he ho |
-  | m | ま み む め も | ma mi mu me mo |
-  | y | や ゆ よ | ya yu yo |
-  | r | ら り る れ ろ | ra ri ru re ro |
-  | w, n | わ を ん | wa o n |
+  | a | i | u | e | o |
+  |:-:|:-:|:-:|:-:|:-:|
+  | *は* ha | *ひ* hi | *ふ* fu | *へ* he | *ほ* ho |
+  | *ま* ma | *み* mi | *む* mu | *め* me | *も* mo |
+  | *や* ya | | *ゆ* yu | | *よ* yo |
+  | *ら* ra | *り* ri | *る* ru | *れ* re | *ろ* ro |
+  | *わ* wa | | | | *を* o |
+  | *ん* n | | | | |
 
   **Unlike English**, the r is a quick tap of the tongue behind the teeth, and *ふ* (fu) is blown gently between the lips. The sign *ん* (n) has no vowel but still takes a full beat, so *ほん* (hon), "book", has two beats. The sign *を* (o) is used only as a grammar word.
 

@@ -1,14 +1,14 @@
 title: Dots, small signs and long vowels
 note: |
-  A few marks give hiragana all its remaining sounds. Two dots at the top right make a consonant voiced, and a small circle turns h into p.
+  A few marks give hiragana all its remaining sounds. Two dots at the top right make a consonant voiced: k becomes g, s becomes z, t becomes d and h becomes b. A small circle turns h into p.
 
-  | Change | Signs | Sounds |
-  |---|---|---|
-  | k to g | が ぎ ぐ げ ご | ga gi gu ge go |
-  | s to z | ざ じ ず ぜ ぞ | za ji zu ze zo |
-  | t to d | だ ぢ づ で ど | da ji zu de do |
-  | h to b | ば び ぶ べ ぼ | ba bi bu be bo |
-  | h to p | ぱ ぴ ぷ ぺ ぽ | pa pi pu pe po |
+  | a | i | u | e | o |
+  |:-:|:-:|:-:|:-:|:-:|
+  | *が* ga | *ぎ* gi | *ぐ* gu | *げ* ge | *ご* go |
+  | *ざ* za | *じ* ji | *ず* zu | *ぜ* ze | *ぞ* zo |
+  | *だ* da | *ぢ* ji | *づ* zu | *で* de | *ど* do |
+  | *ば* ba | *び* bi | *ぶ* bu | *べ* be | *ぼ* bo |
+  | *ぱ* pa | *ぴ* pi | *ぷ* pu | *ぺ* pe | *ぽ* po |
 
   The signs ぢ and づ are rare: ji and zu are normally *じ* and *ず*.
 

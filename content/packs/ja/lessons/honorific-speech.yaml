@@ -31,6 +31,12 @@ vocabulary:
   - 召し上がります = eat, drink (honorific) = めしあがります
   - ゴルフ = golf = ゴルフ
   - お客様 = customer, guest = おきゃくさま
+readings:
+  召し上がって: めしあがって
+  ご覧になって: ごらん に なって
+  お待ち: おまち
+  お待って: おまって
+  お待ちして: おまち して
 examples:
   - <社長は|as for the president|topic><もう|already|time><お帰りになりました|has gone home|verb>。 = The president has already left. = しゃちょう は もう おかえり に なりました。
   - <何を|what|question><召し上がりますか|will you have?|verb>。 = What would you like to eat? = なに を めしあがります か。

@@ -33,6 +33,15 @@ vocabulary:
   - お送り = sending (formal) = おおくり
   - カナダ = Canada = カナダ
   - 参りました = came (humble) = まいりました
+readings:
+  田中は外出しております。: たなか は がいしゅつ して おります。
+  田中さんは外出していらっしゃいます。: たなか さん は がいしゅつ して いらっしゃいます。
+  田中様は外出なさっています。: たなか さま は がいしゅつ なさって います。
+  拝見しました: はいけん しました
+  ご覧になりました: ごらん に なりました
+  お持ちします: おもち します
+  お持ちになります: おもち に なります
+  お持ちください: おもち ください
 examples:
   - <明日|tomorrow|time><三時に|at three|time><伺います|will humbly visit|verb>。 = I will call on you at three tomorrow. = あした さんじ に うかがいます。
   - <お荷物を|your luggage|object><お持ちします|will humbly carry|verb>。 = Let me carry your luggage. = おにもつ を おもち します。

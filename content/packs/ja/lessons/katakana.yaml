@@ -2,18 +2,19 @@ title: Katakana for borrowed words
 note: |
   Katakana has the same sounds as hiragana in more angular shapes. It spells borrowed words and foreign names, probably including yours.
 
-  | Signs | Sounds |
-  |---|---|
-  | ア イ ウ エ オ | a i u e o |
-  | カ キ ク ケ コ | ka ki ku ke ko |
-  | サ シ ス セ ソ | sa shi su se so |
-  | タ チ ツ テ ト | ta chi tsu te to |
-  | ナ ニ ヌ ネ ノ | na ni nu ne no |
-  | ハ ヒ フ ヘ ホ | ha hi fu he ho |
-  | マ ミ ム メ モ | ma mi mu me mo |
-  | ヤ ユ ヨ | ya yu yo |
-  | ラ リ ル レ ロ | ra ri ru re ro |
-  | ワ ヲ ン | wa o n |
+  | a | i | u | e | o |
+  |:-:|:-:|:-:|:-:|:-:|
+  | *ア* a | *イ* i | *ウ* u | *エ* e | *オ* o |
+  | *カ* ka | *キ* ki | *ク* ku | *ケ* ke | *コ* ko |
+  | *サ* sa | *シ* shi | *ス* su | *セ* se | *ソ* so |
+  | *タ* ta | *チ* chi | *ツ* tsu | *テ* te | *ト* to |
+  | *ナ* na | *ニ* ni | *ヌ* nu | *ネ* ne | *ノ* no |
+  | *ハ* ha | *ヒ* hi | *フ* fu | *ヘ* he | *ホ* ho |
+  | *マ* ma | *ミ* mi | *ム* mu | *メ* me | *モ* mo |
+  | *ヤ* ya | | *ユ* yu | | *ヨ* yo |
+  | *ラ* ra | *リ* ri | *ル* ru | *レ* re | *ロ* ro |
+  | *ワ* wa | | | | *ヲ* o |
+  | *ン* n | | | | |
 
   Dots, circles and small signs work as in hiragana, but a long vowel is written with a bar: *コーヒー* (kōhī), "coffee".
 

@@ -32,6 +32,16 @@ vocabulary:
   - 盗みました = stole = ぬすみました
   - 笑われました = was laughed at = わらわれました
   - 笑いました = laughed = わらいました
+readings:
+  叱られました: しかられました
+  叱りました: しかりました
+  叱れました: しかれました
+  言われる: いわれる
+  言あれる: いあれる
+  言える: いえる
+  降られました: ふられました
+  降りました: ふりました
+  降っていました: ふって いました
 examples:
   - <私は|as for me|topic><先生に|by the teacher|detail><褒められました|was praised|verb>。 = I was praised by my teacher. = わたし は せんせい に ほめられました。
   - <電車で|on the train|place><足を|foot|object><踏まれました|had it stepped on|verb>。 = Someone stepped on my foot on the train. = でんしゃ で あし を ふまれました。

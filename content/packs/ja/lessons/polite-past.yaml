@@ -2,14 +2,14 @@ title: The past with ました and でした
 note: |
   To talk politely about the past, change the ending of the verb. The ending *ます* (masu) becomes *ました* (mashita), and the negative *ません* (masen) adds *でした* (deshita).
 
-  | Present | Past |
+  | Meaning | Form |
   |---|---|
-  | *行きます* (ikimasu) | *行きました* (ikimashita) |
-  | *行きません* (ikimasen) | *行きませんでした* (ikimasen deshita) |
-  | *休みです* (yasumi desu) | *休みでした* (yasumi deshita) |
-  | *休みじゃありません* (yasumi ja arimasen) | *休みじゃありませんでした* (yasumi ja arimasen deshita) |
+  | went | *行きました* (ikimashita) |
+  | did not go | *行きませんでした* (ikimasen deshita) |
+  | was a day off | *休みでした* (yasumi deshita) |
+  | was not a day off | *休みじゃありませんでした* (yasumi ja arimasen deshita) |
 
-  The last two rows show a noun, "a day off". After a noun, "was" is *でした*.
+  The last two rows show a noun, "a day off". After a noun, *です* (desu) becomes *でした*, "was".
 
   **Unlike English**, with its "went", "ate" and "bought", this pattern has no exceptions at all. One form also covers both "I ate" and "I have eaten". Time words such as *昨日* (kinō) "yesterday" and *先週* (senshū) "last week" usually come early in the sentence and need no particle.
 

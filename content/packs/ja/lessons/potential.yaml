@@ -34,6 +34,15 @@ vocabulary:
   - 読めます = can read = よめます
   - 来られます = can come = こられます
   - 食べられません = can't eat = たべられません
+readings:
+  話せます: はなせます
+  話しられます: はなしられます
+  話しできます: はなしできます
+  見えます: みえます
+  見せます: みせます
+  起きられません: おきられません
+  起けません: おけません
+  起きできません: おきできません
 examples:
   - <漢字が|kanji|subject><少し|a little|detail><読めます|can be read|verb>。 = I can read a few kanji. = かんじ が すこし よめます。
   - <納豆が|natto|subject><食べられるように|so that I can eat|detail><なりました|it has become|verb>。 = I've become able to eat natto. = なっとう が たべられる よう に なりました。

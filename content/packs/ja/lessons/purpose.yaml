@@ -25,6 +25,8 @@ vocabulary:
   - 起きました = got up = おきました
   - 買い = buy (stem) = かい
   - 忘れる = to forget, to leave behind = わすれる
+readings:
+  見: み
 examples:
   - <家を買うために|in order to buy a house|detail>、<貯金しています|am saving|verb>。 = I'm saving up to buy a house. = いえ を かう ため に、 ちょきん して います。
   - <忘れないように|so as not to forget|detail>、<メモします|make a note|verb>。 = I'll make a note so that I don't forget. = わすれない よう に、 メモ します。

@@ -33,6 +33,15 @@ vocabulary:
   - 桜 = cherry blossom = さくら
   - 咲きます = bloom = さきます
   - 寒かったら = if it is cold = さむかったら
+readings:
+  着いたら: ついたら
+  着くと: つく と
+  着きたら: つきたら
+  安かったら: やすかったら
+  安いたら: やすいたら
+  安いだったら: やすいだったら
+  曲がった: まがった
+  曲がって: まがって
 examples:
   - <駅に|at the station|place><着いたら|when you arrive|time>、<電話してください|please phone|verb>。 = Please call me when you get to the station. = えき に ついたら、 でんわ して ください。
   - <このボタンを|this button|object><押す|press|verb><と|whenever|connector>、<水が|water|subject><出ます|comes out|verb>。 = If you press this button, water comes out. = この ボタン を おす と、 みず が でます。

@@ -38,6 +38,12 @@ vocabulary:
   - 開いて = open, by itself (te-form) = あいて
   - 消えました = went out = きえました
   - 消しました = switched off = けしました
+readings:
+  開きました: あきました
+  開けました: あけました
+  開けていました: あけて いました
+  消して: けして
+  消えって: きえって
 examples:
   - <ドアが|the doors|subject><閉まります|will close|verb>。 = The doors are closing. = ドア が しまります。
   - <寝る前に|before sleeping|time><電気を|the light|object><消します|switch off|verb>。 = I turn off the light before bed. = ねる まえ に でんき を けします。

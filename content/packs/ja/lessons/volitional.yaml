@@ -33,6 +33,13 @@ vocabulary:
   - 働く = to work = はたらく
   - 働こう = let's work = はたらこう
   - 買おう = let's buy = かおう
+readings:
+  帰ろう: かえろう
+  帰よう: かえよう
+  帰りよう: かえりよう
+  辞めよう: やめよう
+  辞めろう: やめろう
+  辞めて: やめて
 examples:
   - <来年|next year|time>、<留学しようと|that I will study abroad|object><思っています|am thinking|verb>。 = I'm thinking of studying abroad next year. = らいねん、 りゅうがく しよう と おもって います。
   - <会議は|as for the meeting|topic><三時に|at three|time><終わる|end|verb><予定です|it is the schedule|complement>。 = The meeting is scheduled to end at three. = かいぎ は さんじ に おわる よてい です。
