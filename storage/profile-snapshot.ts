@@ -1,13 +1,11 @@
 import { EMPTY_STREAK } from '@/rules/streak';
 import type { LanguageCode } from '@/types/language';
 import { DEFAULT_SETTINGS } from '@/types/settings';
-import {
-  profileSnapshotSchema,
-  type LanguageSnapshot,
-  type ProfileSnapshot,
-} from '@/types/transfer';
+import type { LanguageSnapshot, ProfileSnapshot } from '@/types/transfer';
 
 import type { AppStorage } from './open-storage';
+
+const removeId = <T extends { id: string }>({ id, ...fields }: T): Omit<T, 'id'> => fields;
 
 export async function readProfileSnapshot(
   { profile }: AppStorage,
@@ -18,22 +16,21 @@ export async function readProfileSnapshot(
   for (const code of languageCodes) {
     const progress = (await profile.openProgress(code).read()) ?? null;
     const lists = {
-      cards: await profile.openCards(code).load(),
-      lessonResults: await profile.openLessonResults(code).load(),
-      phrases: await profile.openPhrases(code).load(),
+      cards: (await profile.openCards(code).load()).map(removeId),
+      lessonResults: (await profile.openLessonResults(code).load()).map(removeId),
+      phrases: (await profile.openPhrases(code).load()).map(removeId),
       dailyWords: await profile.openDailyWords(code).load(),
     };
     const hasData = progress !== null || Object.values(lists).some((list) => list.length > 0);
     if (hasData) languages[code] = { progress, ...lists };
   }
-  // Parsing drops the record ids, which the snapshot leaves out.
-  return profileSnapshotSchema.parse({
+  return {
     exportedAt,
     settings: (await profile.settings.read()) ?? DEFAULT_SETTINGS,
     streak: (await profile.streak.read()) ?? EMPTY_STREAK,
     activityDays: await profile.openActivityDays().load(),
     languages,
-  });
+  };
 }
 
 /** Fills an empty profile generation. */

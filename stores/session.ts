@@ -79,8 +79,10 @@ export async function openSession(services: Services, storage: AppStorage): Prom
   const todayStore = createTodayStore(services.clock);
 
   const languageStores = createLazyMap(async (code): Promise<LanguageStores> => {
-    const courseStore = await loadCourseStore(context, activityStore, code);
-    return { courseStore, wordStore: await loadWordStore(context, courseStore, purchaseStore) };
+    // The word history is read while the pack loads.
+    const loadingCourseStore = loadCourseStore(context, activityStore, code);
+    const wordStore = await loadWordStore(context, loadingCourseStore, purchaseStore, code);
+    return { courseStore: await loadingCourseStore, wordStore };
   });
   const phraseStores = createLazyMap((code) => loadPhraseStore(context, code));
   const conversationStores = createLazyMap((code) => loadConversationStore(context, code));

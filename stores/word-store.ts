@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { isUnlocked } from '@/rules/access';
 import { pickDailyWord } from '@/rules/daily-word';
 import type { DailyWord } from '@/types/daily-word';
+import type { LanguageCode } from '@/types/language';
 import type { LocalDate } from '@/utils/dates';
 
 import type { CourseStore } from './course-store';
@@ -19,11 +20,12 @@ export type WordStore = StoreApi<WordState>;
 
 export async function loadWordStore(
   { storage, save }: StoreContext,
-  courseStore: CourseStore,
+  loadingCourseStore: Promise<CourseStore>,
   purchaseStore: PurchaseStore,
+  code: LanguageCode,
 ): Promise<WordStore> {
-  const collection = storage.profile.openDailyWords(courseStore.getState().course.language.code);
-  const storedHistory = await collection.load();
+  const collection = storage.profile.openDailyWords(code);
+  const [courseStore, storedHistory] = await Promise.all([loadingCourseStore, collection.load()]);
 
   return createStore<WordState>((set, get) => ({
     history: storedHistory,
