@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { MessageScreen } from '@/components/common/MessageScreen';
@@ -25,11 +25,13 @@ export function ConversationsScreen(): ReactNode {
   }
   return (
     <Screen title={TITLE} hasOwnScrolling>
-      <FlashList
+      {/* On the web, FlashList renders every row once a chat has hidden this screen. */}
+      <FlatList
         data={conversations}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         ItemSeparatorComponent={Divider}
+        windowSize={3}
       />
     </Screen>
   );
