@@ -16,3 +16,5 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   'too-many-guesses': 'Too many wrong codes were tried. Try again in an hour.',
   internal: 'Something went wrong on Verbena’s server.',
 };
+
+export const COURSE_LOAD_FAILURE_TITLE = 'The course couldn’t be loaded';

@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { isCorrectAnswer } from '@/rules/answers';
-import { joinWords } from '@/rules/orthography';
+import { listAnswerTiles } from '@/rules/exercise-display';
 import { getLanguageCodeOfId } from '@/rules/pack-lookup';
 import type { Exercise, Lesson } from '@/types/pack';
 
@@ -15,13 +14,6 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
 /** Screens lower in the stack stay in the page, hidden, so text is looked for among visible elements. */
 export function getVisibleText(scope: Page | Locator, text: string | RegExp): Locator {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-/** A pack lists an exercise's tiles in the order of its first answer, followed by the spare ones. */
-function listAnswerTiles({ id, answers }: Exercise, tiles: string[]): string[] {
-  const code = getLanguageCodeOfId(id);
-  const prefixes = tiles.map((_, index) => tiles.slice(0, index + 1));
-  return prefixes.find((prefix) => isCorrectAnswer(joinWords(prefix, code), answers, code)) ?? [];
 }
 
 /** Enters an answer without checking it, using tiles wherever the exercise has them. */
@@ -43,7 +35,12 @@ export async function enterAnswer(
       .click();
   }
   const bank = page.getByRole('group', { name: 'Tiles' });
-  for (const tile of outcome === 'right' ? listAnswerTiles(exercise, options) : options.slice(-1)) {
+  const answerTiles = listAnswerTiles(
+    exercise,
+    exercise.answers[0] ?? '',
+    getLanguageCodeOfId(exercise.id),
+  );
+  for (const tile of outcome === 'right' ? answerTiles : options.slice(-1)) {
     await getButton(bank, tile).first().click();
   }
 }

@@ -10,6 +10,7 @@ import { useDialog } from './use-dialog';
  */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
+  failureTitle = 'That didn’t work',
 ): [(...args: Args) => void, boolean] {
   const showDialog = useDialog();
   const [isRunning, setIsRunning] = useState(false);
@@ -29,7 +30,7 @@ export function useAsyncAction<Args extends unknown[]>(
         logFailure('Action', error);
         return showDialog({
           icon: 'alert-circle-outline',
-          title: 'That didn’t work',
+          title: failureTitle,
           message: 'Please try again.',
         });
       });

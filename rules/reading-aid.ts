@@ -58,12 +58,12 @@ function romanizeKana(reading: string): string {
 }
 
 /** The lines shown under `text`. Japanese gets romaji, after the kana when the text has kanji. */
-export function listReadingLines(
+export function formatReading(
   text: string,
-  reading: string,
+  reading: string | undefined,
   languageCode: LanguageCode,
-): string[] {
-  if (languageCode !== 'ja') return [reading];
+): string {
+  if (!reading || languageCode !== 'ja') return reading ?? '';
   const romaji = romanizeKana(reading);
-  return removeSpaces(reading) === removeSpaces(text) ? [romaji] : [reading, romaji];
+  return removeSpaces(reading) === removeSpaces(text) ? romaji : `${reading}\n${romaji}`;
 }

@@ -30,6 +30,8 @@ export interface ThreadState {
   /** Resolves to true once the message is stored, or to false if another is in flight. */
   sendMessage(text: string): Promise<boolean>;
   retryMessage(messageId: string): void;
+  /** Translates into English. A sentence of the pack needs no call. */
+  translateText(text: string, withParts: boolean): Promise<CallResult<ResponseOf<'translate'>>>;
   /** Resolves to the reason for a failure, or to null. */
   translateMessage(message: ChatMessage, withParts: boolean): Promise<FailureReason | null>;
   dismissCorrection(messageId: string): Promise<void>;
@@ -192,12 +194,16 @@ export async function loadThreadStore(
         runInBackground('Retrying a message', saving);
       },
 
-      async translateMessage({ id, text }, withParts) {
+      async translateText(text, withParts) {
         const { pack } = courseStore.getState().course;
         const packSentence = findSentence(pack, text);
-        const result: CallResult<ResponseOf<'translate'>> = packSentence
+        return packSentence
           ? { ok: true, value: { translation: packSentence.meaning, parts: packSentence.parts } }
-          : await callBackend('translate', { languageCode: pack.languageCode, text, withParts });
+          : callBackend('translate', { languageCode: pack.languageCode, text, withParts });
+      },
+
+      async translateMessage({ id, text }, withParts) {
+        const result = await get().translateText(text, withParts);
         if (!result.ok) return result.reason;
         const { translation, parts } = result.value;
         await saveForMessage(id, (transaction, message) =>

@@ -11,6 +11,8 @@ export interface Language {
   code: LanguageCode;
   englishName: string;
   nativeName: string;
+  /** The form of the language that the course teaches, as a buyer would ask for it. */
+  variety: string;
   /** One or two letters that stand for the language in place of a flag. */
   emblem: string;
   /** The one-time price in US cents, or null for a free language. */

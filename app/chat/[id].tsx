@@ -6,5 +6,5 @@ import { ThreadGate } from '@/components/providers/ThreadGate';
 
 export default function ChatRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ThreadGate conversationId={id} screen={ChatScreen} />;
+  return <ThreadGate title="Chat" conversationId={id} screen={ChatScreen} />;
 }

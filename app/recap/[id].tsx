@@ -6,5 +6,5 @@ import { ThreadGate } from '@/components/providers/ThreadGate';
 
 export default function RecapRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ThreadGate conversationId={id} screen={RecapScreen} />;
+  return <ThreadGate title="Recap" conversationId={id} screen={RecapScreen} />;
 }

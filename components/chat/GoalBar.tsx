@@ -21,12 +21,13 @@ export function GoalBar({
   const palette = usePalette();
   const [isExpanded, setIsExpanded] = useState(false);
   const nextGoal = goals.find((goal) => !goalsMet.includes(goal.id));
-  const summary = nextGoal?.text ?? 'All done. See your recap';
+  const summary = nextGoal ? `Next: ${nextGoal.text}` : 'All done. See your recap';
+  const score = `${goalsMet.length} of ${goals.length} goals met`;
   const expandIcon = isExpanded ? 'chevron-up' : 'chevron-down';
   return (
     <View style={[styles.bar, !nextGoal && styles.finished]}>
       <Touchable
-        aria-label={`${goalsMet.length} of ${goals.length} goals met. ${summary}`}
+        aria-label={`${score}. ${summary}`}
         aria-expanded={nextGoal && isExpanded}
         onPress={() => (nextGoal ? setIsExpanded(!isExpanded) : router.navigate(`/recap/${id}`))}
         style={styles.summary}
@@ -40,8 +41,8 @@ export function GoalBar({
             ),
           )}
         </HStack>
-        <Label variant="caption" numberOfLines={1} style={styles.summaryText}>
-          {summary}
+        <Label variant="caption" numberOfLines={2} style={styles.summaryText}>
+          {isExpanded && nextGoal ? score : summary}
         </Label>
         <Icon name={nextGoal ? expandIcon : 'chevron-right'} color={palette.mutedText} />
       </Touchable>

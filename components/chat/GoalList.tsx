@@ -28,7 +28,7 @@ export function GoalList({
             gap="sm"
           >
             <Icon
-              name={isMet ? 'check-circle' : 'circle-outline'}
+              name={isMet ? 'check-circle' : 'flag-outline'}
               size={18}
               color={isMet ? palette.success : palette.outline}
             />

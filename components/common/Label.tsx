@@ -9,6 +9,8 @@ export interface LabelProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
   isCentered?: boolean;
+  /** For a label that belongs to right-to-left text. */
+  isRightAligned?: boolean;
 }
 
 /** English text in the app's type scale. */
@@ -16,17 +18,19 @@ export function Label({
   variant = 'body',
   color = 'text',
   isCentered,
+  isRightAligned,
   style,
   children,
   ...textProps
 }: LabelProps): ReactNode {
   const palette = usePalette();
+  const side = isRightAligned ? 'right' : 'left';
   return (
     <Text
       {...textProps}
       style={[
         variants[variant],
-        { color: palette[color], textAlign: isCentered ? 'center' : 'left' },
+        { color: palette[color], textAlign: isCentered ? 'center' : side },
         style,
       ]}
     >

@@ -7,8 +7,9 @@ import { useScreenReaderAnnouncement } from '@/hooks/use-screen-reader';
 import type { IconName } from '@/types/icon';
 
 import { Icon } from './Icon';
+import { IconAction } from './IconAction';
 import { Label } from './Label';
-import { PillButton, type ButtonAction } from './PillButton';
+import type { ButtonAction } from './PillButton';
 import { HStack, VStack } from './Stack';
 
 const TONES = {
@@ -46,7 +47,7 @@ export function Notice({ tone, message, title, icon, action }: Props): ReactNode
         <Label variant="small">{message}</Label>
         {action && (
           <VStack style={styles.action}>
-            <PillButton {...action} emphasis="quiet" />
+            <IconAction {...action} color="primary" />
           </VStack>
         )}
       </VStack>
@@ -57,6 +58,6 @@ export function Notice({ tone, message, title, icon, action }: Props): ReactNode
 const styles = StyleSheet.create({
   notice: { borderRadius: RADIUS.base, padding: SPACING.md },
   body: { alignItems: 'flex-start' },
-  // Cancels the button's padding, so that its label aligns with the message.
-  action: { marginLeft: -SPACING.md },
+  // Cancels the button's padding, so that it aligns with the message.
+  action: { marginLeft: -SPACING.sm, marginBottom: -SPACING.sm },
 });

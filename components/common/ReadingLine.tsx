@@ -2,7 +2,7 @@ import { use, type ReactNode } from 'react';
 
 import { useLanguage } from '@/hooks/use-course';
 import { FontFamilyContext } from '@/hooks/use-typeface';
-import { listReadingLines } from '@/rules/reading-aid';
+import { formatReading } from '@/rules/reading-aid';
 
 import { Label } from './Label';
 
@@ -22,12 +22,10 @@ export function ReadingLine({ text, reading, isCentered }: Props): ReactNode {
       variant="small"
       color="mutedText"
       isCentered={isCentered}
-      style={[
-        typeface === 'japanese' && { fontFamily },
-        isRightToLeft && !isCentered && { textAlign: 'right' },
-      ]}
+      isRightAligned={isRightToLeft}
+      style={typeface === 'japanese' && { fontFamily }}
     >
-      {listReadingLines(text, reading, code).join('\n')}
+      {formatReading(text, reading, code)}
     </Label>
   );
 }

@@ -18,6 +18,8 @@ export interface RowProps {
   hue?: Hue;
   /** Replaces the icon. */
   leading?: ReactNode;
+  /** Shown before the chevron. */
+  detail?: ReactNode;
   /** Replaces the chevron, inside the pressable area. */
   trailing?: ReactNode;
   /** A control of its own, beside the pressable area. */
@@ -31,6 +33,7 @@ export function Row({
   icon,
   hue,
   leading,
+  detail,
   trailing,
   control,
   onPress,
@@ -47,6 +50,7 @@ export function Row({
           </Label>
         )}
       </VStack>
+      {detail}
       {trailing ??
         (onPress && !control && <Icon name="chevron-right" size={22} color={palette.mutedText} />)}
     </>

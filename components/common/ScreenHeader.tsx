@@ -19,25 +19,13 @@ export interface ScreenHeaderProps {
 /** The header is pinned, so its text scales less than the content's. */
 const MAX_FONT_SCALE = 1.4;
 
-/** Home has this header only when it cannot open. Nothing is beneath it, so it offers another language. */
-function NavigationButton(): ReactNode {
-  if (useRoute().name === 'index')
-    return (
-      <IconAction
-        icon="translate"
-        label="Languages"
-        color="text"
-        onPress={() => router.navigate('/languages')}
-      />
-    );
-  return <IconAction icon="arrow-left" label="Back" color="text" onPress={goBack} />;
-}
-
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
+  // Home has this header only when it cannot open. Nothing is beneath it, so it offers another language.
+  const isHome = useRoute().name === 'index';
   return (
-    <HStack gap="xs" style={styles.header}>
-      <NavigationButton />
+    <HStack gap="xs" style={[styles.header, isHome && styles.withoutBackButton]}>
+      {!isHome && <IconAction icon="arrow-left" label="Back" color="text" onPress={goBack} />}
       <VStack fills>
         <Label
           role="heading"
@@ -59,6 +47,13 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
         )}
       </VStack>
       <HStack>{actions}</HStack>
+      {isHome && (
+        <IconAction
+          label="Languages"
+          color="primary"
+          onPress={() => router.navigate('/languages')}
+        />
+      )}
     </HStack>
   );
 }
@@ -70,4 +65,5 @@ const useStyles = createStyleHook((palette) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: palette.border,
   },
+  withoutBackButton: { paddingLeft: SPACING.lg },
 }));

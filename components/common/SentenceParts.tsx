@@ -5,13 +5,14 @@ import { PART_ROLE_STYLES } from '@/constants/part-roles';
 import { SPACING } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-course';
 import { usePalette } from '@/hooks/use-palette';
+import { addSentenceMarks } from '@/rules/sentence-parts';
 import type { SentencePart } from '@/types/pack';
 
 import { Label } from './Label';
 import { TargetText } from './TargetText';
 
 /** A sentence taken apart: each part's role, text and literal gloss, in reading order. */
-export function SentenceParts({ parts }: { parts: SentencePart[] }): ReactNode {
+export function SentenceParts({ text, parts }: { text: string; parts: SentencePart[] }): ReactNode {
   const { isRightToLeft } = useLanguage();
   const { hues, tints } = usePalette();
   return (
@@ -20,7 +21,7 @@ export function SentenceParts({ parts }: { parts: SentencePart[] }): ReactNode {
       aria-label="Sentence parts"
       style={[styles.parts, isRightToLeft && styles.rightToLeft]}
     >
-      {parts.map((part, index) => {
+      {addSentenceMarks(parts, text).map((part, index) => {
         const { label, hue } = PART_ROLE_STYLES[part.role];
         const color = hues[hue];
         return (

@@ -34,7 +34,7 @@ export function GlossedLines({
       <SpokenText sourceId={sourceId} text={text} size={18} isBold />
       <ReadingLine text={text} reading={reading} />
       {meaning !== '' && (
-        <Label color="mutedText" style={isRightToLeft && styles.rightAligned}>
+        <Label color={reading ? 'text' : 'mutedText'} isRightAligned={isRightToLeft}>
           {meaning}
         </Label>
       )}
@@ -52,18 +52,17 @@ export function SentenceView({ sentence, parts, hasSlowReplay, action }: Props):
         <VStack fills>
           <GlossedLines sentence={sentence} sourceId={sourceId} />
         </VStack>
-        <VStack style={styles.actions}>
+        <HStack style={styles.actions}>
           <SpeakButton sourceId={sourceId} text={text} subject={text} />
           {hasSlowReplay && <SpeakButton sourceId={sourceId} text={text} subject={text} isSlow />}
           {action}
-        </VStack>
+        </HStack>
       </HStack>
-      {parts && <SentenceParts parts={parts} />}
+      {parts && <SentenceParts text={text} parts={parts} />}
     </VStack>
   );
 }
 
 const styles = StyleSheet.create({
-  rightAligned: { textAlign: 'right' },
   actions: { alignSelf: 'flex-start', marginRight: -SPACING.sm, marginVertical: -SPACING.sm },
 });

@@ -16,7 +16,14 @@ export function StorageNotices(): ReactNode {
   const insets = useSafeAreaInsets();
   if (failedSaveCount === 0 && !hasQuarantinedData) return null;
   return (
-    <VStack gap="sm" style={{ padding: SPACING.sm, paddingBottom: SPACING.sm + insets.bottom }}>
+    <VStack
+      gap="sm"
+      style={{
+        paddingHorizontal: SPACING.lg,
+        paddingTop: SPACING.sm,
+        paddingBottom: SPACING.sm + insets.bottom,
+      }}
+    >
       {failedSaveCount > 0 && (
         <Notice
           tone="warning"
@@ -30,7 +37,7 @@ export function StorageNotices(): ReactNode {
           tone="warning"
           title="Some saved data couldn’t be read"
           message="It has been set aside, not deleted. Everything else is as you left it."
-          action={{ label: 'OK', onPress: dismissQuarantineNotice }}
+          action={{ label: 'Dismiss', onPress: dismissQuarantineNotice }}
         />
       )}
     </VStack>

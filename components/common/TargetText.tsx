@@ -14,6 +14,8 @@ export interface TargetTextProps {
   text: string | TextSpan[];
   size?: number;
   isBold?: boolean;
+  /** Keeps short right-to-left text on the left, above a row's English subtitle. */
+  isRowTitle?: boolean;
   color?: ColorName;
   style?: StyleProp<TextStyle>;
   markStyle?: StyleProp<TextStyle>;
@@ -24,6 +26,7 @@ export function TargetText({
   text,
   size = 17,
   isBold,
+  isRowTitle,
   color = 'text',
   style,
   markStyle,
@@ -35,7 +38,15 @@ export function TargetText({
   const languageProps =
     Platform.OS === 'web' ? { lang: voiceTags[0] } : { accessibilityLanguage: voiceTags[0] };
   return (
-    <Text {...languageProps} style={[scriptStyle, { color: palette[color] }, style]}>
+    <Text
+      {...languageProps}
+      style={[
+        scriptStyle,
+        { color: palette[color] },
+        isRowTitle && { alignSelf: 'flex-start' },
+        style,
+      ]}
+    >
       {/* Android ignores writingDirection and goes by the first strong character. */}
       {isRightToLeft && Platform.OS === 'android' && RIGHT_TO_LEFT_MARK}
       {spans.map((span, index) =>

@@ -20,28 +20,42 @@ export function TextDifference({ before, after, beforeLabel, afterLabel }: Props
   const styles = useStyles();
   const { code, isRightToLeft, typeface } = useLanguage();
   const spans = markDifference(before, after, code);
-  const labelStyle = isRightToLeft && styles.rightAligned;
+  // A line would hide the dots that tell Arabic letters apart, so Arabic has highlights alone.
+  const isArabic = typeface === 'arabic';
+  // Its typeface also draws a highlight taller than the line of text.
+  const labelGap = isArabic ? 'sm' : undefined;
   return (
     <VStack gap="xs">
-      <VStack testID="text-before">
-        <Label variant="tiny" color="mutedText" style={labelStyle}>
-          {beforeLabel}
-        </Label>
-        <TargetText text={spans.before} size={16} color="mutedText" markStyle={styles.removed} />
-      </VStack>
-      {/* The Arabic typeface draws a highlight taller than its line. */}
-      <VStack testID="text-after" gap={typeface === 'arabic' ? 'xs' : undefined}>
-        <Label variant="tiny" color="mutedText" style={labelStyle}>
+      {before !== '' && (
+        <VStack testID="text-before" gap={labelGap}>
+          <Label variant="tiny" color="mutedText" isRightAligned={isRightToLeft}>
+            {beforeLabel}
+          </Label>
+          <TargetText
+            text={spans.before}
+            size={16}
+            color="mutedText"
+            markStyle={isArabic ? styles.shaded : styles.struck}
+          />
+        </VStack>
+      )}
+      <VStack testID="text-after" gap={labelGap}>
+        <Label variant="tiny" color="mutedText" isRightAligned={isRightToLeft}>
           {afterLabel}
         </Label>
-        <TargetText text={spans.after} isBold markStyle={styles.added} />
+        <TargetText
+          text={spans.after}
+          isBold
+          markStyle={[styles.highlighted, !isArabic && styles.underlined]}
+        />
       </VStack>
     </VStack>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
-  rightAligned: { textAlign: 'right' },
-  removed: { textDecorationLine: 'line-through' },
-  added: { textDecorationLine: 'underline', backgroundColor: palette.helpMark },
+  struck: { textDecorationLine: 'line-through' },
+  shaded: { backgroundColor: palette.border },
+  underlined: { textDecorationLine: 'underline' },
+  highlighted: { backgroundColor: palette.helpMark },
 }));

@@ -6,9 +6,13 @@ import { VStack } from '@/components/common/Stack';
 import { TargetText } from '@/components/common/TargetText';
 import { Touchable } from '@/components/common/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useLanguage } from '@/hooks/use-course';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
 
 import type { AnswerInputProps } from './answer-input';
+
+/** One letter of a non-Latin script, whose strokes and dots are what the exercise asks about. */
+const SINGLE_SIGN = /^[^\u0000-\u024f]\p{M}*$/u;
 
 export function ChoiceInput({
   exercise,
@@ -18,6 +22,8 @@ export function ChoiceInput({
 }: AnswerInputProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const { isRightToLeft } = useLanguage();
+  const textSize = options.every((option) => SINGLE_SIGN.test(option)) ? 30 : 19;
   const [selectedOption, setSelectedOption] = useState<string>();
   return (
     <VStack role="radiogroup" aria-label="Options" gap="sm">
@@ -34,7 +40,11 @@ export function ChoiceInput({
               setSelectedOption(option);
               onChange(option);
             }}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[
+              styles.option,
+              isRightToLeft && styles.rightToLeft,
+              isSelected && styles.selected,
+            ]}
           >
             <Icon
               name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
@@ -42,7 +52,7 @@ export function ChoiceInput({
               color={isSelected ? palette.primary : palette.outline}
             />
             <VStack fills>
-              <TargetText text={option} size={19} />
+              <TargetText text={option} size={textSize} />
               <ReadingLine text={option} reading={exercise.optionReadings?.[option]} />
             </VStack>
           </Touchable>
@@ -65,5 +75,6 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  rightToLeft: { flexDirection: 'row-reverse' },
   selected: { borderColor: palette.primary, backgroundColor: palette.primarySoft },
 }));

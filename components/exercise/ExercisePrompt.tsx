@@ -7,12 +7,13 @@ import { RichText } from '@/components/common/RichText';
 import { VStack } from '@/components/common/Stack';
 import { TargetText } from '@/components/common/TargetText';
 import { useLanguage } from '@/hooks/use-course';
+import { formatPrompt } from '@/rules/exercise-display';
 import type { Exercise, ExerciseType } from '@/types/pack';
 
 const INSTRUCTIONS: Record<ExerciseType, string> = {
   choice: 'Choose the right answer',
   gap: 'Fill the gap',
-  order: 'Put the words in order',
+  order: 'Put the tiles in order',
   translate: 'Translate',
 };
 
@@ -34,9 +35,9 @@ export function ExercisePrompt({
         <RichText style={styles.englishPrompt}>{prompt}</RichText>
       ) : (
         <>
-          <TargetText text={prompt} size={23} isBold />
+          <TargetText text={formatPrompt(prompt)} size={23} isBold />
           <ReadingLine text={prompt} reading={reading} />
-          <RichText color="mutedText" style={isRightToLeft && styles.rightAligned}>
+          <RichText color="mutedText" isRightAligned={isRightToLeft}>
             {hint}
           </RichText>
         </>
@@ -47,5 +48,4 @@ export function ExercisePrompt({
 
 const styles = StyleSheet.create({
   englishPrompt: { fontSize: 21, lineHeight: 30 },
-  rightAligned: { textAlign: 'right' },
 });

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { IconAction } from '@/components/common/IconAction';
 import { PillButton } from '@/components/common/PillButton';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Screen } from '@/components/common/Screen';
+import { HStack } from '@/components/common/Stack';
 import { GrammarSheet } from '@/components/lesson/GrammarSheet';
 import { MAX_ANSWER_LENGTH } from '@/constants/limits';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -50,32 +51,39 @@ export function ExerciseScreen({
     exercise.type === 'order' || exercise.tiles !== undefined,
   );
   const [typedAnswer, setTypedAnswer] = useState('');
-  const [verdict, setVerdict] = useState<Verdict | null>(null);
+  const [outcome, setOutcome] = useState<{ answer: string; verdict: Verdict } | null>(null);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const answer = cleanInput(typedAnswer);
   const lengthError = describeExcessLength(answer, MAX_ANSWER_LENGTH);
   const canCheck = answer !== '' && lengthError === null;
 
-  const [checkAnswer] = useAsyncAction(async () => {
-    if (!canCheck) return;
-    const newVerdict = await onAnswer(answer);
-    if (!newVerdict) return onContinue(null);
+  const [submitAnswer] = useAsyncAction(async (submittedAnswer: string) => {
+    const verdict = await onAnswer(submittedAnswer);
+    if (!verdict) return onContinue(null);
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    playHaptic(newVerdict.isCorrect ? 'success' : 'warning');
-    setVerdict(newVerdict);
+    playHaptic(verdict.isCorrect ? 'success' : 'warning');
+    setOutcome({ answer: submittedAnswer, verdict });
   });
-  const advance = verdict ? () => onContinue(verdict) : checkAnswer;
+
+  function advance(): void {
+    if (outcome) onContinue(outcome.verdict);
+    else if (canCheck) submitAnswer(answer);
+  }
 
   function toggleTiles(): void {
     setUsesTiles(!usesTiles);
     setTypedAnswer('');
   }
 
-  const inputProps = { exercise, options, isLocked: verdict !== null, onChange: setTypedAnswer };
+  const inputProps = { exercise, options, isLocked: outcome !== null, onChange: setTypedAnswer };
   const footer = (
     <>
-      {verdict && <VerdictPanel exercise={exercise} answer={answer} verdict={verdict} />}
-      <PillButton label={verdict ? 'Continue' : 'Check'} isDisabled={!canCheck} onPress={advance} />
+      {outcome && <VerdictPanel exercise={exercise} {...outcome} />}
+      <PillButton
+        label={outcome ? 'Continue' : 'Check'}
+        isDisabled={!outcome && !canCheck}
+        onPress={advance}
+      />
     </>
   );
   return (
@@ -101,13 +109,23 @@ export function ExerciseScreen({
       {exercise.type !== 'choice' && !usesTiles && (
         <TypedInput {...inputProps} error={lengthError} onSubmit={advance} />
       )}
-      {exercise.tiles && !verdict && (
-        <IconAction
-          icon={usesTiles ? 'keyboard-outline' : 'view-grid-outline'}
-          label={usesTiles ? 'Type instead' : 'Use tiles'}
-          showsLabel
-          onPress={toggleTiles}
-        />
+      {exercise.type !== 'choice' && !outcome && (
+        <HStack gap="sm" wraps style={styles.aids}>
+          {exercise.tiles && (
+            <IconAction
+              icon={usesTiles ? 'keyboard-outline' : 'view-grid-outline'}
+              label={usesTiles ? 'Type instead' : 'Use tiles'}
+              showsLabel
+              onPress={toggleTiles}
+            />
+          )}
+          <IconAction
+            icon="eye-outline"
+            label="Show the answer"
+            showsLabel
+            onPress={() => submitAnswer('')}
+          />
+        </HStack>
       )}
       {isNoteOpen && lesson && (
         <GrammarSheet lesson={lesson} onClose={() => setIsNoteOpen(false)} />
@@ -115,3 +133,5 @@ export function ExerciseScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ aids: { justifyContent: 'center' } });

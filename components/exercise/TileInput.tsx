@@ -106,9 +106,8 @@ const useStyles = createStyleHook((palette) => ({
   bank: { justifyContent: 'center' },
   tile: {
     maxWidth: '100%',
-    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.base,
     borderWidth: 1,
     borderColor: palette.outline,

@@ -14,6 +14,7 @@ import { useLanguage } from '@/hooks/use-course';
 import { createStyleHook, usePalette } from '@/hooks/use-palette';
 import type { StreakStatus } from '@/rules/streak';
 import type { IconName } from '@/types/icon';
+import { formatNumber } from '@/utils/format';
 
 function describeToday({ isActiveToday, dayCount }: StreakStatus): string {
   if (isActiveToday) return 'Done for today';
@@ -82,7 +83,7 @@ export function HomeHero(): ReactNode {
       <HStack gap="sm" wraps>
         <Fact
           icon="fire"
-          title={`${streakStatus.dayCount}-day streak`}
+          title={`${formatNumber(streakStatus.dayCount)}-day streak`}
           detail={describeToday(streakStatus)}
         />
         <Fact {...describeShield(streakStatus)} />

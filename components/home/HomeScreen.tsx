@@ -28,6 +28,7 @@ export function HomeScreen(): ReactNode {
           message="New scenarios and daily words are open to you."
         />
       )}
+      <TodaysLesson />
       {shieldedDate && (
         <Notice
           tone="info"
@@ -36,7 +37,6 @@ export function HomeScreen(): ReactNode {
           message={`A shield covered ${formatDate(shieldedDate, 'dddd')}. You get a new one each Monday.`}
         />
       )}
-      <TodaysLesson />
       {!hasFullAccess && <PreviewNotice />}
       <Shortcuts hasFullAccess={hasFullAccess} />
       {hasFullAccess && <WordTile />}

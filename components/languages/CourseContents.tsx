@@ -41,7 +41,7 @@ export function CourseContents(): ReactNode {
           icon="forum-outline"
           hue="blue"
           title={formatCount(scenarios.length, 'conversation scenario')}
-          subtitle="And open chat, all with corrections"
+          subtitle="And free chat, all with corrections"
         />
         <Row
           icon="white-balance-sunny"

@@ -44,7 +44,7 @@ export function LanguageEmblem({ language, size = 40, isLoading }: EmblemProps):
 export function OwnershipBadge({ language }: { language: Language }): ReactNode {
   const badges: Record<OwnershipState, BadgeProps> = {
     free: { label: 'Free', hue: 'green' },
-    owned: { label: 'Owned', hue: 'purple', icon: 'check' },
+    owned: { label: 'Owned', hue: 'purple' },
     pending: { label: 'Pending', hue: 'amber', icon: 'clock-outline' },
     locked: { label: `Locked · ${formatPrice(language.priceCents ?? 0)}`, hue: 'slate' },
   };

@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { DividedCard, Section } from '@/components/common/Section';
+import { COURSE_LOAD_FAILURE_TITLE } from '@/constants/failure-messages';
 import { LANGUAGES } from '@/content/languages';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useChooseLanguage } from '@/hooks/use-course';
@@ -18,23 +19,17 @@ import { LanguageEmblem, OwnershipBadge } from './LanguageLabels';
 import { RestoreRow } from './RestoreRow';
 
 function LanguageRow({ language }: { language: Language }): ReactNode {
-  const [activeCode] = usePreference('activeLanguageCode');
   const hasFullAccess = isUnlocked(language, useOwnership());
   const chooseLanguage = useChooseLanguage();
   const [switchLanguage, isSwitching] = useAsyncAction(async () => {
     await chooseLanguage(language.code);
     goHome();
-  });
-  const notes = [
-    language.nativeName,
-    language.code === activeCode && 'Active',
-    !hasFullAccess && 'Preview',
-  ];
+  }, COURSE_LOAD_FAILURE_TITLE);
   return (
     <Row
       leading={<LanguageEmblem language={language} isLoading={isSwitching} />}
       title={language.englishName}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={hasFullAccess ? language.nativeName : `${language.nativeName} · Preview`}
       trailing={<OwnershipBadge language={language} />}
       onPress={hasFullAccess ? switchLanguage : () => router.navigate(`/purchase/${language.code}`)}
     />
@@ -56,15 +51,21 @@ function LanguageGroup({ title, languages }: { title: string; languages: Languag
 
 export function LanguagesScreen(): ReactNode {
   const ownership = useOwnership();
+  const [activeCode] = usePreference('activeLanguageCode');
+  const otherLanguages = LANGUAGES.filter(({ code }) => code !== activeCode);
   return (
     <Screen title="Languages">
       <LanguageGroup
+        title="Learning now"
+        languages={LANGUAGES.filter(({ code }) => code === activeCode)}
+      />
+      <LanguageGroup
         title="Yours"
-        languages={LANGUAGES.filter((language) => isUnlocked(language, ownership))}
+        languages={otherLanguages.filter((language) => isUnlocked(language, ownership))}
       />
       <LanguageGroup
         title="Buy once, keep for good"
-        languages={LANGUAGES.filter((language) => !isUnlocked(language, ownership))}
+        languages={otherLanguages.filter((language) => !isUnlocked(language, ownership))}
       />
       <Card isFlush>
         <RestoreRow />

@@ -7,7 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { PillButton } from '@/components/common/PillButton';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
-import { DividedCard } from '@/components/common/Section';
+import { DividedCard, Section } from '@/components/common/Section';
 import { HStack, VStack } from '@/components/common/Stack';
 import { FAILURE_MESSAGES } from '@/constants/failure-messages';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -75,6 +75,7 @@ export function PurchaseScreen(): ReactNode {
         <LanguageEmblem language={language} size={72} />
         <VStack fills gap="xs">
           <Label variant="heading">{language.nativeName}</Label>
+          <Label variant="small">{language.variety}</Label>
           <HStack>
             <OwnershipBadge language={language} />
           </HStack>
@@ -97,12 +98,18 @@ export function PurchaseScreen(): ReactNode {
         <>
           <Notice
             tone="success"
-            title="Keep your restore code"
-            message="There is no account, so this code is the only way to get your languages back on another phone."
+            title={`${language.englishName} is yours`}
+            message="The whole course is unlocked, for good."
           />
-          <Card isFlush>
-            <RestoreCodeRow />
-          </Card>
+          <Section title="Keep your restore code">
+            <Card isFlush>
+              <RestoreCodeRow />
+            </Card>
+            <Label variant="small" color="mutedText">
+              There is no account, so this code is the only way to get your languages back on
+              another phone. It is also in Settings.
+            </Label>
+          </Section>
         </>
       )}
       <CourseContents />

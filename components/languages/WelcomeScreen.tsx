@@ -11,6 +11,7 @@ import { Row } from '@/components/common/Row';
 import { DividedCard, Section } from '@/components/common/Section';
 import { HStack, VStack } from '@/components/common/Stack';
 import { TileGrid } from '@/components/common/Tile';
+import { COURSE_LOAD_FAILURE_TITLE } from '@/constants/failure-messages';
 import { SPACING } from '@/constants/theme';
 import { LANGUAGES } from '@/content/languages';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -42,9 +43,14 @@ function LanguageCard({ language, isLoading, onPress }: LanguageCardProps): Reac
           </Label>
         </VStack>
       </HStack>
-      <HStack>
+      <HStack gap="sm" wraps>
         {isLocked ? (
-          <Badge label={`Preview · ${formatPrice(language.priceCents ?? 0)}`} hue="slate" />
+          <>
+            <Badge label={formatPrice(language.priceCents ?? 0)} hue="slate" />
+            <Label variant="caption" color="primary">
+              Preview
+            </Label>
+          </>
         ) : (
           <OwnershipBadge language={language} />
         )}
@@ -59,7 +65,7 @@ export function WelcomeScreen(): ReactNode {
   const [startCourse, isStarting] = useAsyncAction((language: Language) => {
     setChosenLanguage(language);
     return chooseLanguage(language.code);
-  });
+  }, COURSE_LOAD_FAILURE_TITLE);
   const hero = (
     <VStack gap="sm" style={styles.hero}>
       <Flower size={64} />
@@ -78,6 +84,9 @@ export function WelcomeScreen(): ReactNode {
   return (
     <HeroScreen hero={hero}>
       <Section title="Choose a language">
+        <Label variant="small" color="mutedText" style={styles.explanation}>
+          Preview any first lesson for free. A paid course is one payment.
+        </Label>
         <TileGrid>
           {LANGUAGES.map((language) => (
             <LanguageCard
@@ -107,5 +116,6 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', padding: SPACING.md },
+  explanation: { marginHorizontal: SPACING.xs },
   card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md, paddingRight: SPACING.xs },
 });

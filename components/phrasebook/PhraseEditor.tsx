@@ -13,15 +13,25 @@ import { useTargetTextStyle } from '@/hooks/use-typeface';
 import { phraseFieldsSchema, type PhraseFields } from '@/types/phrase';
 import { cleanInput } from '@/utils/text';
 
+import { MeaningField, type TranslatePhrase } from './MeaningField';
+
 interface Props {
   title: string;
   initialFields: Partial<PhraseFields>;
+  /** When given, the editor offers to fill in an empty meaning. */
+  onTranslate?: TranslatePhrase;
   onSave: (fields: PhraseFields) => Promise<void>;
   onClose: () => void;
 }
 
 /** The editor as props for a Sheet, so that a sheet that is already open can turn into it. */
-export function usePhraseEditor({ title, initialFields, onSave, onClose }: Props): SheetProps {
+export function usePhraseEditor({
+  title,
+  initialFields,
+  onTranslate,
+  onSave,
+  onClose,
+}: Props): SheetProps {
   const [hasEdits, setHasEdits] = useState(false);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -71,7 +81,12 @@ export function usePhraseEditor({ title, initialFields, onSave, onClose }: Props
         />
         <SpecialLetters onInsert={phrase.insertText} />
       </VStack>
-      <TextField label="Meaning" entry={meaning} error={errors.meaning?.[0]} multiline />
+      <MeaningField
+        phrase={cleanInput(phrase.text)}
+        entry={meaning}
+        error={errors.meaning?.[0]}
+        onTranslate={errors.phrase ? undefined : onTranslate}
+      />
       <TextField
         label="Note"
         entry={note}

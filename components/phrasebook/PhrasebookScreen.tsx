@@ -40,7 +40,7 @@ function PhraseRow({ entry, onEdit, onDelete }: PhraseRowProps): ReactNode {
   const { id, phrase, meaning, note } = entry;
   return (
     <Row
-      title={<SpokenText sourceId={id} text={phrase} isBold />}
+      title={<SpokenText sourceId={id} text={phrase} isBold isRowTitle />}
       subtitle={[meaning, note].filter(Boolean).join('\n') || undefined}
       onPress={() => onEdit(entry)}
       control={
@@ -95,7 +95,6 @@ function Phrasebook({ store }: { store: PhraseStore }): ReactNode {
             searchLabel="Search phrases"
             index={searchIndex}
             items={phrases}
-
             renderItem={(entry) => (
               <PhraseRow entry={entry} onEdit={setEditedEntry} onDelete={deleteWithUndo} />
             )}

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { ChipGroup } from '@/components/common/ChipGroup';
 import { IconAction } from '@/components/common/IconAction';
+import { LevelChips } from '@/components/common/LevelChips';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { DividedCard, Section } from '@/components/common/Section';
@@ -13,14 +13,12 @@ import { SPACING } from '@/constants/theme';
 import { usePastConversations, useStartChat } from '@/hooks/use-conversations';
 import { useCourse } from '@/hooks/use-course';
 import { listScenariosUpTo } from '@/rules/pack-lookup';
-import { LEVELS } from '@/types/language';
 import { formatNumber } from '@/utils/format';
 
 import { ConversationRow } from './ConversationRow';
 import { ScenarioCard } from './ScenarioCard';
 
 const RECENT_CONVERSATION_COUNT = 2;
-const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: level }));
 
 function RecentConversations(): ReactNode {
   const conversations = usePastConversations();
@@ -59,12 +57,7 @@ export function PracticeScreen(): ReactNode {
       </Card>
       <RecentConversations />
       <Section title="Scenarios">
-        <ChipGroup
-          label="Level"
-          options={LEVEL_OPTIONS}
-          selectedValue={level}
-          onSelect={setLevel}
-        />
+        <LevelChips selectedLevel={level} onSelect={setLevel} />
       </Section>
     </VStack>
   );

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Label } from '@/components/common/Label';
 import { DividedCard, Section } from '@/components/common/Section';
 import { SentenceView } from '@/components/common/SentenceView';
 import { VStack } from '@/components/common/Stack';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { useLanguage } from '@/hooks/use-course';
 import type { Scenario } from '@/types/pack';
 
 export function ScenarioPhrases({
@@ -11,6 +14,7 @@ export function ScenarioPhrases({
 }: {
   scenario: Scenario;
 }): ReactNode {
+  const { isRightToLeft } = useLanguage();
   return (
     <>
       <Section title="Useful phrases">
@@ -24,7 +28,12 @@ export function ScenarioPhrases({
         <DividedCard isPadded>
           {dialogue.map((line, index) => (
             <VStack key={index}>
-              <Label variant="caption" color={line.role === 'learner' ? 'primary' : 'mutedText'}>
+              <Label
+                variant="caption"
+                color={line.role === 'learner' ? 'primary' : 'mutedText'}
+                isRightAligned={isRightToLeft}
+                style={styles.speaker}
+              >
                 {line.role === 'learner' ? 'You' : partner.name}
               </Label>
               <SentenceView sentence={line} />
@@ -35,3 +44,8 @@ export function ScenarioPhrases({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Ends where the line's text does, before its play button.
+  speaker: { marginRight: MIN_TARGET_SIZE - SPACING.xs },
+});

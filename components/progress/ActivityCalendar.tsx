@@ -94,15 +94,19 @@ export function ActivityCalendar(): ReactNode {
           </View>
         ))}
       </HStack>
-      <HStack gap="sm" wraps style={styles.legend}>
-        <Icon name="circle" size={16} color={palette.primary} />
-        <Label variant="small" color="mutedText">
-          Studied
-        </Label>
-        <Icon name="shield-check" size={16} color={palette.hues.blue} />
-        <Label variant="small" color="mutedText">
-          Covered by a shield
-        </Label>
+      <HStack gap="lg" wraps style={styles.legend}>
+        <HStack gap="xs">
+          <Icon name="circle" size={16} color={palette.primary} />
+          <Label variant="small" color="mutedText">
+            Studied
+          </Label>
+        </HStack>
+        <HStack gap="xs">
+          <Icon name="shield-check" size={16} color={palette.hues.blue} />
+          <Label variant="small" color="mutedText">
+            Covered by a shield
+          </Label>
+        </HStack>
       </HStack>
     </Card>
   );

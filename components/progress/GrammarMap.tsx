@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Badge } from '@/components/common/Badge';
+import { IconAction } from '@/components/common/IconAction';
 import { Notice } from '@/components/common/Notice';
-import { PillButton } from '@/components/common/PillButton';
 import { Row } from '@/components/common/Row';
 import { DividedCard } from '@/components/common/Section';
 import { GrammarSheet } from '@/components/lesson/GrammarSheet';
@@ -11,10 +11,9 @@ import { useCourse } from '@/hooks/use-course';
 import { useOwnership } from '@/hooks/use-purchases';
 import { getLessonAccess } from '@/rules/access';
 import { listGrammarPoints, type GrammarPoint } from '@/rules/grammar-map';
-import type { Lesson } from '@/types/pack';
 import { formatCount } from '@/utils/format';
 
-const COLLAPSED_POINT_COUNT = 8;
+const COLLAPSED_POINT_COUNT = 3;
 
 function describeEvidence({ accuracyPercent, lapseCount, correctionCount }: GrammarPoint): string {
   return [
@@ -26,12 +25,31 @@ function describeEvidence({ accuracyPercent, lapseCount, correctionCount }: Gram
     .join(' · ');
 }
 
+/** A point met in chat before its lesson is open can only show its note. */
+function GrammarPointRow({ point }: { point: GrammarPoint }): ReactNode {
+  const { lesson, isShaky } = point;
+  const access = getLessonAccess(useCourse(), lesson, useOwnership());
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  return (
+    <>
+      <Row
+        title={lesson.title}
+        subtitle={describeEvidence(point)}
+        detail={<Badge label={isShaky ? 'Shaky' : 'Solid'} hue={isShaky ? 'amber' : 'green'} />}
+        onPress={() =>
+          access === 'needs-previous-lesson'
+            ? setIsNoteOpen(true)
+            : router.navigate(`/lesson/${lesson.id}`)
+        }
+      />
+      {isNoteOpen && <GrammarSheet lesson={lesson} onClose={() => setIsNoteOpen(false)} />}
+    </>
+  );
+}
+
 export function GrammarMap(): ReactNode {
-  const course = useCourse();
-  const ownership = useOwnership();
+  const points = listGrammarPoints(useCourse());
   const [isExpanded, setIsExpanded] = useState(false);
-  const [noteLesson, setNoteLesson] = useState<Lesson | null>(null);
-  const points = listGrammarPoints(course);
   if (points.length === 0)
     return (
       <Notice
@@ -40,41 +58,19 @@ export function GrammarMap(): ReactNode {
       />
     );
 
-  /** A point met in chat before its lesson is open can only show its note. */
-  function openLesson(lesson: Lesson): void {
-    if (getLessonAccess(course, lesson, ownership) === 'needs-previous-lesson')
-      setNoteLesson(lesson);
-    else router.navigate(`/lesson/${lesson.id}`);
-  }
-
   const shownPoints = isExpanded ? points : points.slice(0, COLLAPSED_POINT_COUNT);
   return (
-    <>
-      <DividedCard>
-        {shownPoints.map((point) => (
-          <Row
-            key={point.lesson.id}
-            title={point.lesson.title}
-            subtitle={describeEvidence(point)}
-            trailing={
-              point.isShaky ? (
-                <Badge label="Shaky" hue="amber" icon="alert-outline" />
-              ) : (
-                <Badge label="Solid" hue="green" icon="check" />
-              )
-            }
-            onPress={() => openLesson(point.lesson)}
-          />
-        ))}
-      </DividedCard>
+    <DividedCard>
+      {shownPoints.map((point) => (
+        <GrammarPointRow key={point.lesson.id} point={point} />
+      ))}
       {shownPoints.length < points.length && (
-        <PillButton
+        <IconAction
           label={`Show all ${points.length}`}
-          emphasis="quiet"
+          color="primary"
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {noteLesson && <GrammarSheet lesson={noteLesson} onClose={() => setNoteLesson(null)} />}
-    </>
+    </DividedCard>
   );
 }

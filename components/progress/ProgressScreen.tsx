@@ -48,11 +48,11 @@ export function ProgressScreen(): ReactNode {
           subtitle="Lessons done"
         />
       </TileGrid>
-      <Section title="XP in the last 30 days">
-        <XpChart />
-      </Section>
       <Section title="Grammar map, weakest first">
         <GrammarMap />
+      </Section>
+      <Section title="XP in the last 30 days">
+        <XpChart />
       </Section>
       <Section title="Calendar">
         <ActivityCalendar />

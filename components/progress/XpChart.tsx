@@ -56,7 +56,7 @@ export function XpChart(): ReactNode {
           role="img"
           aria-label={`XP in the last ${DAY_COUNT} days. ${summary}.`}
           onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
-          style={styles.chart}
+          style={[styles.chart, totalXp === 0 && styles.emptyChart]}
         >
           {days.map(({ date, xp }, index) => {
             const restingColor = xp > 0 ? palette.chartBar : palette.border;
@@ -74,7 +74,7 @@ export function XpChart(): ReactNode {
         <Label variant="small" color="mutedText">
           {formatDate(days[0]?.date ?? today, 'D MMM')}
         </Label>
-        <Label variant="small">{`${formatNumber(totalXp)} XP in all`}</Label>
+        <Label variant="small">{`${formatNumber(totalXp)} XP in ${DAY_COUNT} days`}</Label>
         <Label variant="small" color="mutedText">
           Today
         </Label>
@@ -86,6 +86,7 @@ export function XpChart(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.xs },
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: 120 },
+  emptyChart: { height: SPACING.md },
   bar: { flex: 1, minHeight: 3, borderRadius: 2 },
   axis: { justifyContent: 'space-between' },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LoadingScreen, MessageScreen, NotFoundScreen } from '@/components/common/MessageScreen';
+import { createUnlockAction } from '@/components/languages/unlock-action';
 import { findLanguage } from '@/content/languages';
 import { LanguageStoresContext, useLoadedLanguage } from '@/hooks/use-course';
 import { usePreference } from '@/hooks/use-preference';
@@ -32,11 +33,8 @@ export function LockedLanguageScreen({
       screenTitle={title}
       icon="lock-outline"
       title={`${language.englishName} is locked`}
-      message="The preview is the first lesson. One purchase opens everything else, for good."
-      action={{
-        label: `Unlock ${language.englishName}`,
-        onPress: () => router.navigate(`/purchase/${language.code}`),
-      }}
+      message={`The first lesson is free. One payment unlocks the whole ${language.englishName} course, for good.`}
+      action={createUnlockAction(language)}
     />
   );
 }

@@ -16,7 +16,7 @@ const PROBLEMS: Record<StartupProblem, EmptyStateProps & { retryLabel?: string }
     icon: 'update',
     title: 'Please update Verbena',
     message:
-      'Your progress was saved by a newer version. It is untouched, and will open once you update.',
+      'Your progress was saved by a newer version. It is untouched, and will open once you update Verbena in your app store.',
   },
   'other-tab': {
     icon: 'tab',

@@ -8,20 +8,19 @@ import { findScenario, getLanguageCodeOfId } from '@/rules/pack-lookup';
 
 import { ConversationsGate } from './ConversationsGate';
 
-const TITLE = 'Chat';
-
 interface Props {
+  title: string;
   conversationId: string;
   screen: ComponentType<OpenConversation>;
 }
 
-function ThreadLoader({ conversationId, screen: ThreadScreen }: Props): ReactNode {
+function ThreadLoader({ title, conversationId, screen: ThreadScreen }: Props): ReactNode {
   const pack = usePack();
   const conversation = useConversations().conversations.find(({ id }) => id === conversationId);
   const { value: store, retry } = useLoadedThread(conversationId);
   const scenario = conversation && findScenario(pack, conversation.scenarioId);
   if (!conversation || !scenario) return <NotFoundScreen subject="conversation" />;
-  if (!store) return <LoadingScreen title={TITLE} retry={retry} />;
+  if (!store) return <LoadingScreen title={title} retry={retry} />;
   return (
     <ThreadStoreContext value={store}>
       <ThreadScreen key={conversationId} conversation={conversation} scenario={scenario} />
@@ -32,7 +31,7 @@ function ThreadLoader({ conversationId, screen: ThreadScreen }: Props): ReactNod
 /** Loads one conversation's latest messages, then renders `screen` for it. */
 export function ThreadGate(props: Props): ReactNode {
   return (
-    <ConversationsGate title={TITLE} languageCode={getLanguageCodeOfId(props.conversationId)}>
+    <ConversationsGate title={props.title} languageCode={getLanguageCodeOfId(props.conversationId)}>
       <ThreadLoader {...props} />
     </ConversationsGate>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { MIN_TARGET_SIZE, RADIUS } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useScreenReaderAnnouncement } from '@/hooks/use-screen-reader';
 import { ToastContext, type Toast } from '@/hooks/use-toast';
 
@@ -37,6 +37,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
 const styles = StyleSheet.create({
   aboveFooter: { bottom: 112 },
-  toast: { borderRadius: RADIUS.base },
+  toast: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.base },
   action: { minHeight: MIN_TARGET_SIZE },
 });

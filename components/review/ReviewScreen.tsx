@@ -15,10 +15,12 @@ import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/use-activity';
 import { useDeck, usePack } from '@/hooks/use-course';
 import { findCardExercise, type Deck } from '@/rules/cards';
+import { formatPrompt } from '@/rules/exercise-display';
 import { findLesson } from '@/rules/pack-lookup';
 import type { MistakeCard } from '@/types/progress';
 import { formatRelativeDate } from '@/utils/dates';
 import { formatCount } from '@/utils/format';
+import { goHome } from '@/utils/navigation';
 
 import { ReviewSession } from './ReviewSession';
 
@@ -33,10 +35,10 @@ function UpcomingCard({ card }: { card: MistakeCard }): ReactNode {
         exercise.hint === undefined ? (
           <RichText>{exercise.prompt}</RichText>
         ) : (
-          <TargetText text={exercise.prompt} size={16} />
+          <TargetText text={formatPrompt(exercise.prompt)} size={16} isRowTitle />
         )
       }
-      subtitle={findLesson(pack, card.source.lessonId)?.title ?? 'From a chat'}
+      subtitle={exercise.hint?.replaceAll('*', '') ?? findLesson(pack, card.source.lessonId)?.title}
       trailing={<Badge label={formatRelativeDate(card.dueDate, today)} hue="slate" />}
     />
   );
@@ -77,7 +79,9 @@ export function ReviewScreen(): ReactNode {
   if (phase === 'session') return <ReviewSession onFinish={() => setPhase('finished')} />;
 
   const action =
-    deck.due.length > 0 ? { label: 'Start review', onPress: () => setPhase('session') } : undefined;
+    deck.due.length > 0
+      ? { label: 'Start review', onPress: () => setPhase('session') }
+      : { label: 'Go to Home', onPress: goHome };
   const summary = <EmptyState {...describeDeck(deck, phase === 'finished')} action={action} />;
   if (deck.upcoming.length === 0) return <Screen title="Review">{summary}</Screen>;
   return (

@@ -15,7 +15,7 @@ export function DeleteProgressRow(): ReactNode {
       title: 'Delete all progress?',
       message:
         'XP, streak, cards, phrases, conversations and preferences are erased in every language, for good. Purchases and your restore code stay.',
-      confirmLabel: 'Delete everything',
+      confirmLabel: 'Delete progress',
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -34,7 +34,7 @@ export function ImportCard(): ReactNode {
     const isConfirmed = await showDialog({
       icon: 'cellphone-arrow-down',
       title: 'Replace this phone’s progress?',
-      message: `The text, from ${exportDate}, holds ${describeProfile(snapshot)}.\n\nIt replaces what is here: ${describeProfile(await readCurrentProfile())}. Conversations and purchases stay.`,
+      message: `In the text, from ${exportDate}:\n${describeProfile(snapshot)}\n\nOn this phone now:\n${describeProfile(await readCurrentProfile())}\n\nConversations and purchases stay.`,
       confirmLabel: 'Replace',
       isDestructive: true,
     });
@@ -54,7 +54,7 @@ export function ImportCard(): ReactNode {
   return (
     <Card>
       <Label>
-        Copy the text from your old phone. You’ll see what it holds before anything changes.
+        Paste the text from your old phone. You’ll see what it holds before anything changes.
       </Label>
       <TextField
         label="Transfer text"

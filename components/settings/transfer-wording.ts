@@ -20,10 +20,10 @@ export function describeProfile({ languages }: ProfileSnapshot): string {
   if (courses.length === 0) return 'no progress';
   const countAll = (list: 'cards' | 'phrases' | 'dailyWords'): number =>
     Object.values(languages).reduce((count, language) => count + language[list].length, 0);
-  return [
-    ...courses,
+  const counts = [
     formatCount(countAll('cards'), 'card'),
     formatCount(countAll('phrases'), 'phrase'),
-    formatCount(countAll('dailyWords'), 'daily word'),
-  ].join(', ');
+    formatCount(countAll('dailyWords'), 'word'),
+  ];
+  return [...courses, counts.join(', ')].join('\n');
 }

@@ -9,9 +9,9 @@ import { WordDetails } from './WordDetails';
 
 export function PastWordScreen({ date }: { date: string }): ReactNode {
   const entry = useWordHistory().find((candidate) => candidate.date === date);
-  if (!entry) return <NotFoundScreen subject="word" />;
+  if (!entry) return <NotFoundScreen subject="page" />;
   return (
-    <Screen title="Word of the Day" subtitle={formatDate(date, 'D MMMM YYYY')}>
+    <Screen title="Word of the Day" subtitle={formatDate(date, 'dddd, D MMMM YYYY')}>
       <WordDetails entry={entry} />
     </Screen>
   );

@@ -1,30 +1,31 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Label } from '@/components/common/Label';
 import { MessageScreen } from '@/components/common/MessageScreen';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { SearchableList } from '@/components/common/SearchableList';
-import { TargetText } from '@/components/common/TargetText';
 import { useToday } from '@/hooks/use-activity';
 import { usePack } from '@/hooks/use-course';
 import { useWordHistory } from '@/hooks/use-daily-word';
 import { listPastWords } from '@/rules/daily-word';
 import { findWord } from '@/rules/pack-lookup';
-import { listReadingLines } from '@/rules/reading-aid';
+import { formatReading } from '@/rules/reading-aid';
 import { createSearchIndex } from '@/rules/search';
 import type { DailyWord } from '@/types/daily-word';
 import type { Pack } from '@/types/pack';
 import { formatRelativeDate } from '@/utils/dates';
 
+import { Headword } from './Headword';
+
 const TITLE = 'Past words';
 
 /** Includes the reading, so that a word in another script can be found from an English keyboard. */
-function getSearchText(pack: Pack, { wordId, word, meaning }: DailyWord): string {
-  const reading = findWord(pack, wordId)?.reading ?? '';
-  return [word, meaning, ...listReadingLines(word, reading, pack.languageCode)].join(' ');
+function getSearchText(pack: Pack, entry: DailyWord): string {
+  const word = findWord(pack, entry.wordId);
+  const reading = formatReading(entry.word, word?.reading, pack.languageCode);
+  return [word?.article, entry.word, entry.meaning, reading].join(' ');
 }
 
 export function PastWordsScreen(): ReactNode {
@@ -47,22 +48,19 @@ export function PastWordsScreen(): ReactNode {
         searchLabel="Search past words"
         index={createSearchIndex((entry: DailyWord) => getSearchText(pack, entry))}
         items={entries}
-
-        renderItem={({ date, word, meaning }) => (
+        renderItem={(entry) => (
           <Row
-            title={<TargetText text={word} isBold style={styles.word} />}
-            subtitle={meaning}
-            trailing={
+            title={<Headword entry={entry} />}
+            subtitle={entry.meaning}
+            detail={
               <Label variant="small" color="mutedText">
-                {formatRelativeDate(date, today)}
+                {formatRelativeDate(entry.date, today)}
               </Label>
             }
-            onPress={() => router.navigate(`/word/${date}`)}
+            onPress={() => router.navigate(`/word/${entry.date}`)}
           />
         )}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ word: { alignSelf: 'flex-start' } });

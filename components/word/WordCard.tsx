@@ -48,8 +48,8 @@ export function WordCard({ word }: { word: Word }): ReactNode {
         <Label variant="title" isCentered style={styles.meaning}>
           {word.meaning}
         </Label>
-        <HStack>
-          <SpeakButton sourceId={word.id} text={headword} subject="word" />
+        <HStack gap="sm" style={styles.playback}>
+          <SpeakButton sourceId={word.id} text={headword} subject="word" isProminent />
           <SpeakButton sourceId={word.id} text={headword} subject="word" isSlow />
         </HStack>
       </VStack>
@@ -78,7 +78,8 @@ export function WordCard({ word }: { word: Word }): ReactNode {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  headline: { alignItems: 'center', marginBottom: -SPACING.sm },
+  headline: { alignItems: 'center' },
+  playback: { marginTop: SPACING.sm },
   centered: { textAlign: 'center', maxWidth: '100%' },
   meaning: { fontWeight: 'normal' },
   forms: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -10,6 +10,7 @@ import { useStartChat } from '@/hooks/use-conversations';
 import { useCourse } from '@/hooks/use-course';
 import { useAddPhrase } from '@/hooks/use-phrasebook';
 import { findLesson, findWord, formatHeadword } from '@/rules/pack-lookup';
+import { formatReading } from '@/rules/reading-aid';
 import type { DailyWord } from '@/types/daily-word';
 
 import { WordCard } from './WordCard';
@@ -53,7 +54,7 @@ export function WordDetails({ entry }: { entry: DailyWord }): ReactNode {
         <Row
           icon="forum-outline"
           title="Use it in a chat"
-          subtitle={`${pack.freeScenario.partner.name} will bring it up`}
+          subtitle={`Practise it with ${pack.freeScenario.partner.name}`}
           onPress={() => startChat(pack.freeScenario, progress.cefrLevel, word.id)}
         />
         <Row
@@ -66,7 +67,7 @@ export function WordDetails({ entry }: { entry: DailyWord }): ReactNode {
             addPhrase({
               phrase: formatHeadword(word),
               meaning: word.meaning,
-              note: word.example.text,
+              note: `${formatReading(word.word, word.reading, pack.languageCode)}\n${word.example.text}`.trim(),
             })
           }
         />

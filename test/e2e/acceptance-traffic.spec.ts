@@ -132,7 +132,7 @@ test('a whole journey contacts only the app’s backend, and only for chat and p
     await getButton(page, /^Japanese/).click();
     await getButton(page, 'Settings').click();
     await getButton(page, /^Delete all progress/).click();
-    await getButton(page, 'Delete everything').click();
+    await getButton(page, 'Delete progress').click();
     await expect(getVisibleText(page, 'Choose a language')).toBeVisible();
 
     expect(drainUrls()).toEqual([]);

@@ -114,7 +114,8 @@ export const CHAT_STATES: ScreenStates = {
     },
     expectedText: /too long/,
   },
-  'chat-corrected': { open: pressAfterReply(/^1 of \d goals met/), expectedText: 'Why?' },
+  'chat-corrected': { open: openCorrectedChat, expectedText: 'Why?' },
+  'chat-goals': { open: pressAfterReply(/^1 of \d goals met/), expectedText: 'Why?' },
   'chat-translated': {
     async open(context) {
       const { page } = context;

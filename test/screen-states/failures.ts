@@ -36,7 +36,7 @@ export const FAILURE_STATES: ScreenStates = {
       await context.openFreshInstall('/');
       await chooseLanguage(context);
     },
-    expectedText: 'That didn’t work',
+    expectedText: 'The course couldn’t be loaded',
   },
   'index-load-failed': {
     async open({ page, pack, openPath }) {

@@ -40,7 +40,7 @@ export const PURCHASE_STATES: ScreenStates = {
   },
   'index-preview-finished': {
     open: (context) => openLocked(context, '/', 1),
-    expectedText: 'The next lesson is locked',
+    expectedText: /^Locked · lesson 2/,
   },
   'course-preview': {
     open: (context) => openLocked(context, '/course'),

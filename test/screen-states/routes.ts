@@ -37,7 +37,7 @@ export const ROUTES: Record<string, Route> = {
   'settings/index': [() => '/settings', 'Speech rate'],
   'settings/privacy': [() => '/settings/privacy', 'What a chat sends'],
   'settings/transfer': [() => '/settings/transfer', 'On your old phone'],
-  'word/[date]': [() => '/word/2026-03-10', 'In a sentence', 'This word doesn’t exist'],
+  'word/[date]': [() => '/word/2026-03-10', 'In a sentence', 'This page doesn’t exist'],
   'word/index': [() => '/word', 'Remember this one?', 'In a sentence'],
   'word/past': [() => '/word/past', 'Yesterday', 'No past words yet'],
 };

@@ -5,6 +5,7 @@ import {
   skipLessonIntro,
   solveExercises,
 } from '@/dev/app-driver';
+import { startExercises } from '@/test/e2e/support/progress';
 import { getAnswerField } from '@/test/e2e/support/study';
 import type { ExerciseType } from '@/types/pack';
 
@@ -56,6 +57,21 @@ export const STUDY_STATES: ScreenStates = {
   'lesson-gap': {
     open: (context) => openExercise(context, 'gap'),
     expectedText: 'Fill the gap',
+  },
+  'lesson-first-gap': {
+    async open({ page, pack, openPath }) {
+      await openPath('/');
+      await startExercises(page);
+      await solveExercises(page, pack.lessons[0].exercises.slice(0, 5));
+    },
+    expectedText: 'Fill the gap',
+  },
+  'lesson-answer-shown': {
+    async open(context) {
+      await openExercise(context, 'gap');
+      await getButton(context.page, 'Show the answer').click();
+    },
+    expectedText: 'Right answer',
   },
   'lesson-answer-too-long': {
     async open(context) {

@@ -17,16 +17,17 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const LANGUAGE_CODES = ['es', 'ja', 'ar'];
 const VIEWPORTS = [SMALL_PHONE_VIEWPORT, { width: 430, height: 932 }, { width: 1280, height: 800 }];
 const ANIMATION_DURATION_MS = 300;
+const FRAME_RELOAD_MS = 100;
 
-async function captureEachViewport(page: Page, prepareViewport = async (_page: Page) => {}) {
+async function captureEachViewport(page: Page, prepareCapture = async (_page: Page) => {}) {
   const images = [];
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await prepareViewport(page);
     expect.soft(await listClippedTexts(page), `clipped at ${viewport.width} points`).toEqual([]);
     for (const theme of THEMES) {
       await applyTheme(page, theme);
+      await prepareCapture(page);
       images.push(await page.screenshot());
     }
   }
@@ -36,6 +37,8 @@ async function captureEachViewport(page: Page, prepareViewport = async (_page: P
 /** Scrolls the content at the window's centre, even inside a frame or a sheet. */
 async function scrollToEnd(page: Page) {
   const { width, height } = page.viewportSize();
+  // A theme change reloads the frame of a grammar note.
+  await page.waitForTimeout(FRAME_RELOAD_MS);
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, 100_000);
   await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { PillButton } from '@/components/common/PillButton';
 import { SentenceView } from '@/components/common/SentenceView';
 import { Sheet } from '@/components/common/Sheet';
@@ -48,11 +49,12 @@ export function LookupSheet({ onPick, onClose }: Props): ReactNode {
       <TextField
         label="In English"
         entry={entry}
-        error={result && !result.ok ? FAILURE_MESSAGES[result.reason] : lengthError}
+        error={lengthError}
         autoFocus
         returnKeyType="search"
         {...getSubmitOnEnterProps(lookUp)}
       />
+      {result?.ok === false && <Notice tone="warning" message={FAILURE_MESSAGES[result.reason]} />}
       {result?.ok && (
         <Card>
           <SentenceView

@@ -8,10 +8,12 @@ import { VStack } from '@/components/common/Stack';
 import { TargetText } from '@/components/common/TargetText';
 import { usePhraseEditor } from '@/components/phrasebook/PhraseEditor';
 import { useCopy } from '@/hooks/use-copy';
+import { useLanguage } from '@/hooks/use-course';
 import { useAddPhrase } from '@/hooks/use-phrasebook';
 import { useSpeechControls } from '@/hooks/use-speech';
 import { useThread } from '@/hooks/use-thread';
 import { applyCorrection } from '@/rules/chat-reply';
+import { formatReading } from '@/rules/reading-aid';
 import type { ChatMessage } from '@/types/chat';
 
 export function MessageSheet({
@@ -22,6 +24,8 @@ export function MessageSheet({
   onClose: () => void;
 }): ReactNode {
   const messages = useThread((state) => state.messages);
+  const translateText = useThread((state) => state.translateText);
+  const { code, isRightToLeft } = useLanguage();
   const addPhrase = useAddPhrase();
   const copyText = useCopy();
   const { play } = useSpeechControls();
@@ -33,7 +37,12 @@ export function MessageSheet({
 
   const editorProps = usePhraseEditor({
     title: 'Save to phrasebook',
-    initialFields: { phrase: text, meaning: message.translation },
+    initialFields: {
+      phrase: text,
+      meaning: message.translation,
+      note: formatReading(text, message.reading, code),
+    },
+    onTranslate: (phrase) => translateText(phrase, false),
     onSave: addPhrase,
     onClose,
   });
@@ -54,7 +63,7 @@ export function MessageSheet({
     <Sheet title="This message" onClose={onClose}>
       <VStack>
         {correction && (
-          <Label variant="caption" color="help">
+          <Label variant="caption" color="help" isRightAligned={isRightToLeft}>
             As corrected
           </Label>
         )}

@@ -64,7 +64,7 @@ export function PartnerMessage({ message, partnerName, onOpenSheet }: MessagePro
       </Bubble>
       {showsParts && parts && (
         <View style={styles.parts}>
-          <SentenceParts parts={parts} />
+          <SentenceParts text={text} parts={parts} />
         </View>
       )}
       <HStack wraps style={styles.actions}>
@@ -86,7 +86,11 @@ export function PartnerMessage({ message, partnerName, onOpenSheet }: MessagePro
         />
         <IconAction icon="dots-horizontal" label="Message actions" onPress={openMenu} />
       </HStack>
-      {failureReason && <Notice tone="warning" message={FAILURE_MESSAGES[failureReason]} />}
+      {failureReason && (
+        <View style={styles.failure}>
+          <Notice tone="warning" message={FAILURE_MESSAGES[failureReason]} />
+        </View>
+      )}
     </View>
   );
 }
@@ -100,5 +104,6 @@ const useStyles = createStyleHook((palette) => ({
     fontSize: 15,
   },
   parts: { marginTop: SPACING.sm },
+  failure: { marginBottom: SPACING.sm },
   actions: { marginLeft: -SPACING.xs },
 }));

@@ -2,18 +2,16 @@ import { memo, useImperativeHandle, useRef, type ReactNode, type Ref } from 'rea
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { OpenSheet } from '@/components/chat/dialogs/ChatSheet';
-import { Label } from '@/components/common/Label';
-import { Notice } from '@/components/common/Notice';
-import { VStack } from '@/components/common/Stack';
 import { SPACING } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useCorrectionCue } from '@/hooks/use-correction-cue';
 import { useThread } from '@/hooks/use-thread';
-import { formatHeadword } from '@/rules/pack-lookup';
 import type { ChatMessage } from '@/types/chat';
-import type { Scenario, Word } from '@/types/pack';
 
+import { CorrectionCue } from './CorrectionCue';
 import { LearnerMessage, type MessageProps } from './LearnerMessage';
 import { PartnerMessage } from './PartnerMessage';
+import { ThreadIntro, type ThreadIntroProps } from './ThreadIntro';
 
 const PAGE_MESSAGE_COUNT = 40;
 /**
@@ -26,45 +24,28 @@ export interface ThreadHandle {
   scrollToLatest(): void;
 }
 
-interface Props {
+interface Props extends ThreadIntroProps {
   ref: Ref<ThreadHandle>;
-  scenario: Scenario;
-  /** The Word of the Day that this conversation practises. */
-  word: Word | undefined;
   onOpenSheet: OpenSheet;
 }
 
-const ThreadRow = memo(function ThreadRow(props: MessageProps): ReactNode {
+interface RowProps extends MessageProps {
+  onCorrectedRowLayout: (messageId: string, height: number) => void;
+}
+
+const ThreadRow = memo(function ThreadRow({ onCorrectedRowLayout, ...props }: RowProps): ReactNode {
+  const { id, role, correction } = props.message;
   return (
-    <View style={styles.row}>
-      {props.message.role === 'learner' ? (
-        <LearnerMessage {...props} />
-      ) : (
-        <PartnerMessage {...props} />
-      )}
+    <View
+      onLayout={
+        correction && (({ nativeEvent }) => onCorrectedRowLayout(id, nativeEvent.layout.height))
+      }
+      style={styles.row}
+    >
+      {role === 'learner' ? <LearnerMessage {...props} /> : <PartnerMessage {...props} />}
     </View>
   );
 });
-
-function ThreadIntro({ scenario, word }: Pick<Props, 'scenario' | 'word'>): ReactNode {
-  return (
-    <VStack gap="sm" style={styles.intro}>
-      <Label variant="small" isCentered>
-        {scenario.setting}
-      </Label>
-      <Label color="mutedText" isCentered style={styles.disclosure}>
-        {`${scenario.partner.name} is an AI and can be wrong. Your messages go to a model provider for the reply and are not stored by Verbena’s server.`}
-      </Label>
-      {word && (
-        <Notice
-          tone="info"
-          icon="white-balance-sunny"
-          message={`Try to use “${formatHeadword(word)}”: ${word.meaning}`}
-        />
-      )}
-    </VStack>
-  );
-}
 
 /** An inverted list: offset 0 is the latest message, so it follows new text and the keyboard by itself. */
 export function Thread({ ref, scenario, word, onOpenSheet }: Props): ReactNode {
@@ -72,37 +53,59 @@ export function Thread({ ref, scenario, word, onOpenSheet }: Props): ReactNode {
   const messages = useThread((state) => state.messages);
   const hasEarlierMessages = useThread((state) => state.hasEarlierMessages);
   const [loadEarlierMessages] = useAsyncAction(useThread((state) => state.loadEarlierMessages));
+  const { correctionOffset, handleListLayout, handleRowLayout, handleScroll, clearCue } =
+    useCorrectionCue();
   useImperativeHandle(ref, () => ({
-    scrollToLatest: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    scrollToLatest() {
+      clearCue();
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    },
   }));
 
   return (
-    <FlatList
-      ref={listRef}
-      testID="thread"
-      inverted
-      data={[...messages].reverse()}
-      keyExtractor={(message) => message.id}
-      renderItem={({ item }) => (
-        <ThreadRow message={item} partnerName={scenario.partner.name} onOpenSheet={onOpenSheet} />
+    <View style={styles.thread}>
+      <FlatList
+        ref={listRef}
+        testID="thread"
+        inverted
+        data={[...messages].reverse()}
+        keyExtractor={(message) => message.id}
+        renderItem={({ item }) => (
+          <ThreadRow
+            message={item}
+            partnerName={scenario.partner.name}
+            onOpenSheet={onOpenSheet}
+            onCorrectedRowLayout={handleRowLayout}
+          />
+        )}
+        ListFooterComponent={
+          hasEarlierMessages ? null : <ThreadIntro scenario={scenario} word={word} />
+        }
+        onEndReached={
+          hasEarlierMessages ? () => loadEarlierMessages(PAGE_MESSAGE_COUNT) : undefined
+        }
+        onLayout={({ nativeEvent }) => handleListLayout(nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialNumToRender={10}
+        windowSize={5}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {correctionOffset !== null && (
+        <CorrectionCue
+          onPress={() =>
+            listRef.current?.scrollToOffset({ offset: correctionOffset, animated: false })
+          }
+        />
       )}
-      ListFooterComponent={
-        hasEarlierMessages ? null : <ThreadIntro scenario={scenario} word={word} />
-      }
-      onEndReached={hasEarlierMessages ? () => loadEarlierMessages(PAGE_MESSAGE_COUNT) : undefined}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      initialNumToRender={10}
-      windowSize={5}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  thread: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.md },
   row: { paddingTop: SPACING.sm },
-  intro: { padding: SPACING.md },
-  disclosure: { fontSize: 12, lineHeight: 17 },
 });

@@ -16,7 +16,11 @@ test.describe('a verdict', () => {
     await checkAnswer(page, exercises[0]);
 
     await expect(page.getByRole('alert')).toMatchAriaSnapshot(
-      '- alert: Correct +10 XP With yo, the form of ser is soy.',
+      `
+      - alert:
+        - text: Correct +10 XP
+        - button "Play the answer"
+        - text: With yo, the form of ser is soy.`,
     );
   });
 
@@ -24,7 +28,11 @@ test.describe('a verdict', () => {
     await checkAnswer(page, exercises[0], 'wrong');
 
     await expect(page.getByRole('alert')).toMatchAriaSnapshot(
-      '- alert: Not quite Your answer es Right answer soy With yo, the form of ser is soy.',
+      `
+      - alert:
+        - text: Not quite
+        - button "Play the answer"
+        - text: Your answer es Right answer soy With yo, the form of ser is soy.`,
     );
   });
 });
@@ -47,7 +55,7 @@ test('a pending and a confirmed payment are announced', async ({ page, launchApp
   await expect(page.getByRole('status')).toContainText('Waiting for your payment');
 
   await finishCheckout(checkout, 'Pay');
-  await expect(page.getByRole('status')).toContainText('Keep your restore code');
+  await expect(page.getByRole('status')).toContainText('German is yours');
 });
 
 test('a failed save is announced', async ({ page, launchApp }) => {

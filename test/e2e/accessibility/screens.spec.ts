@@ -10,7 +10,7 @@ import { SCREEN_STATES } from '@/test/screen-states';
 import { ROUTES } from '@/test/screen-states/routes';
 import { test } from '@/test/screen-states/screen-state';
 
-import { auditScreen } from './audit';
+import { auditScreen, listClippedTexts } from './audit';
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
@@ -29,6 +29,18 @@ for (const [name, { open, expectedText }] of SCREEN_STATES) {
     await auditScreen(page, expectedText);
   });
 }
+
+test('the audit reports a title that is too long for its header', async ({ page, launchApp }) => {
+  const longTitle = Array(30).fill('word').join(' ');
+  await launchApp({ path: '/settings/privacy' });
+
+  await getVisibleText(page, 'Privacy').evaluate(
+    (title, text) => title.replaceChildren(text),
+    longTitle,
+  );
+
+  expect(await listClippedTexts(page)).toEqual([longTitle]);
+});
 
 test('the row of a switch is part of its touch target', async ({ page, launchApp }) => {
   await launchApp({ profile: {}, path: '/settings' });

@@ -53,10 +53,28 @@ test('the recap groups corrections by grammar point, each linked to its note', a
   const groups = getButton(page, /\d corrections?/);
   await expect(groups).toHaveText([
     /Making nouns plural.*2 corrections/,
-    /Saying who you are with ser.*1 correction/,
+    /Saying who you are with “ser”.*1 correction/,
   ]);
   await groups.last().click();
-  await expect(getDialog(page, 'Saying who you are with ser')).toBeVisible();
+  await expect(getDialog(page, 'Saying who you are with “ser”')).toBeVisible();
+});
+
+test('the recap shows a point’s latest three corrections until it is expanded', async ({
+  page,
+  modelServer,
+}) => {
+  for (const reply of ['Uno.', 'Dos.', 'Tres.']) {
+    setModelReply(modelServer, { reply, correction: PLURAL_CORRECTION });
+    await sendAndWaitForReply(page, PLURAL_CORRECTION.original, reply);
+  }
+  const corrections = getVisibleText(page, 'You wrote');
+  await getButton(page, 'Finish').click();
+  await expect(getButton(page, /4 corrections/)).toBeVisible();
+  await expect(corrections).toHaveCount(3);
+
+  await getButton(page, 'Show all corrections').click();
+
+  await expect(corrections).toHaveCount(4);
 });
 
 test('a phrase to keep is saved to the phrasebook', async ({ page }) => {

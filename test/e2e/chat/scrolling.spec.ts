@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { getVisibleText, sendChatMessage } from '@/dev/app-driver';
+import { getButton, getVisibleText, sendChatMessage } from '@/dev/app-driver';
 import {
   expect,
   getBox,
+  getCorrection,
   getLearnerMessages,
   getReply,
   getStreamingReply,
   pauseModelReply,
   sendAndWaitForReply,
+  setModelReply,
   test,
 } from '@/test/e2e/support/chat';
+import { SMALL_PHONE_VIEWPORT } from '@/test/e2e/support/study';
 
 const SAMPLE_CHAT_PATH = '/chat/es-sample-0';
 const LONG_REPLY = `Encantado, Ana.${' Vivo cerca de la librería con mi familia.'.repeat(10)}`;
@@ -86,4 +89,44 @@ test('scrolling up loads earlier messages, back to the start of a long conversat
     await scrollUp(page, 2000);
     await expect(setting).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
+});
+
+test('a correction that a long reply pushes out of view is one tap away', async ({
+  page,
+  modelServer,
+  openChat,
+}) => {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await openChat();
+  setModelReply(modelServer, { reply: LONG_REPLY });
+  await sendAndWaitForReply(page, 'Yo tengo 20 año', LONG_REPLY);
+  await expect(getCorrection(page)).not.toBeInViewport();
+
+  await getButton(page, 'See your correction').click();
+
+  await expect(getCorrection(page)).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'See your correction')).toBeHidden();
+});
+
+test('a correction that is in view gets no cue', async ({ page, openChat }) => {
+  await openChat();
+
+  await sendAndWaitForReply(page, 'Yo tengo 20 año');
+
+  await expect(getCorrection(page)).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'See your correction')).toBeHidden();
+});
+
+test('a long list of conversations stays virtualised beneath an open chat', async ({
+  page,
+  launchApp,
+}) => {
+  await launchApp({ profile: { conversationSizes: Array(200).fill(3) }, path: '/conversations' });
+
+  await getButton(page, /messages$/)
+    .first()
+    .click();
+  await sendAndWaitForReply(page, 'Me llamo Ana.');
+
+  expect(await page.getByLabel(/^Delete /).count()).toBeLessThan(60);
 });

@@ -37,12 +37,12 @@ test('the AI disclosure is on screen before the first message', async ({ page, o
 
 test('only the goals that were met are ticked off', async ({ page, modelServer, openChat }) => {
   await openChat();
-  await getButton(page, '0 of 3 goals met. Say your name').click();
+  await getButton(page, '0 of 3 goals met. Next: Say your name').click();
   setModelReply(modelServer, { goalsMet: ['give-name'] });
 
   await sendAndWaitForReply(page, 'Me llamo Ana.');
 
-  await expect(getButton(page, '1 of 3 goals met. Say where you are from')).toBeVisible();
+  await expect(getButton(page, '1 of 3 goals met. Next: Say where you are from')).toBeVisible();
   await expect(page.getByRole('listitem', { name: /: done$/ })).toHaveText([/Say your name/]);
 });
 

@@ -8,7 +8,7 @@ import { enableReminder, readLastNotifierCall } from '@/test/e2e/support/word';
 
 async function deleteAllProgress(page: Page) {
   await getButton(page, /^Delete all progress/).click();
-  await getButton(page, 'Delete everything').click();
+  await getButton(page, 'Delete progress').click();
   await expect(page.getByRole('heading', { name: 'Choose a language', exact: true })).toBeVisible();
 }
 

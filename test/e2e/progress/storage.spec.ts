@@ -49,7 +49,7 @@ test.describe('a corrupt value', () => {
   });
 
   test('is not reported again after the notice is dismissed', async ({ page }) => {
-    await getButton(page, 'OK').click();
+    await getButton(page, 'Dismiss').click();
     await expect(page.getByRole('alert')).toBeHidden();
 
     await page.reload();

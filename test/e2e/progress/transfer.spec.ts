@@ -52,11 +52,9 @@ test.describe('on a device with 30 XP and a conversation', () => {
     await getButton(page, /Import from clipboard$/).click();
 
     await expect(page.getByRole('dialog')).toContainText(
-      'from 11 March 2026, holds Spanish (700 XP), 20 cards, 50 phrases, 7 daily words.',
+      'from 11 March 2026: Spanish (700 XP) 20 cards, 50 phrases, 7 words',
     );
-    await expect(page.getByRole('dialog')).toContainText(
-      'It replaces what is here: Spanish (30 XP)',
-    );
+    await expect(page.getByRole('dialog')).toContainText('On this phone now: Spanish (30 XP)');
   });
 
   test('a cancelled import changes nothing', async ({ page }) => {
@@ -86,7 +84,7 @@ test.describe('on a device with 30 XP and a conversation', () => {
     await getButton(page, 'Replace').click();
 
     await expect(getVisibleText(page, '700 XP')).toBeVisible();
-    await expect(page.getByRole('status')).toContainText('restore your purchase');
+    await expect(getVisibleText(page, /restore your purchase/)).toBeVisible();
     await expect(getButton(page, 'Start lesson')).toBeHidden();
   });
 

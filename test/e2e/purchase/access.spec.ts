@@ -27,7 +27,7 @@ test('a paid language chosen on Welcome opens as a preview of its first lesson',
 }) => {
   await launchApp();
 
-  await getButton(page, /German.*Preview · \$/).click();
+  await getButton(page, /German.*\$9\.99 Preview/).click();
 
   await expect(page.getByRole('status')).toContainText('You’re previewing');
   await expect(getButton(page, 'Start lesson')).toBeVisible();

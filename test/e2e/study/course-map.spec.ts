@@ -32,7 +32,7 @@ test('a locked lesson is listed and is not a button', async ({ page, launchApp }
 test('a completed lesson can be replayed for XP', async ({ page, launchApp }) => {
   await launchApp({ profile: { finishedLessonCount: 1 }, path: '/course' });
 
-  await getButton(page, /^Saying who you are with ser Completed/).click();
+  await getButton(page, /^Saying who you are with “ser” Completed/).click();
   await skipLessonIntro(page);
   await checkAnswer(page, FIRST_LESSON.exercises[0]);
 
@@ -69,4 +69,13 @@ test('a link to an unknown lesson id leads to Home', async ({ page, launchApp })
   await getButton(page, 'Go to Home').click();
 
   await expect(getButton(page, 'Start lesson')).toBeVisible();
+});
+
+test('a level chip shows that level’s lessons', async ({ page, launchApp }) => {
+  await launchApp({ profile: { finishedLessonCount: 30 }, path: '/course' });
+  await expect(page.getByRole('radio', { name: 'A2' })).toBeChecked();
+
+  await page.getByRole('radio', { name: 'A1' }).click();
+
+  await expect(getVisibleText(page, FIRST_LESSON.title)).toBeInViewport();
 });

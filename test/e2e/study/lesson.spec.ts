@@ -28,7 +28,16 @@ test('a lesson finished offline is saved and opens the next lesson', async ({ pa
   // The web build needs the network to reload its bundle.
   await context.setOffline(false);
   await page.reload();
-  await expect(getButton(page, /^Saying who you are with ser Completed/)).toBeVisible();
+  await expect(getButton(page, /^Saying who you are with “ser” Completed/)).toBeVisible();
+});
+
+test('the summary leads to the next lesson', async ({ page }) => {
+  await getButton(page, 'Start lesson').click();
+  await finishLesson(page, FIRST_LESSON);
+
+  await getButton(page, 'Next lesson').click();
+
+  await expect(getVisibleText(page, 'A1 · Lesson 2')).toBeVisible();
 });
 
 test.describe('an open lesson', () => {
@@ -43,7 +52,7 @@ test.describe('an open lesson', () => {
 
     await expect(
       page.getByRole('list', { name: 'Sentence parts' }).first().getByRole('listitem'),
-    ).toHaveText(['Subject Yo I', 'Verb soy am', 'Description estudiante student'], {
+    ).toHaveText(['Subject Yo I', 'Verb soy am', 'Description estudiante. student'], {
       useInnerText: true,
     });
   });

@@ -31,7 +31,7 @@ test('Home’s tile opens the word with its article, gender, meaning, plural and
 test('the example is translated and taken apart', async ({ page }) => {
   await page.goto('/word');
 
-  for (const text of ['El agua está fría.', 'The water is cold.', 'fría', 'cold', /^subject$/i]) {
+  for (const text of ['El agua está fría.', 'The water is cold.', 'fría.', 'cold', /^subject$/i]) {
     await expect(getVisibleText(page, text)).toBeVisible();
   }
 });
@@ -98,5 +98,5 @@ test('"Use it in a chat" names the word in the conversation', async ({ page }) =
 
   await getButton(page, /^Use it in a chat/).click();
 
-  await expect(page.getByTestId('thread')).toContainText('Try to use “el agua”');
+  await expect(page.getByTestId('thread')).toContainText(/Try to use this word\s*el agua/);
 });

@@ -39,7 +39,7 @@ test.describe('past words', () => {
   test('open as a full card', async ({ page }) => {
     await getButton(page, /^猫/).click();
 
-    await expect(getVisibleText(page, '2 March 2026')).toBeVisible();
+    await expect(getVisibleText(page, 'Monday, 2 March 2026')).toBeVisible();
     await expect(getWordCard(page)).toContainText(/猫.*ねこ.*cat/s);
   });
 });

@@ -41,7 +41,7 @@ describe('the system prompt', () => {
 
   test('lists the grammar up to cefrLevel when there is no lessonId', async () => {
     const prompt = await captureSystemPrompt({ cefrLevel: 'A2' });
-    expect(prompt).toContain('Por or para?');
+    expect(prompt).toContain('“Por” or “para”?');
     expect(prompt).not.toContain('Forming the present subjunctive');
   });
 
@@ -55,7 +55,7 @@ describe('the system prompt', () => {
   test('names the weak points of focusLessonIds', async () => {
     expect(
       await captureSystemPrompt({ focusLessonIds: ['es-ser-vs-estar', 'es-plurals'] }),
-    ).toContain('weak points: Ser or estar?; Making nouns plural');
+    ).toContain('weak points: “Ser” or “estar”?; Making nouns plural');
   });
 
   test('names the word of wordId', async () => {

@@ -1,15 +1,15 @@
-import { listReadingLines } from '@/rules/reading-aid';
+import { formatReading } from '@/rules/reading-aid';
 
 test('a language other than Japanese shows its reading unchanged', () => {
-  expect(listReadingLines('你好', 'nǐ hǎo', 'zh')).toEqual(['nǐ hǎo']);
+  expect(formatReading('你好', 'nǐ hǎo', 'zh')).toBe('nǐ hǎo');
 });
 
 test('Japanese with kanji shows kana, then romaji', () => {
-  expect(listReadingLines('本です', 'ほん です', 'ja')).toEqual(['ほん です', 'hon desu']);
+  expect(formatReading('本です', 'ほん です', 'ja')).toBe('ほん です\nhon desu');
 });
 
 test('Japanese in kana alone shows only romaji', () => {
-  expect(listReadingLines('ほんです', 'ほん です', 'ja')).toEqual(['hon desu']);
+  expect(formatReading('ほんです', 'ほん です', 'ja')).toBe('hon desu');
 });
 
 test.each([
@@ -32,7 +32,7 @@ test.each([
   ['おばあさん', 'obāsan'],
   ['おねえさん', 'onēsan'],
 ])('"%s" is romanized as it is spoken: "%s"', (reading, expected) => {
-  expect(listReadingLines(reading, reading, 'ja')).toEqual([expected]);
+  expect(formatReading(reading, reading, 'ja')).toBe(expected);
 });
 
 test.each([
@@ -46,5 +46,5 @@ test.each([
   ['そう おもう', 'sō omou'],
   ['さそう', 'sasou'],
 ])('"%s" keeps both vowels at a morpheme boundary: "%s"', (reading, expected) => {
-  expect(listReadingLines(reading, reading, 'ja')).toEqual([expected]);
+  expect(formatReading(reading, reading, 'ja')).toBe(expected);
 });
