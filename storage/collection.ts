@@ -31,6 +31,22 @@ function splitPage<T>(page: Page<T>, nextPosition: number): Page<T>[] {
   ];
 }
 
+/** Divides records into as few pages as hold them. */
+function packRecords<T>(records: T[]): T[][] {
+  const pages: T[][] = [];
+  let pageLength = Infinity;
+  for (const record of records) {
+    const recordLength = JSON.stringify(record).length + ','.length;
+    if (pageLength + recordLength >= MAX_PAGE_LENGTH) {
+      pages.push([]);
+      pageLength = 0;
+    }
+    pages.at(-1)?.push(record);
+    pageLength += recordLength;
+  }
+  return pages;
+}
+
 /**
  * An ordered list of records stored in pages of bounded size. A change rewrites only its own page,
  * and the newest records load without the older ones. Load before the first `write`.
@@ -90,15 +106,11 @@ export class Collection<T> {
     });
   }
 
-  /** Fills an empty collection page by page. Not atomic: use it under a prefix not yet in use. */
-  async fill(records: T[]): Promise<void> {
-    if (records.length === 0) return;
-    const pages = splitPage({ position: 0, records }, 1);
-    for (const [position, page] of pages.entries()) {
-      await this.database.transact((transaction) =>
-        transaction.set(this.getKey(position), page.records),
-      );
-    }
+  /** Fills an empty collection. Not atomic: use it under a prefix not yet in use. */
+  fill(records: T[]): Promise<void> {
+    return this.database.populate(
+      packRecords(records).map((pageRecords, position) => [this.getKey(position), pageRecords]),
+    );
   }
 
   /** Returns the pages after `change`. An untouched page keeps its identity. */

@@ -119,7 +119,16 @@ export class Database {
     return this.enqueue(async () => {
       // Until it is rolled back, an uncommitted write may still refer to `keys`.
       await this.rollBack();
-      await this.writeEntries(keys.map((key) => [key, null]));
+      await this.writeConcurrently(keys.map((key) => [key, null]));
+    });
+  }
+
+  /** Stores values under keys that nothing refers to yet. Not atomic. */
+  populate(values: [key: string, value: unknown][]): Promise<void> {
+    return this.enqueue(async () => {
+      // A rejected write may still have been applied, so its key must be listed for the purge.
+      for (const [key] of values) this.keys.add(key);
+      await this.writeConcurrently(values.map(([key, value]) => [key, serializeValue(key, value)]));
     });
   }
 
@@ -186,6 +195,13 @@ export class Database {
       await this.writeEntries([entry]);
       this.undoLog.pop();
     }
+  }
+
+  /** Rejects only once every write has settled, so that none overlaps the next task. */
+  private async writeConcurrently(entries: Entries): Promise<void> {
+    const writes = entries.map((entry) => this.writeEntries([entry]));
+    await Promise.allSettled(writes);
+    await Promise.all(writes);
   }
 
   private async writeEntries(entries: Entries): Promise<void> {
