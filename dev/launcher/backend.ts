@@ -4,7 +4,6 @@ import path from 'node:path';
 import { context as createBundler } from 'esbuild';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
-import getPort from 'get-port';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '@/dev/emulator';
 import { OWNER_IDENTITY, PAID_LANGUAGE_CODES } from '@/dev/test-identity';
@@ -15,6 +14,7 @@ import { FUNCTIONS_REGION } from '@/types/contract';
 
 import { startChild } from './child-process';
 import { createEmulatorProject, type EmulatorPorts } from './emulator-project';
+import { findFreePort } from './free-port';
 import { requireProgram } from './prerequisites';
 
 // Without this, Google's auth library probes the cloud metadata address. The emulator's discovery
@@ -54,7 +54,10 @@ export async function startBackend({
     'Install the Firebase CLI: npm install --global firebase-tools@14',
   );
   requireProgram('java', 'The Firestore emulator needs Java 17 or later.');
-  const ports = options.ports ?? { functions: await getPort(), firestore: await getPort() };
+  const ports = options.ports ?? {
+    functions: await findFreePort(),
+    firestore: await findFreePort(),
+  };
   const functionsUrl = `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
   const directory = await createEmulatorProject(ports);
 

@@ -2,10 +2,10 @@ import { cpSync, mkdirSync, mkdtempSync, symlinkSync, writeFileSync } from 'node
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import getPort from 'get-port';
-
 import { LOOPBACK_HOST } from '@/dev/emulator';
 import { ROOT_DIRECTORY } from '@/scripts/paths';
+
+import { findFreePort } from './free-port';
 
 export interface EmulatorPorts {
   functions: number;
@@ -24,7 +24,7 @@ export async function createEmulatorProject(ports: EmulatorPorts): Promise<strin
   }
   const listenOn = async (port?: number): Promise<object> => ({
     host: LOOPBACK_HOST,
-    port: port ?? (await getPort()),
+    port: port ?? (await findFreePort()),
   });
 
   writeJson('firebase.json', {
@@ -32,7 +32,7 @@ export async function createEmulatorProject(ports: EmulatorPorts): Promise<strin
     firestore: { rules: 'firestore.rules' },
     emulators: {
       functions: await listenOn(ports.functions),
-      firestore: { ...(await listenOn(ports.firestore)), websocketPort: await getPort() },
+      firestore: { ...(await listenOn(ports.firestore)), websocketPort: await findFreePort() },
       hub: await listenOn(),
       logging: await listenOn(),
       eventarc: await listenOn(),
