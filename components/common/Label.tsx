@@ -5,6 +5,8 @@ import type { ColorName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { isolateRightToLeftRuns } from '@/utils/text-direction';
 
+import { bindQuotedEndings } from './bind-punctuation';
+
 export interface LabelProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
@@ -34,7 +36,9 @@ export function Label({
         style,
       ]}
     >
-      {typeof children === 'string' ? isolateRightToLeftRuns(children) : children}
+      {typeof children === 'string'
+        ? isolateRightToLeftRuns(bindQuotedEndings(children))
+        : children}
     </Text>
   );
 }

@@ -25,7 +25,7 @@ export function TextDifference({ before, after, beforeLabel, afterLabel }: Props
   // Its typeface also draws a highlight taller than the line of text.
   const labelGap = isArabic ? 'sm' : undefined;
   return (
-    <VStack gap="xs">
+    <VStack gap={isArabic ? 'md' : 'xs'}>
       {before !== '' && (
         <VStack testID="text-before" gap={labelGap}>
           <Label variant="tiny" color="mutedText" isRightAligned={isRightToLeft}>

@@ -45,7 +45,7 @@ export function TextField({ label, entry, error, icon, style, ...inputProps }: P
           onBlur={() => setIsFocused(false)}
           {...inputProps}
           {...entry.inputProps}
-          style={[BARE_INPUT_STYLE, styles.input, style]}
+          style={[BARE_INPUT_STYLE, styles.input, inputProps.multiline && styles.multiline, style]}
         />
       </HStack>
       {error ? (
@@ -76,4 +76,5 @@ const useStyles = createStyleHook((palette) => ({
     fontSize: 16,
     color: palette.text,
   },
+  multiline: { lineHeight: 24 },
 }));

@@ -2,3 +2,8 @@
 export function bindPunctuation(text: string): string {
   return text.replace(/ (?=[?!;:»])/g, '\u00a0');
 }
+
+/** Keeps a quoted ending such as “-ar” from breaking after its hyphen. */
+export function bindQuotedEndings(text: string): string {
+  return text.replaceAll('“-', '“-\u2060');
+}

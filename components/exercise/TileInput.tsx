@@ -65,7 +65,7 @@ export function TileInput({ exercise, options, isLocked, onChange }: AnswerInput
   return (
     <VStack gap="lg">
       <View role="group" aria-label="Your answer" style={[rowStyle, styles.answerArea]}>
-        {placedIndexes.length === 0 && (
+        {placedIndexes.length === 0 && !isLocked && (
           <Label variant="small" color="mutedText" isCentered style={styles.placeholder}>
             Tap the tiles below
           </Label>

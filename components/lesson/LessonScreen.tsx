@@ -32,7 +32,7 @@ export function LessonScreen({ lessonId }: { lessonId: string }): ReactNode {
         screenTitle={lesson.title}
         icon="lock-outline"
         title="This lesson isn’t open yet"
-        message={`Lessons build on each other. Your next one is “${currentLesson.title}”.`}
+        message={`Lessons open in order. Next is:\n${currentLesson.title}`}
         action={{
           label: 'Go to that lesson',
           onPress: () => router.replace(`/lesson/${currentLesson.id}`),

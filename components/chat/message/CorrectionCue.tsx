@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconAction } from '@/components/common/IconAction';
-import { RADIUS, SPACING } from '@/constants/theme';
-import { createStyleHook } from '@/hooks/use-palette';
+import { usePalette } from '@/hooks/use-palette';
 
-/** Floats at the top of the thread while a new correction is out of view above it. */
+/** A bar above the thread while a new correction is out of view. */
 export function CorrectionCue({ onPress }: { onPress: () => void }): ReactNode {
-  const styles = useStyles();
+  const palette = usePalette();
   return (
-    <View style={styles.cue}>
+    <View style={{ backgroundColor: palette.helpMark }}>
       <IconAction
         icon="arrow-up"
         label="See your correction"
@@ -20,15 +19,3 @@ export function CorrectionCue({ onPress }: { onPress: () => void }): ReactNode {
     </View>
   );
 }
-
-const useStyles = createStyleHook((palette) => ({
-  cue: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.helpMark,
-    boxShadow: `0 2px 8px ${palette.shadow}`,
-  },
-}));

@@ -64,6 +64,13 @@ export function Thread({ ref, scenario, word, onOpenSheet }: Props): ReactNode {
 
   return (
     <View style={styles.thread}>
+      {correctionOffset !== null && (
+        <CorrectionCue
+          onPress={() =>
+            listRef.current?.scrollToOffset({ offset: correctionOffset, animated: false })
+          }
+        />
+      )}
       <FlatList
         ref={listRef}
         testID="thread"
@@ -93,13 +100,6 @@ export function Thread({ ref, scenario, word, onOpenSheet }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {correctionOffset !== null && (
-        <CorrectionCue
-          onPress={() =>
-            listRef.current?.scrollToOffset({ offset: correctionOffset, animated: false })
-          }
-        />
-      )}
     </View>
   );
 }

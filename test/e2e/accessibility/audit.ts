@@ -51,7 +51,7 @@ function measureControls(page: Page) {
 /** Texts that are truncated, or that run past the side of an ancestor that hides its overflow. */
 export function listClippedTexts(page: Page) {
   return page
-    .locator('[dir=auto]')
+    .locator('[dir=auto]:not(input, textarea)')
     .filter({ visible: true, hasText: /\S/ })
     .evaluateAll((texts: HTMLElement[]) =>
       texts

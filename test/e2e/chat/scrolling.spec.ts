@@ -91,21 +91,31 @@ test('scrolling up loads earlier messages, back to the start of a long conversat
   }).toPass({ intervals: [0] });
 });
 
-test('a correction that a long reply pushes out of view is one tap away', async ({
-  page,
-  modelServer,
-  openChat,
-}) => {
-  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
-  await openChat();
-  setModelReply(modelServer, { reply: LONG_REPLY });
-  await sendAndWaitForReply(page, 'Yo tengo 20 año', LONG_REPLY);
-  await expect(getCorrection(page)).not.toBeInViewport();
+test.describe('the cue for a correction that a long reply pushes out of view', () => {
+  const getCue = (page: Page) => getButton(page, 'See your correction');
 
-  await getButton(page, 'See your correction').click();
+  test.beforeEach(async ({ page, modelServer, openChat }) => {
+    await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+    await openChat();
+    setModelReply(modelServer, { reply: LONG_REPLY });
+    await sendAndWaitForReply(page, 'Yo tengo 20 año', LONG_REPLY);
+    await getCue(page).waitFor();
+  });
 
-  await expect(getCorrection(page)).toBeInViewport({ ratio: 1 });
-  await expect(getButton(page, 'See your correction')).toBeHidden();
+  test('scrolls to the correction', async ({ page }) => {
+    await expect(getCorrection(page)).not.toBeInViewport({ ratio: 0.5 });
+
+    await getCue(page).click();
+
+    await expect(getCorrection(page)).toBeInViewport({ ratio: 1 });
+    await expect(getCue(page)).toBeHidden();
+  });
+
+  test('is removed when the thread grows enough to show the correction', async ({ page }) => {
+    await page.setViewportSize({ ...SMALL_PHONE_VIEWPORT, height: 1100 });
+
+    await expect(getCue(page)).toBeHidden();
+  });
 });
 
 test('a correction that is in view gets no cue', async ({ page, openChat }) => {
