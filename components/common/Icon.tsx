@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { IconName } from '@/types/icon';
 
@@ -11,5 +12,10 @@ interface Props {
 
 /** Always decorative: the control or text beside it carries the meaning. */
 export function Icon({ name, color, size = 20 }: Props): ReactNode {
-  return <MaterialCommunityIcons aria-hidden name={name} color={color} size={size} />;
+  // The glyph is empty until its font loads. Reserving its space keeps the text beside it from rewrapping.
+  return (
+    <View style={{ minWidth: size, minHeight: size }}>
+      <MaterialCommunityIcons aria-hidden name={name} color={color} size={size} />
+    </View>
+  );
 }

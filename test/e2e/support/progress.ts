@@ -10,6 +10,8 @@ export const NOW = new Date(2026, 2, 11, 10);
 /** Launching at this static file leaves the app closed, so that its storage can be edited. */
 export const APP_CLOSED_PATH = '/metadata.json';
 
+const FONT_POLLING_MS = 200;
+
 export const getLesson = (index: number, languageCode = 'es') =>
   readPack(languageCode).lessons[index]!;
 
@@ -55,10 +57,22 @@ export async function rejectWrites(page: Page) {
 export const returnToForeground = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
+/** Waits until the fonts have loaded, and until expo-font's polling has seen them. */
+async function waitForFonts(page: Page) {
+  const loadFonts = () =>
+    page.evaluate(async () => {
+      await Promise.all(Array.from(document.fonts, (font) => font.load()));
+    });
+  await page.waitForFunction(() => document.fonts.size > 0);
+  await loadFonts();
+  await page.clock.runFor(FONT_POLLING_MS);
+  await loadFonts();
+}
+
 /** Moves a clock that was installed at `NOW` past the next midnight. */
 export async function advancePastMidnight(page: Page) {
-  // The jump would fire expo-font's load timeout. An icon's glyph shows that the font has loaded.
-  await page.waitForFunction(() => /\p{Private_Use}/u.test(document.body.innerText));
+  // The jump would fire expo-font's load timeout.
+  await waitForFonts(page);
   await page.clock.fastForward('14:00:00');
 }
 
