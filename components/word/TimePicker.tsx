@@ -2,8 +2,6 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { PillButton } from '@/components/common/PillButton';
-import { Sheet } from '@/components/common/Sheet';
 import { DARK_PALETTE } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useToast } from '@/hooks/use-toast';
@@ -11,6 +9,7 @@ import { toUtcInstant, toUtcTime } from '@/utils/dates';
 import { logFailure } from '@/utils/logger';
 
 import type { TimePickerProps } from './time-picker-props';
+import { TimeSheet } from './TimeSheet';
 
 /** The platform's time picker, open while it is mounted. It follows the 12 or 24-hour setting. */
 export function TimePicker(props: TimePickerProps): ReactNode {
@@ -21,17 +20,8 @@ function IosTimeSheet({ initialTime, onPick, onClose }: TimePickerProps): ReactN
   const palette = usePalette();
   const [time, setTime] = useState(initialTime);
 
-  function confirmTime(): void {
-    onPick(time);
-    onClose();
-  }
-
   return (
-    <Sheet
-      title="Reminder time"
-      footer={<PillButton label="Set" onPress={confirmTime} />}
-      onClose={onClose}
-    >
+    <TimeSheet time={time} onPick={onPick} onClose={onClose}>
       <DateTimePicker
         testID="time-wheel"
         mode="time"
@@ -42,7 +32,7 @@ function IosTimeSheet({ initialTime, onPick, onClose }: TimePickerProps): ReactN
         onValueChange={(_, instant) => setTime(toUtcTime(instant))}
         style={styles.wheel}
       />
-    </Sheet>
+    </TimeSheet>
   );
 }
 

@@ -2,13 +2,12 @@ import { useState, type ReactNode } from 'react';
 
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Label } from '@/components/common/Label';
-import { PillButton } from '@/components/common/PillButton';
 import { DividedCard } from '@/components/common/Section';
-import { Sheet } from '@/components/common/Sheet';
 import { Stepper } from '@/components/common/Stepper';
 import { formatTime, parseTime } from '@/utils/dates';
 
 import type { TimePickerProps } from './time-picker-props';
+import { TimeSheet } from './TimeSheet';
 
 const MINUTE_STEP = 5;
 const PRESET_TIMES = [
@@ -22,17 +21,8 @@ export function TimePicker({ initialTime, onPick, onClose }: TimePickerProps): R
   const [time, setTime] = useState(initialTime);
   const { hour, minute } = parseTime(time);
 
-  function confirmTime(): void {
-    onPick(time);
-    onClose();
-  }
-
   return (
-    <Sheet
-      title="Reminder time"
-      footer={<PillButton label="Set" onPress={confirmTime} />}
-      onClose={onClose}
-    >
+    <TimeSheet time={time} onPick={onPick} onClose={onClose}>
       <Label variant="display" isCentered>
         {time}
       </Label>
@@ -61,6 +51,6 @@ export function TimePicker({ initialTime, onPick, onClose }: TimePickerProps): R
           onChange={(newMinute) => setTime(formatTime(hour, newMinute))}
         />
       </DividedCard>
-    </Sheet>
+    </TimeSheet>
   );
 }
